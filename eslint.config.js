@@ -1,0 +1,62 @@
+const { readdirSync } = require('node:fs');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+/** A layer may import only the layers after it. */
+const APP_LAYERS = ['app', 'features', 'components', 'theme', 'lib', 'services', 'api', 'constants'];
+const PRODUCT_PATHS = [...APP_LAYERS, 'contract', 'server', 'plugins', 'index.ts'];
+
+const layerZones = [...APP_LAYERS.slice(1), 'contract'].map((layer, index) => ({
+  target: layer,
+  from: APP_LAYERS.slice(0, index + 1),
+  message: `Imports run one way: ${APP_LAYERS.join(' > ')} > contract.`,
+}));
+
+const featureNames = readdirSync('features');
+const featureZones = featureNames.map((featureName) => ({
+  target: ['app', ...featureNames.filter((name) => name !== featureName).map((name) => `features/${name}`)],
+  from: `features/${featureName}`,
+  except: ['./index.ts'],
+  message: 'Import another feature through its index.ts.',
+}));
+
+const packageZones = [
+  { target: 'server', from: APP_LAYERS, message: 'The server imports only the contract.' },
+  { target: [...APP_LAYERS, 'contract'], from: 'server', message: 'The app never imports the server.' },
+  { target: PRODUCT_PATHS, from: ['dev', 'test', 'bench'], message: 'The product imports no tooling.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'android', 'ios', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, ...packageZones] }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler checks these, and the rules parse every dependency to repeat it.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    // These run in Node, where `process.env` is a real object and Metro inlines nothing.
+    files: ['{server,dev/server,scripts,bench,test}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+]);
