@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+/** Every error code with its HTTP status. The app translates by code. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthorized: 401,
+  token_expired: 401,
+  session_revoked: 401,
+  forbidden: 403,
+  member_deactivated: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  unavailable: 503,
+
+  // Accounts
+  invalid_code: 401,
+  invalid_ticket: 401,
+  workspace_creation_forbidden: 403,
+  member_limit_reached: 409,
+  last_admin: 409,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+    message: z.string(),
+    /** Maps a field path, such as `invites.0.email`, to a `FieldErrorCode`. */
+    fields: z.record(z.string(), z.string()).optional(),
+    retryAfterSeconds: z.number().optional(),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
