@@ -1,0 +1,15 @@
+import { build } from 'esbuild';
+
+// The bundle resolves the `@/` alias and inlines the contract. Dependencies stay in node_modules.
+void build({
+  entryPoints: { main: 'server/src/main.ts' },
+  outdir: 'server/dist',
+  outExtension: { '.js': '.mjs' },
+  tsconfig: 'server/tsconfig.json',
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+});

@@ -1,0 +1,71 @@
+CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es');--> statement-breakpoint
+CREATE TYPE "public"."plan" AS ENUM('free', 'standard', 'premium');--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"user_agent" text NOT NULL,
+	"used_generation" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"department_id" uuid,
+	"phone" text,
+	"role" "member_role" DEFAULT 'member' NOT NULL,
+	"status" "member_status" DEFAULT 'invited' NOT NULL,
+	"language" "language" NOT NULL,
+	"time_zone" text,
+	"work_hours" jsonb DEFAULT '{"start":"09:00","end":"18:00","weekdays":[1,2,3,4,5]}'::jsonb NOT NULL,
+	"joined_at" timestamp (3) with time zone,
+	"rev" bigint NOT NULL,
+	CONSTRAINT "members_email_workspace_unique" UNIQUE("email","workspace_id"),
+	CONSTRAINT "members_email_lower_case" CHECK ("members"."email" = lower("members"."email"))
+);
+--> statement-breakpoint
+CREATE TABLE "workspaces" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"plan" "plan" NOT NULL,
+	"storage_limit_bytes" bigint NOT NULL,
+	"member_limit" integer NOT NULL,
+	"default_language" "language" NOT NULL,
+	"time_zone" text NOT NULL,
+	"directory_rev" bigint DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "members_workspace_rev_index" ON "members" USING btree ("workspace_id","rev");

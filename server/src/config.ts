@@ -1,0 +1,49 @@
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
+import { emailSchema } from '@/contract/fields';
+import { planSchema } from '@/contract/plans';
+import { StartupError } from './startup-error';
+
+const listSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const trustProxySchema = z.union(
+  [
+    z.coerce.number().int().min(0),
+    listSchema.pipe(z.array(z.union([addressRangeSchema, z.enum(['loopback', 'linklocal', 'uniquelocal'])]))),
+  ],
+  'expected a hop count, or a comma-separated list of addresses, CIDR ranges or "loopback"',
+);
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  SECRET_KEY: z.string().min(32, 'expected at least 32 characters, such as from `openssl rand -hex 32`'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'expected an origin without a path')
+    .transform((url) => new URL(url).origin),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@', 'expected an e-mail address'),
+  WORKSPACE_CREATORS: listSchema.pipe(
+    z.array(z.union([z.literal('*'), emailSchema], 'expected comma-separated e-mail addresses, or *')),
+  ),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: trustProxySchema.default(0),
+  DEFAULT_PLAN: planSchema.default('standard'),
+  RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Validates the settings in `environment`. An empty value counts as unset. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(pickBy(environment, Boolean), {
+    error: (issue) => (issue.input === undefined ? 'required, but not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
+  throw new StartupError(['Invalid settings:', ...lines].join('\n'));
+}

@@ -1,0 +1,49 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0] & {
+  $client: pg.PoolClient;
+  /** Defers `callback` until the commit. It never runs after a rollback. */
+  afterCommit: (callback: () => Promise<void> | void) => void;
+};
+
+/** Runs queries either on the pool or inside a transaction. */
+export type Executor = Database | Transaction;
+
+export function createDatabase(connectionString: string, logger: Logger): Database {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // An `error` event without a listener ends the process. The pool listens only on idle clients.
+  pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection removed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  });
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Inside `operation`, query only through `tx`: waiting for a second connection can exhaust the pool. */
+export async function runTransaction<Result>(
+  db: Database,
+  operation: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const callbacks: Parameters<Transaction['afterCommit']>[0][] = [];
+  const afterCommit: Transaction['afterCommit'] = (callback) => callbacks.push(callback);
+  const client = await db.$client.connect();
+  const result = await drizzle(client, DRIZZLE_OPTIONS)
+    .transaction((tx) => operation(Object.assign(tx, { $client: client, afterCommit })))
+    .finally(() => client.release());
+  for (const callback of callbacks) await callback();
+  return result;
+}
+
+/** For statements that always return a row, such as `INSERT ... RETURNING`. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected the statement to return a row, but it returned none.');
+  return row;
+}

@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import type { ErrorCode, ErrorResponse } from '@/contract/errors';
+import type { FieldErrors } from '@/contract/field-errors';
+
+type ErrorDetails = { fields?: FieldErrors; retryAfterSeconds?: number };
+
+/** A refusal that the caller receives as `{error}`, over REST or in a socket acknowledgement. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+}
+
+/** The single error for "does not exist" and "not accessible", so that it reveals neither. */
+export function createNotFoundError(resourceName: string): ApiError {
+  return new ApiError('not_found', `${resourceName} not found.`);
+}
+
+export function createFieldError(fields: FieldErrors): ApiError {
+  return new ApiError('invalid_request', 'The request has invalid fields; see `fields`.', { fields });
+}
+
+/** Converts a thrown value to its wire form. Unexpected errors are logged and their details withheld. */
+export function serializeError(error: unknown, logger: Logger): ErrorResponse {
+  if (error instanceof ApiError) {
+    return { error: { code: error.code, message: error.message, ...error.details } };
+  }
+  logger.error({ err: error }, 'Request failed');
+  return { error: { code: 'internal_error', message: 'Internal server error.' } };
+}

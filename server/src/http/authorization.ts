@@ -1,0 +1,50 @@
+import type { Request } from 'express';
+import type { Access } from '@/contract/endpoint';
+import type { Actor, ServerContext } from '../context';
+import { ApiError } from '../errors/api-error';
+import { authenticateToken } from '../modules/auth/authentication.service';
+import { defineRateLimit } from '../rate-limits/rate-limit';
+
+/** Sized for a whole office that shares one address. */
+const addressRequestLimit = defineRateLimit({
+  name: 'public-requests-per-address',
+  maxCount: 12_000,
+  windowSeconds: 60,
+  store: 'memory',
+  isScaled: true,
+});
+
+const memberRequestLimit = defineRateLimit({
+  name: 'requests-per-member',
+  maxCount: 1200,
+  windowSeconds: 60,
+  store: 'memory',
+  isScaled: true,
+});
+
+export function getClientAddress(request: Request): string {
+  // `request.ip` is undefined once the connection has closed.
+  return request.ip ?? 'disconnected';
+}
+
+function getBearerToken(request: Request): string | undefined {
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+/** Authenticates the caller as `access` requires and counts the request against their rate limit. */
+export async function authorizeRequest(
+  context: ServerContext,
+  request: Request,
+  access: Access,
+): Promise<Actor | undefined> {
+  if (access === 'public') {
+    await addressRequestLimit.consumePoint(context, getClientAddress(request));
+    return undefined;
+  }
+  const actor = await authenticateToken(context, getBearerToken(request));
+  await memberRequestLimit.consumePoint(context, actor.memberId);
+  if (access === 'admin' && actor.role !== 'admin') {
+    throw new ApiError('forbidden', 'This endpoint requires the admin role.');
+  }
+  return actor;
+}

@@ -1,0 +1,24 @@
+import type { Request, Response } from 'express';
+import type { Endpoint, EndpointResponse, ParsedEndpointInput } from '@/contract/endpoint';
+import type { Actor, ServerContext } from '../context';
+
+type ActorByAccess = { public: undefined; member: Actor; admin: Actor };
+
+export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
+  context: ServerContext;
+  actor: ActorByAccess[E['access']];
+  request: Request;
+  response: Response;
+};
+
+/** Returns the JSON response. If the endpoint declares none, the handler writes to `response` itself. */
+type RouteHandler<E extends Endpoint> = (request: RouteRequest<E>) => Promise<EndpointResponse<E>>;
+
+export type Route = {
+  endpoint: Endpoint;
+  handleRequest: (request: RouteRequest<Endpoint>) => Promise<unknown>;
+};
+
+export function defineRoute<E extends Endpoint>(endpoint: E, handleRequest: RouteHandler<E>): Route {
+  return { endpoint, handleRequest: handleRequest as Route['handleRequest'] };
+}

@@ -1,0 +1,19 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { type Logger, pino } from 'pino';
+import type { Config } from './config';
+
+/** Logs an allowlist of properties: database and HTTP errors carry query parameters, row values and headers. */
+function serializeLoggedError(error: unknown): object {
+  if (error instanceof DrizzleQueryError) return { ...serializeLoggedError(error.cause), query: error.query };
+  if (!(error instanceof Error)) return { message: String(error) };
+  const { name, message, stack, code } = error as NodeJS.ErrnoException;
+  return { name, message, stack, code };
+}
+
+export function createLogger(config: Config): Logger {
+  return pino({
+    level: config.LOG_LEVEL,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    serializers: { err: serializeLoggedError },
+  });
+}

@@ -1,0 +1,5 @@
+import { defineDomainEvent } from '../../events/domain-events';
+import type { MemberRow } from './members.tables';
+
+/** Published with the new row when a member accepts an invite, is deactivated or is reactivated. */
+export const memberStatusChangedEvent = defineDomainEvent<MemberRow>('member.statusChanged');

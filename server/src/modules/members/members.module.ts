@@ -1,0 +1,5 @@
+import type { ServerModule } from '../../server-module';
+import { inviteMailWorker } from './invites.jobs';
+import { memberRoutes } from './members.routes';
+
+export const membersModule: ServerModule = { routes: memberRoutes, jobWorkers: [inviteMailWorker] };

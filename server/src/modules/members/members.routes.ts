@@ -1,0 +1,21 @@
+import { memberEndpoints } from '@/contract/members';
+import { defineRoute, type Route } from '../../http/route';
+import { listMembers } from './directory.service';
+import { createInvites, resendInvite } from './invites.service';
+import { updateMember } from './members.service';
+
+export const memberRoutes: Route[] = [
+  defineRoute(memberEndpoints.listMembers, async ({ context, actor, query }) => ({
+    members: await listMembers(context.db, actor.workspaceId, query.sinceRev),
+  })),
+  defineRoute(memberEndpoints.updateMember, async ({ context, actor, params, body }) => ({
+    member: await updateMember(context, actor, params.id, body),
+  })),
+  defineRoute(memberEndpoints.createInvites, async ({ context, actor, body }) => ({
+    members: await createInvites(context, actor, body.invites),
+  })),
+  defineRoute(memberEndpoints.resendInvite, async ({ context, actor, params }) => {
+    await resendInvite(context, actor, params.id);
+    return {};
+  }),
+];

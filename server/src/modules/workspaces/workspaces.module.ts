@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../server-module';
+import { workspaceRoutes } from './workspaces.routes';
+
+export const workspacesModule: ServerModule = { routes: workspaceRoutes };

@@ -1,0 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
+// This module runs from `server/src` or, bundled, from `server/dist`. Both are at the same depth.
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist/web', import.meta.url));
