@@ -42,6 +42,8 @@ export const memberSchema = z.object({
   title: z.string(),
   departmentId: idSchema.nullable(),
   phone: z.string().nullable(),
+  /** Changes with every upload, so that a photo's URL can be cached without revalidation. */
+  photoId: idSchema.nullable(),
   role: z.enum(MEMBER_ROLES),
   status: z.enum(MEMBER_STATUSES),
   language: languageSchema,

@@ -1,5 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, jsonb, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  type AnyPgColumn,
+  bigint,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { MEMBER_ROLES, MEMBER_STATUSES, type WorkHours } from '@/contract/members';
 import { instant } from '../../db/columns';
 import { languageEnum, workspaces } from '../workspaces/workspaces.tables';
@@ -20,8 +32,9 @@ export const members = pgTable(
     email: text().notNull(),
     name: text().notNull(),
     title: text().notNull().default(''),
-    departmentId: uuid(),
+    departmentId: uuid().references((): AnyPgColumn => departments.id),
     phone: text(),
+    photoId: uuid(),
     role: memberRoleEnum().notNull().default('member'),
     status: memberStatusEnum().notNull().default('invited'),
     language: languageEnum().notNull(),
@@ -33,8 +46,31 @@ export const members = pgTable(
   (table) => [
     unique('members_email_workspace_unique').on(table.email, table.workspaceId),
     index('members_workspace_rev_index').on(table.workspaceId, table.rev),
+    index('members_department_index').on(table.departmentId),
     check('members_email_lower_case', sql`${table.email} = lower(${table.email})`),
   ],
 );
 
 export type MemberRow = typeof members.$inferSelect;
+
+/** Declared beside `members`, because each table references the other. */
+export const departments = pgTable(
+  'departments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id),
+    parentId: uuid().references((): AnyPgColumn => departments.id),
+    name: text().notNull(),
+    sortOrder: integer().notNull(),
+    headId: uuid().references(() => members.id),
+  },
+  (table) => [
+    index('departments_workspace_index').on(table.workspaceId),
+    index('departments_parent_index').on(table.parentId),
+    index('departments_head_index').on(table.headId),
+  ],
+);
+
+export type DepartmentRow = typeof departments.$inferSelect;
