@@ -1,0 +1,17 @@
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '@/server/src/context';
+import { members } from '@/server/src/modules/members/members.tables';
+import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
+
+type SeedFunction = (context: ServerContext, company: DemoCompany) => Promise<void>;
+
+/** One per feature, in dependency order. */
+const SEED_FUNCTIONS: SeedFunction[] = [];
+
+/** Creates the demo company unless the database already has it. */
+export async function seedDemoCompany(context: ServerContext): Promise<void> {
+  const adminCount = await context.db.$count(members, eq(members.email, getDemoEmail(DEMO_ADMIN_KEY)));
+  if (adminCount > 0) return;
+  const company = await createDemoCompany(context);
+  for (const seedFeature of SEED_FUNCTIONS) await seedFeature(context, company);
+}
