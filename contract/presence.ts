@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { emptySchema, idSchema } from './fields';
+import { defineClientEvent, defineServerEvent } from './socket-event';
+
+/** A device repeats `typing` at most this often while the member types. */
+export const TYPING_INTERVAL_MS = 3000;
+/** A device hides the indicator after this long without a repeat, or when that member's message arrives. */
+export const TYPING_TIMEOUT_MS = 6000;
+
+/** An absent field is unchanged. */
+export const presenceUpdateSchema = z.object({ memberId: idSchema, isOnline: z.boolean().optional() });
+export type PresenceUpdate = z.infer<typeof presenceUpdateSchema>;
+
+/** A workspace's updates, batched by time. */
+export const presenceEvent = defineServerEvent({
+  name: 'presence',
+  payload: z.object({ updates: z.array(presenceUpdateSchema) }),
+});
+
+/** A device requests this after each connect, and applies `presence` events on top of it. */
+export const presenceSnapshotEvent = defineClientEvent({
+  name: 'presence:snapshot',
+  request: emptySchema,
+  response: z.object({ onlineMemberIds: z.array(idSchema) }),
+});
+
+export const sendTypingEvent = defineClientEvent({
+  name: 'typing',
+  request: z.object({ roomId: idSchema, parentId: idSchema.nullish() }),
+  response: emptySchema,
+});
+
+/** Not sent in a large room. */
+export const typingEvent = defineServerEvent({
+  name: 'typing',
+  payload: z.object({ roomId: idSchema, parentId: idSchema.nullable(), memberId: idSchema }),
+});
