@@ -9,6 +9,8 @@ export type Endpoint = {
   /** An Express path. `params` describes its `:name` segments. */
   path: string;
   access: Access;
+  /** Whether the web app's file cookie may stand for the bearer token. Only for endpoints that read a file. */
+  acceptsFileCookie?: true;
   /** The success status. Defaults to 200. */
   status?: number;
   params?: z.ZodType;

@@ -21,6 +21,13 @@ export const ERROR_STATUS = {
   member_limit_reached: 409,
   last_admin: 409,
   mail_unavailable: 503,
+
+  // Files
+  file_too_large: 413,
+  storage_limit_reached: 413,
+  file_unavailable: 404,
+  range_not_satisfiable: 416,
+  emoticon_limit_reached: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

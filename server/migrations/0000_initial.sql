@@ -1,3 +1,4 @@
+CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es');--> statement-breakpoint
@@ -34,6 +35,40 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "file_attachments" (
+	"holder_id" uuid NOT NULL,
+	"holder_type" "file_holder_type" NOT NULL,
+	"file_id" uuid NOT NULL,
+	"room_id" uuid,
+	CONSTRAINT "file_attachments_holder_id_file_id_pk" PRIMARY KEY("holder_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"storage_key" text NOT NULL,
+	"width" integer,
+	"height" integer,
+	"has_preview" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sweep_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "storage_usage" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"used_bytes" bigint NOT NULL,
+	CONSTRAINT "storage_usage_not_negative" CHECK ("storage_usage"."used_bytes" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "unreferenced_objects" (
+	"storage_key" text PRIMARY KEY NOT NULL,
+	"delete_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "departments" (
@@ -87,6 +122,10 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_workspace_id_workspace
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_attachments" ADD CONSTRAINT "file_attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_head_id_members_id_fk" FOREIGN KEY ("head_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -95,6 +134,11 @@ ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" F
 CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("workspace_id","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "file_attachments_file_index" ON "file_attachments" USING btree ("file_id","room_id");--> statement-breakpoint
+CREATE INDEX "files_workspace_size_index" ON "files" USING btree ("workspace_id","size_bytes","id");--> statement-breakpoint
+CREATE INDEX "files_owner_size_index" ON "files" USING btree ("owner_id","size_bytes","id");--> statement-breakpoint
+CREATE INDEX "files_sweep_index" ON "files" USING btree ("sweep_at") WHERE "files"."sweep_at" is not null;--> statement-breakpoint
+CREATE INDEX "unreferenced_objects_delete_index" ON "unreferenced_objects" USING btree ("delete_at");--> statement-breakpoint
 CREATE INDEX "departments_workspace_index" ON "departments" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "departments_parent_index" ON "departments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "departments_head_index" ON "departments" USING btree ("head_id");--> statement-breakpoint

@@ -30,6 +30,7 @@ const configSchema = z.object({
   ),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  FILES_DIR: z.string().default('.data/files'),
   TRUST_PROXY: trustProxySchema.default(0),
   DEFAULT_PLAN: planSchema.default('standard'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),

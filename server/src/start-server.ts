@@ -11,7 +11,10 @@ import { createLogger } from './logger';
 import { backgroundTasks, jobWorkers, routes, socketHandlers, subscriptions } from './modules';
 import { createSocketServer, registerSocketHandlers } from './realtime/socket-server';
 import { StartupError } from './startup-error';
+import { getFileStorage } from './storage';
 
+/** Node's default of five minutes would end a 300 MB upload on any link slower than 8 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const REQUEST_DRAIN_TIMEOUT_MS = 10_000;
 
 export type RunningServer = { context: ServerContext; port: number; close: () => Promise<void> };
@@ -40,12 +43,13 @@ async function closePort(context: ServerContext, httpServer: HttpServer): Promis
 /** Applies migrations, starts the background work and listens. Resolves once the server is ready. */
 export async function startServer(config: Config, services: ServerServices): Promise<RunningServer> {
   const context = createContext(config, services);
+  await getFileStorage(context).assertWritable();
   await runWithSchemaLock(context.db, async () => {
     await applyMigrations(context.db);
     await installJobQueues(context.jobQueue, jobWorkers);
   });
 
-  const httpServer = createServer(createHttpApp(context, routes));
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createHttpApp(context, routes));
   context.io.attach(httpServer);
   registerSocketHandlers(context, socketHandlers);
   await Promise.all(jobWorkers.map((worker) => startJobWorker(context, worker)));

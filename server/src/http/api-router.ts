@@ -8,7 +8,7 @@ import type { Route } from './route';
 function createRequestHandler(context: ServerContext, { endpoint, handleRequest }: Route): RequestHandler {
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
-    const actor = await authorizeRequest(context, request, endpoint.access);
+    const actor = await authorizeRequest(context, request, endpoint);
     const params = endpoint.params && parseInput(endpoint.params, request.params);
     const query = endpoint.query && parseInput(endpoint.query, request.query);
     const body = endpoint.body && parseInput(endpoint.body, await readJsonBody(request, response));

@@ -1,8 +1,9 @@
 import type { Request } from 'express';
-import type { Access } from '@/contract/endpoint';
+import type { Endpoint } from '@/contract/endpoint';
 import type { Actor, ServerContext } from '../context';
 import { ApiError } from '../errors/api-error';
-import { authenticateToken } from '../modules/auth/authentication.service';
+import { authenticateSession, authenticateToken } from '../modules/auth/authentication.service';
+import { getFileCookieSessionId } from '../modules/auth/file-cookie';
 import { defineRateLimit } from '../rate-limits/rate-limit';
 
 /** Sized for a whole office that shares one address. */
@@ -22,6 +23,15 @@ const memberRequestLimit = defineRateLimit({
   isScaled: true,
 });
 
+/** Counted apart, so that a screen full of images cannot use up the member's other requests. */
+const memberFileReadLimit = defineRateLimit({
+  name: 'file-reads-per-member',
+  maxCount: 3000,
+  windowSeconds: 60,
+  store: 'memory',
+  isScaled: true,
+});
+
 export function getClientAddress(request: Request): string {
   // `request.ip` is undefined once the connection has closed.
   return request.ip ?? 'disconnected';
@@ -35,14 +45,19 @@ function getBearerToken(request: Request): string | undefined {
 export async function authorizeRequest(
   context: ServerContext,
   request: Request,
-  access: Access,
+  { access, acceptsFileCookie }: Endpoint,
 ): Promise<Actor | undefined> {
   if (access === 'public') {
     await addressRequestLimit.consumePoint(context, getClientAddress(request));
     return undefined;
   }
-  const actor = await authenticateToken(context, getBearerToken(request));
-  await memberRequestLimit.consumePoint(context, actor.memberId);
+  const bearerToken = getBearerToken(request);
+  const cookieSessionId = acceptsFileCookie && !bearerToken && getFileCookieSessionId(request);
+  const actor = cookieSessionId
+    ? await authenticateSession(context, cookieSessionId)
+    : await authenticateToken(context, bearerToken);
+  const rateLimit = acceptsFileCookie ? memberFileReadLimit : memberRequestLimit;
+  await rateLimit.consumePoint(context, actor.memberId);
   if (access === 'admin' && actor.role !== 'admin') {
     throw new ApiError('forbidden', 'This endpoint requires the admin role.');
   }

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import express, { type Express } from 'express';
 import type { ServerContext } from '../context';
 import { ApiError, createNotFoundError } from '../errors/api-error';
+import { deriveKey } from '../secrets';
 import { createApiRouter } from './api-router';
 import { createErrorHandler } from './error-handler';
 import type { Route } from './route';
@@ -31,7 +32,8 @@ export function createHttpApp(context: ServerContext, routes: Route[]): Express 
     response.json({ status: 'ok' });
   });
   app.use('/app', createWebAppRouter());
-  app.use(compression(), cookieParser(), createApiRouter(context, routes));
+  const cookieSecret = deriveKey(context.config, 'cookies').toString('hex');
+  app.use(compression(), cookieParser(cookieSecret), createApiRouter(context, routes));
 
   app.use(() => {
     throw createNotFoundError('Path');

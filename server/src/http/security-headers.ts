@@ -12,7 +12,8 @@ export function createSecurityHeaders(config: Config): RequestHandler {
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
         mediaSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'blob:', config.PUBLIC_URL.replace(/^http/, 'ws')],
+        // `https:` lets the app read emoticons from a member's Matrix homeserver, which can be any host.
+        connectSrc: ["'self'", 'blob:', 'https:', config.PUBLIC_URL.replace(/^http/, 'ws')],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

@@ -32,11 +32,15 @@ export function assertSessionUsable(status: Member['status'], revokedAt: string 
   if (revokedAt !== null) throw new ApiError('session_revoked', 'The session was signed out.');
 }
 
-export async function authenticateToken(context: ServerContext, accessToken: unknown): Promise<Actor> {
-  if (typeof accessToken !== 'string') throw new ApiError('unauthorized', 'An access token is required.');
-  const { sid: sessionId } = await verifyAccessToken(context, accessToken);
+export async function authenticateSession(context: ServerContext, sessionId: string): Promise<Actor> {
   const [row] = await getSessionQuery(context).execute({ sessionId });
   if (!row) throw new ApiError('unauthorized', 'The session no longer exists.');
   assertSessionUsable(row.status, row.revokedAt);
   return { memberId: row.memberId, workspaceId: row.workspaceId, role: row.role, sessionId };
+}
+
+export async function authenticateToken(context: ServerContext, accessToken: unknown): Promise<Actor> {
+  if (typeof accessToken !== 'string') throw new ApiError('unauthorized', 'An access token is required.');
+  const { sid: sessionId } = await verifyAccessToken(context, accessToken);
+  return authenticateSession(context, sessionId);
 }

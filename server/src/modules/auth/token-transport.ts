@@ -1,7 +1,9 @@
 import type { CookieOptions, Request, Response } from 'express';
-import type { SessionGrant } from '@/contract/auth';
+import { decodeJwt } from 'jose';
+import type { AccessTokenClaims, SessionGrant } from '@/contract/auth';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../errors/api-error';
+import { FILE_COOKIE_NAME, FILE_COOKIE_PATH } from './file-cookie';
 import { REFRESH_TOKEN_TTL_DAYS, type TokenGrant } from './sessions.service';
 
 const COOKIE_NAME = 'madang_refresh';
@@ -38,15 +40,22 @@ function createCookieTransport({ context, request, response }: AuthRequest): Tok
     secure: context.config.PUBLIC_URL.startsWith('https:'),
     path: '/auth',
   };
+  const fileOptions: CookieOptions = { ...options, path: FILE_COOKIE_PATH };
   // cookie-parser decodes a value with the `j:` prefix into an object.
   const cookie: unknown = request.cookies[COOKIE_NAME];
   return {
     refreshToken: typeof cookie === 'string' ? cookie : '',
     deliverGrant({ refreshToken, ...grant }) {
       response.cookie(COOKIE_NAME, refreshToken, { ...options, maxAge: COOKIE_MAX_AGE_MS });
+      const { sid: sessionId } = decodeJwt<AccessTokenClaims>(grant.accessToken);
+      response.cookie(FILE_COOKIE_NAME, sessionId, {
+        ...fileOptions,
+        signed: true,
+        maxAge: COOKIE_MAX_AGE_MS,
+      });
       return grant;
     },
-    clearToken: () => response.clearCookie(COOKIE_NAME, options),
+    clearToken: () => response.clearCookie(COOKIE_NAME, options).clearCookie(FILE_COOKIE_NAME, fileOptions),
   };
 }
 
