@@ -44,7 +44,7 @@ export const messageSchema = z.object({
   seq: counterSchema,
   /** The room's revision at this row's last change. The higher one wins, whatever the source. */
   rev: counterSchema,
-  /** The sender's idempotency key, unique in the room. */
+  /** The idempotency key, unique per room and sender. */
   clientId: idSchema,
   /** `null` for an `integration` message, which has `senderLabel`, and for a system event with no actor. */
   senderId: idSchema.nullable(),

@@ -7,6 +7,8 @@ export const TYPING_INTERVAL_MS = 3000;
 /** A device hides the indicator after this long without a repeat, or when that member's message arrives. */
 export const TYPING_TIMEOUT_MS = 6000;
 
+export const MAX_SNAPSHOT_MEMBER_IDS = 500;
+
 /** An absent field is unchanged. */
 export const presenceUpdateSchema = z.object({ memberId: idSchema, isOnline: z.boolean().optional() });
 export type PresenceUpdate = z.infer<typeof presenceUpdateSchema>;
@@ -14,13 +16,20 @@ export type PresenceUpdate = z.infer<typeof presenceUpdateSchema>;
 /** A workspace's updates, batched by time. */
 export const presenceEvent = defineServerEvent({
   name: 'presence',
-  payload: z.object({ updates: z.array(presenceUpdateSchema) }),
+  payload: z.object({
+    updates: z.array(presenceUpdateSchema),
+    /** Too many members connected or disconnected to list: request a snapshot again, after a random delay. */
+    isOnlineStale: z.boolean().optional(),
+  }),
 });
 
-/** A device requests this after each connect, and applies `presence` events on top of it. */
+/**
+ * Which of `memberIds` are online, or of the whole workspace when it is omitted. A device asks for the members
+ * that it displays, so that a mass reconnect stays linear, and applies `presence` events on top.
+ */
 export const presenceSnapshotEvent = defineClientEvent({
   name: 'presence:snapshot',
-  request: emptySchema,
+  request: z.object({ memberIds: z.array(idSchema).max(MAX_SNAPSHOT_MEMBER_IDS).optional() }),
   response: z.object({ onlineMemberIds: z.array(idSchema) }),
 });
 
