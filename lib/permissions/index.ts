@@ -1,0 +1,3 @@
+export type { PermissionName } from './permission-names';
+export * from './permission-store';
+export { openSystemSettings } from './system-permissions';

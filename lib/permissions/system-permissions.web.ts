@@ -1,0 +1,50 @@
+import { ALWAYS_GRANTED, type PermissionName, type SystemPermission } from './permission-names';
+
+function createMediaPermission(
+  name: 'microphone' | 'camera',
+  constraints: MediaStreamConstraints,
+): SystemPermission {
+  // Firefox before 132 rejects a query for these names.
+  const checkAccess = (): Promise<boolean> =>
+    navigator.permissions.query({ name }).then(
+      ({ state }) => state === 'granted',
+      () => false,
+    );
+  return {
+    checkAccess,
+    // A browser shows its prompt only when a device is opened.
+    async requestAccess() {
+      if (await checkAccess()) return true;
+      try {
+        const stream = await navigator.mediaDevices.getUserMedia(constraints);
+        for (const track of stream.getTracks()) track.stop();
+        return true;
+      } catch {
+        return false;
+      }
+    },
+  };
+}
+
+/** Safari on iOS has no `Notification` outside an installed web app. */
+function supportsNotifications(): boolean {
+  return 'Notification' in window;
+}
+
+export const systemPermissions: Record<PermissionName, SystemPermission> = {
+  microphone: createMediaPermission('microphone', { audio: true }),
+  camera: createMediaPermission('camera', { video: true }),
+  notifications: {
+    checkAccess: async () => supportsNotifications() && Notification.permission === 'granted',
+    requestAccess: async () =>
+      supportsNotifications() && (await Notification.requestPermission()) === 'granted',
+  },
+  // In a browser these are a file dialog, a `tel:` link and a vCard download.
+  photos: ALWAYS_GRANTED,
+  audio: ALWAYS_GRANTED,
+  phone: ALWAYS_GRANTED,
+  contacts: ALWAYS_GRANTED,
+};
+
+/** A page cannot open the browser's settings, so the prompt explains where they are. */
+export const openSystemSettings: (() => Promise<void>) | null = null;
