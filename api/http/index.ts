@@ -1,0 +1,3 @@
+export * from './api-error';
+export { callEndpoint } from './call-endpoint';
+export type { RequestOptions } from './send-request';

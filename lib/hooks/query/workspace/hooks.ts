@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getWorkspace, listMyWorkspaces } from '@/api/workspace/workspace.api';
+import type { Workspace, WorkspaceSummary } from '@/contract/workspaces';
+import { PERSISTED_QUERY } from '@/lib/query';
+import { workspaceKeys } from './keys';
+
+export function useWorkspace(): UseQueryResult<Workspace> {
+  return useQuery({ queryKey: workspaceKeys.current, queryFn: getWorkspace, ...PERSISTED_QUERY });
+}
+
+/** Another workspace's invite sends no `changed` event here, so each mount refetches. */
+export function useMyWorkspaces(): UseQueryResult<WorkspaceSummary[]> {
+  return useQuery({
+    queryKey: workspaceKeys.mine,
+    queryFn: listMyWorkspaces,
+    staleTime: 0,
+    ...PERSISTED_QUERY,
+  });
+}

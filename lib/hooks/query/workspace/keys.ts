@@ -1,0 +1,6 @@
+import { WORKSPACE_TOPIC } from '@/contract/workspaces';
+
+export const workspaceKeys = {
+  current: [WORKSPACE_TOPIC, 'current'] as const,
+  mine: [WORKSPACE_TOPIC, 'mine'] as const,
+};

@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: 'Este campo es obligatorio.',
+  invalid: 'El valor no es válido.',
+  too_long: 'Es demasiado largo.',
+  too_many: 'Hay demasiados elementos.',
+  out_of_range: 'Está fuera del intervalo permitido.',
+  invalid_character: 'Contiene un carácter no permitido.',
+  invalid_id: 'Elige un elemento de la lista.',
+  invalid_email: 'Escribe un correo como nombre@empresa.com.',
+  invalid_phone: 'Escribe un número de teléfono válido.',
+  invalid_url: 'Escribe una dirección como https://example.com.',
+  invalid_date: 'Escribe una fecha válida.',
+  invalid_time: 'Escribe una hora como 09:00.',
+  invalid_instant: 'Escribe una fecha y hora válidas.',
+  invalid_time_zone: 'Elige una zona horaria como Europe/Madrid.',
+  invalid_code_format: 'Escribe los seis dígitos del correo.',
+};

@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: 'Wajib diisi.',
+  invalid: 'Tidak valid.',
+  too_long: 'Terlalu panjang.',
+  too_many: 'Terlalu banyak item.',
+  out_of_range: 'Di luar rentang yang diizinkan.',
+  invalid_character: 'Ada karakter yang tidak dapat digunakan.',
+  invalid_id: 'Pilih dari daftar.',
+  invalid_email: 'Masukkan email seperti name@company.com.',
+  invalid_phone: 'Masukkan nomor telepon yang valid.',
+  invalid_url: 'Masukkan alamat web seperti https://example.com.',
+  invalid_date: 'Masukkan tanggal yang valid.',
+  invalid_time: 'Masukkan waktu seperti 09:00.',
+  invalid_instant: 'Masukkan tanggal dan waktu yang valid.',
+  invalid_time_zone: 'Pilih zona waktu seperti Asia/Jakarta.',
+  invalid_code_format: 'Masukkan enam angka dari email.',
+};

@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: '必須項目です。',
+  invalid: '値が正しくありません。',
+  too_long: '長すぎます。',
+  too_many: '項目が多すぎます。',
+  out_of_range: '指定できる範囲を超えています。',
+  invalid_character: '使用できない文字が含まれています。',
+  invalid_id: '一覧から選択してください。',
+  invalid_email: 'name@company.com の形式で入力してください。',
+  invalid_phone: '正しい電話番号を入力してください。',
+  invalid_url: 'https://example.com の形式で入力してください。',
+  invalid_date: '正しい日付を入力してください。',
+  invalid_time: '09:00 の形式で入力してください。',
+  invalid_instant: '正しい日時を入力してください。',
+  invalid_time_zone: 'Asia/Tokyo などのタイムゾーンを選択してください。',
+  invalid_code_format: 'メールに記載の6桁の数字を入力してください。',
+};

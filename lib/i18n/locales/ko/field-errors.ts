@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: '필수 항목입니다.',
+  invalid: '올바르지 않은 값입니다.',
+  too_long: '너무 깁니다.',
+  too_many: '항목이 너무 많습니다.',
+  out_of_range: '허용 범위를 벗어났습니다.',
+  invalid_character: '사용할 수 없는 문자가 있습니다.',
+  invalid_id: '목록에서 선택하세요.',
+  invalid_email: 'name@company.com 형식으로 입력하세요.',
+  invalid_phone: '올바른 전화번호를 입력하세요.',
+  invalid_url: 'https://example.com 형식으로 입력하세요.',
+  invalid_date: '올바른 날짜를 입력하세요.',
+  invalid_time: '09:00 형식으로 입력하세요.',
+  invalid_instant: '올바른 날짜와 시간을 입력하세요.',
+  invalid_time_zone: 'Asia/Seoul 같은 시간대를 선택하세요.',
+  invalid_code_format: '이메일로 받은 6자리 숫자를 입력하세요.',
+};

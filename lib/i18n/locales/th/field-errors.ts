@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: 'ต้องกรอกข้อมูลนี้',
+  invalid: 'ข้อมูลไม่ถูกต้อง',
+  too_long: 'ยาวเกินไป',
+  too_many: 'มีรายการมากเกินไป',
+  out_of_range: 'อยู่นอกช่วงที่กำหนด',
+  invalid_character: 'มีอักขระที่ใช้ไม่ได้',
+  invalid_id: 'โปรดเลือกจากรายการ',
+  invalid_email: 'กรอกอีเมล เช่น name@company.com',
+  invalid_phone: 'กรอกหมายเลขโทรศัพท์ให้ถูกต้อง',
+  invalid_url: 'กรอกที่อยู่เว็บ เช่น https://example.com',
+  invalid_date: 'กรอกวันที่ให้ถูกต้อง',
+  invalid_time: 'กรอกเวลา เช่น 09:00',
+  invalid_instant: 'กรอกวันที่และเวลาให้ถูกต้อง',
+  invalid_time_zone: 'เลือกเขตเวลา เช่น Asia/Bangkok',
+  invalid_code_format: 'กรอกตัวเลข 6 หลักจากอีเมล',
+};

@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: 'Mục này là bắt buộc.',
+  invalid: 'Giá trị không hợp lệ.',
+  too_long: 'Nội dung quá dài.',
+  too_many: 'Có quá nhiều mục.',
+  out_of_range: 'Giá trị nằm ngoài phạm vi cho phép.',
+  invalid_character: 'Có ký tự không được phép.',
+  invalid_id: 'Hãy chọn một mục trong danh sách.',
+  invalid_email: 'Hãy nhập email theo dạng name@company.com.',
+  invalid_phone: 'Hãy nhập số điện thoại hợp lệ.',
+  invalid_url: 'Hãy nhập địa chỉ theo dạng https://example.com.',
+  invalid_date: 'Hãy nhập ngày hợp lệ.',
+  invalid_time: 'Hãy nhập giờ theo dạng 09:00.',
+  invalid_instant: 'Hãy nhập ngày giờ hợp lệ.',
+  invalid_time_zone: 'Hãy chọn múi giờ, ví dụ Asia/Ho_Chi_Minh.',
+  invalid_code_format: 'Hãy nhập sáu chữ số trong email.',
+};

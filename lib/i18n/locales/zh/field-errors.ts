@@ -1,0 +1,17 @@
+export const fieldErrors = {
+  required: '此项为必填项。',
+  invalid: '内容无效。',
+  too_long: '内容过长。',
+  too_many: '数量过多。',
+  out_of_range: '超出允许范围。',
+  invalid_character: '包含无法使用的字符。',
+  invalid_id: '请从列表中选择。',
+  invalid_email: '请输入邮箱地址，例如 name@company.com。',
+  invalid_phone: '请输入有效的电话号码。',
+  invalid_url: '请输入网址，例如 https://example.com。',
+  invalid_date: '请输入有效的日期。',
+  invalid_time: '请输入时间，例如 09:00。',
+  invalid_instant: '请输入有效的日期和时间。',
+  invalid_time_zone: '请选择时区，例如 Asia/Shanghai。',
+  invalid_code_format: '请输入邮件中的 6 位数字。',
+};

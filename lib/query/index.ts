@@ -1,0 +1,1 @@
+export { invalidateTopic, PERSISTED_QUERY, queryClient } from './query-client';
