@@ -1,0 +1,5 @@
+export { Background } from './Background';
+export { goBack } from './go-back';
+export { Header, type HeaderProps } from './Header';
+export { Panes } from './Panes';
+export { Screen, type ScreenProps } from './Screen';

@@ -1,0 +1,93 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing, useTheme } from '@/theme';
+import { Backdrop } from './Backdrop';
+import { Panel } from './Panel';
+import { IsInBottomSheetContext } from './sheet-context';
+import { sheetStyles, type SheetFrameProps } from './sheet-layout';
+import { SheetHeader } from './SheetHeader';
+
+const LIST_SNAP_POINTS = ['85%'];
+const ANIMATION = { duration: 220 };
+
+interface BottomSheetFrameProps extends SheetFrameProps {
+  canSwipeToClose: boolean;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <Panel style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.edge }]} />;
+}
+
+export function BottomSheetFrame({
+  title,
+  layout,
+  footer,
+  canSwipeToClose,
+  onRequestClose,
+  children,
+}: BottomSheetFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isList = layout === 'list';
+  const safeAreaStyle = { paddingBottom: insets.bottom };
+  const content = (
+    <IsInBottomSheetContext value>
+      <SheetHeader title={title} onClose={onRequestClose} />
+      <View style={sheetStyles[layout]}>{children}</View>
+      {footer && <View style={sheetStyles.footer}>{footer}</View>}
+    </IsInBottomSheetContext>
+  );
+
+  return (
+    <>
+      <Backdrop onPress={onRequestClose} />
+      <View style={styles.column}>
+        <BottomSheet
+          // By default the sheet is one accessibility element, which hides its content from screen readers.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          topInset={insets.top + spacing.sm}
+          snapPoints={isList ? LIST_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isList}
+          enableContentPanningGesture={!isList}
+          enablePanDownToClose={canSwipeToClose}
+          keyboardBehavior={isList ? 'fillParent' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          onClose={onRequestClose}
+        >
+          {isList ? (
+            <View style={[styles.fill, safeAreaStyle]}>{content}</View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={safeAreaStyle}>
+              {content}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    pointerEvents: 'box-none',
+  },
+  // The bottom corners extend below the screen.
+  background: { bottom: -radii.card, pointerEvents: 'none' },
+  handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: spacing.sm, borderRadius: radii.pill },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import { Button } from './Button';
+import { useConfirmStore } from './confirm-action';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** Renders the pending `confirmAction` request. */
+export function ConfirmDialog(): ReactNode {
+  const { t } = useTranslation('ui');
+  const request = useConfirmStore((state) => state.request);
+  if (!request) return null;
+
+  const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive, settle } = request;
+  return (
+    <Sheet title={title} onClose={() => settle(false)}>
+      {Boolean(message) && <Text color="mutedText">{message}</Text>}
+      <View style={styles.buttons}>
+        <Button label={cancelLabel} variant="secondary" onPress={() => settle(false)} style={styles.button} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => settle(true)}
+          style={styles.button}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

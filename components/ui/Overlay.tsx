@@ -1,0 +1,43 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+export interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  /** Called for Android Back, Esc and the screen reader's escape gesture. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A layer above the whole app; later overlays cover earlier ones.
+ * It is a portal because iOS cannot present sibling `Modal`s, and a `Modal` would cover toasts.
+ */
+export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    // Subscribing once keeps the handlers in opening order, and BackHandler calls the last one first.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onRequestClose}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { matchesQuery } from '@/lib/text/matches-query';
+import { spacing, useIsWide } from '@/theme';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+}
+
+export interface SelectSheetProps<Value> {
+  title: string;
+  options: readonly SelectOption<Value>[];
+  value?: Value;
+  onChange: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A sheet that picks one option and closes. A long list is virtualised and gets a search field. */
+export function SelectSheet<Value extends string | number | null>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: SelectSheetProps<Value>): ReactNode {
+  const { t } = useTranslation('ui');
+  const isWide = useIsWide();
+  const [query, setQuery] = useState('');
+
+  function renderOption(option: SelectOption<Value>): ReactElement {
+    const isSelected = option.value === value;
+    return (
+      <ListRow
+        key={option.value}
+        role="radio"
+        aria-checked={isSelected}
+        title={option.label}
+        subtitle={option.description}
+        leading={option.leading}
+        isSelected={isSelected}
+        trailing={isSelected && <Icon name="checkmark" color="accentText" />}
+        onPress={() => {
+          onClose();
+          onChange(option.value);
+        }}
+      />
+    );
+  }
+
+  if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
+    return (
+      <Sheet title={title} layout="rows" onClose={onClose}>
+        {options.map(renderOption)}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title} layout="list" onClose={onClose}>
+      <SearchField value={query} onChangeText={setQuery} autoFocus={isWide} style={styles.search} />
+      <FlatList
+        data={options.filter((option) => matchesQuery(`${option.label} ${option.description ?? ''}`, query))}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<EmptyState icon="search" title={t('noMatches')} />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginBottom: spacing.sm } });

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheetFrame } from './BottomSheetFrame';
+import { confirmAction } from './confirm-action';
+import { DialogFrame } from './DialogFrame';
+import { Overlay } from './Overlay';
+import type { SheetLayout } from './sheet-layout';
+import { useIsDesktop } from './useIsDesktop';
+
+export interface SheetProps {
+  title: string;
+  /** Defaults to true, for a sheet that is mounted only while it is open. */
+  isOpen?: boolean;
+  layout?: SheetLayout;
+  /** Buttons below the content. */
+  footer?: ReactNode;
+  /** Asks before closing, so that typed text is not lost. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/**
+ * A bottom sheet on a phone and a dialog on PC. On a phone its content sees the providers above
+ * `OverlayProvider`, but no context of the screen that opened it.
+ */
+export function Sheet({
+  title,
+  isOpen = true,
+  layout = 'form',
+  footer,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation('ui');
+  const isDesktop = useIsDesktop();
+  if (!isOpen) return null;
+
+  async function closeAfterConfirmation(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onClose();
+  }
+
+  const onRequestClose = hasUnsavedChanges ? closeAfterConfirmation : () => onClose();
+  const frameProps = { title, layout, footer, onRequestClose, children };
+  return (
+    <Overlay label={title} onRequestClose={onRequestClose}>
+      {isDesktop ? (
+        <DialogFrame {...frameProps} />
+      ) : (
+        <BottomSheetFrame {...frameProps} canSwipeToClose={!hasUnsavedChanges} />
+      )}
+    </Overlay>
+  );
+}

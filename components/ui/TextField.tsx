@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { sizes } from '@/theme';
+import { Field, type FieldProps } from './Field';
+import { Input, type InputProps } from './Input';
+
+export type TextFieldProps = FieldProps & InputProps;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} containerStyle={containerStyle} isFocused={isFocused}>
+      <Input
+        {...props}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline, style]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.touchTarget, paddingVertical: 10 },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast, ToastProvider } from 'react-native-toast-notifications';
+import { sizes, spacing, type ColorName } from '@/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Panel } from './Panel';
+import { Text } from './Text';
+
+type ToastTone = 'info' | 'success' | 'danger';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+const TONE_ICONS: Record<ToastTone, { name: IconName; color: ColorName }> = {
+  info: { name: 'information-circle', color: 'accentText' },
+  success: { name: 'checkmark-circle', color: 'successText' },
+  danger: { name: 'alert-circle', color: 'dangerText' },
+};
+
+export interface ToastOptions {
+  tone?: ToastTone;
+  /** A button in the toast, such as Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+function ToastCard({ message, tone = 'info', action }: ToastOptions & { message: string }): ReactNode {
+  function handleActionPress(): void {
+    Toast.hideAll();
+    action?.onPress();
+  }
+
+  return (
+    <Panel role="alert" padding={0} style={styles.card}>
+      <Icon {...TONE_ICONS[tone]} />
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button label={action.label} variant="text" onPress={handleActionPress} />}
+    </Panel>
+  );
+}
+
+/** Shows a translated `message`, replacing the current toast. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const duration = options.action || options.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.hideAll();
+  Toast.show(<ToastCard message={message} {...options} />, { duration });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastProvider
+      placement="top"
+      offsetTop={insets.top + sizes.header + spacing.md}
+      renderToast={(toast) => <>{toast.message}</>}
+    >
+      {children}
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: 480,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md, paddingLeft: spacing.sm, paddingRight: spacing.lg },
+});

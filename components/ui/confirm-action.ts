@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmRequest extends ConfirmOptions {
+  settle: (isConfirmed: boolean) => void;
+}
+
+export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => ({ request: null }));
+
+/** Shows the confirm dialog. Resolves to false when it is cancelled, dismissed or replaced. */
+export function confirmAction(options: ConfirmOptions): Promise<boolean> {
+  useConfirmStore.getState().request?.settle(false);
+  return new Promise((resolve) => {
+    function settle(isConfirmed: boolean): void {
+      useConfirmStore.setState({ request: null });
+      resolve(isConfirmed);
+    }
+    useConfirmStore.setState({ request: { ...options, settle } });
+  });
+}
