@@ -21,12 +21,12 @@ export interface HeaderProps {
 }
 
 function DrawerButton(): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <IconButton
       icon="menu"
-      label={t('openMenu')}
+      label={t('ui.openMenu')}
       variant="plain"
       color="text"
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
@@ -42,7 +42,7 @@ export function Header({
   onBack = () => goBack(backHref),
   actions,
 }: HeaderProps): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const isWide = useIsWide();
   const hasMenu = leading === 'menu' && !isWide;
   const hasBack = leading === 'back' || (leading === 'backOnPhone' && !isWide);
@@ -54,7 +54,7 @@ export function Header({
         {hasBack && (
           <IconButton
             icon="chevron-back"
-            label={t('back')}
+            label={t('common.back')}
             variant="plain"
             color="text"
             onPress={() => onBack()}

@@ -9,11 +9,11 @@ import { Text } from './Text';
 
 /** Renders the pending `confirmAction` request. */
 export function ConfirmDialog(): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const request = useConfirmStore((state) => state.request);
   if (!request) return null;
 
-  const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive, settle } = request;
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive, settle } = request;
   return (
     <Sheet title={title} onClose={() => settle(false)}>
       {Boolean(message) && <Text color="mutedText">{message}</Text>}

@@ -4,9 +4,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing, useTheme } from '@/theme';
 
 export function LoadingState(): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors.accentText} style={styles.indicator} />;
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} style={styles.indicator} />
+  );
 }
 
 const styles = StyleSheet.create({ indicator: { flexGrow: 1, padding: spacing.xl } });

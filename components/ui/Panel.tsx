@@ -49,10 +49,7 @@ export function Panel({
 }: PanelProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      {...props}
-      style={[getPanelStyle(colors), { borderRadius: radius, padding }, StyleSheet.flatten([style])]}
-    >
+    <View {...props} style={[getPanelStyle(colors), { borderRadius: radius, padding }, style]}>
       <Sheen radius={radius - 1} />
       {children}
     </View>

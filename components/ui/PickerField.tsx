@@ -30,8 +30,8 @@ export function PickerField({
   onClear,
   ...fieldProps
 }: PickerFieldProps): ReactNode {
-  const { t } = useTranslation('ui');
-  const displayedText = valueText ?? placeholder ?? t('select');
+  const { t } = useTranslation();
+  const displayedText = valueText ?? placeholder ?? t('ui.select');
   return (
     <Field {...fieldProps} isFocused={isOpen}>
       <View style={styles.row}>
@@ -48,7 +48,7 @@ export function PickerField({
           <Icon name={icon} size={18} color="mutedText" />
         </Touchable>
         {onClear && valueText !== undefined && (
-          <IconButton icon="close-circle" label={t('clear')} variant="plain" onPress={onClear} />
+          <IconButton icon="close-circle" label={t('ui.clear')} variant="plain" onPress={onClear} />
         )}
       </View>
     </Field>

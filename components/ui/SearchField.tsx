@@ -15,7 +15,7 @@ export interface SearchFieldProps extends Omit<InputProps, 'style' | 'onFocus' |
 }
 
 export function SearchField({ label, style, ...props }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -29,8 +29,8 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
       <Icon name="search" size={18} color="mutedText" />
       <Input
         role="searchbox"
-        aria-label={label ?? t('search')}
-        placeholder={label ?? t('search')}
+        aria-label={label ?? t('common.search')}
+        placeholder={label ?? t('common.search')}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -42,7 +42,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
       {props.value !== '' && (
         <IconButton
           icon="close-circle"
-          label={t('clear')}
+          label={t('ui.clear')}
           variant="plain"
           onPress={() => props.onChangeText('')}
         />

@@ -34,7 +34,7 @@ export function SelectSheet<Value extends string | number | null>({
   onChange,
   onClose,
 }: SelectSheetProps<Value>): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
 
@@ -73,7 +73,7 @@ export function SelectSheet<Value extends string | number | null>({
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<EmptyState icon="search" title={t('noMatches')} />}
+        ListEmptyComponent={<EmptyState icon="search" title={t('ui.noMatches')} />}
       />
     </Sheet>
   );

@@ -33,16 +33,16 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const isDesktop = useIsDesktop();
   if (!isOpen) return null;
 
   async function closeAfterConfirmation(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
+      title: t('ui.discardTitle'),
+      message: t('ui.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('ui.keepEditing'),
       isDestructive: true,
     });
     if (isConfirmed) onClose();

@@ -6,13 +6,13 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       <Text role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.title}>
         {title}
       </Text>
-      <IconButton icon="close" label={t('close')} variant="plain" onPress={onClose} />
+      <IconButton icon="close" label={t('common.close')} variant="plain" onPress={onClose} />
     </View>
   );
 }
