@@ -1,12 +1,14 @@
+import latinSubset from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+import vietnameseSubset from '@fontsource-variable/inter/files/inter-vietnamese-wght-normal.woff2';
 import { Asset } from 'expo-asset';
 
 export const FONT_FAMILY = 'Inter, system-ui, sans-serif';
 export const MONOSPACE_FONT_FAMILY = 'ui-monospace, Menlo, Consolas, monospace';
 
 const SUBSETS = [
-  { asset: require('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2') },
+  { asset: latinSubset },
   {
-    asset: require('@fontsource-variable/inter/files/inter-vietnamese-wght-normal.woff2'),
+    asset: vietnameseSubset,
     unicodeRange: 'U+102-103, U+110-111, U+128-129, U+168-169, U+1A0-1B0, U+1EA0-1EF9, U+20AB',
   },
 ];

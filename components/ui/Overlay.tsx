@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 export interface OverlayProps {
   /** The accessible name. */
@@ -15,7 +16,7 @@ export interface OverlayProps {
  * It is a portal because iOS cannot present sibling `Modal`s, and a `Modal` would cover toasts.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
-  const requestClose = useEffectEvent(onRequestClose);
+  const requestClose = useLatestCallback(onRequestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -25,7 +26,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [requestClose]);
 
   return (
     <Portal>
