@@ -1,9 +1,9 @@
-import notifee, { AuthorizationStatus, type NotificationSettings } from '@notifee/react-native';
 import * as Contacts from 'expo-contacts';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { permissions as mediaPermissions } from 'react-native-webrtc';
+import { checkNotificationAccess, requestNotificationAccess } from '@/services/notifications';
 import { ALWAYS_GRANTED, type PermissionName, type SystemPermission } from './permission-names';
 
 const ANDROID_13_API_LEVEL = 33;
@@ -28,10 +28,6 @@ function createAndroidPermission(permission: Permission): SystemPermission {
   };
 }
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-}
-
 export const systemPermissions: Record<PermissionName, SystemPermission> = {
   microphone: {
     checkAccess: async () => (await mediaPermissions.query({ name: 'microphone' })) === 'granted',
@@ -50,10 +46,7 @@ export const systemPermissions: Record<PermissionName, SystemPermission> = {
       ? 'android.permission.READ_MEDIA_AUDIO'
       : 'android.permission.READ_EXTERNAL_STORAGE',
   ),
-  notifications: {
-    checkAccess: () => notifee.getNotificationSettings().then(isAuthorized),
-    requestAccess: () => notifee.requestPermission().then(isAuthorized),
-  },
+  notifications: { checkAccess: checkNotificationAccess, requestAccess: requestNotificationAccess },
   phone: createAndroidPermission('android.permission.CALL_PHONE'),
   contacts: createExpoPermission(Contacts.getPermissionsAsync, Contacts.requestPermissionsAsync),
 };

@@ -1,3 +1,4 @@
+import { checkNotificationAccess, requestNotificationAccess } from '@/services/notifications';
 import { ALWAYS_GRANTED, type PermissionName, type SystemPermission } from './permission-names';
 
 function createMediaPermission(
@@ -26,19 +27,10 @@ function createMediaPermission(
   };
 }
 
-/** Safari on iOS has no `Notification` outside an installed web app. */
-function supportsNotifications(): boolean {
-  return 'Notification' in window;
-}
-
 export const systemPermissions: Record<PermissionName, SystemPermission> = {
   microphone: createMediaPermission('microphone', { audio: true }),
   camera: createMediaPermission('camera', { video: true }),
-  notifications: {
-    checkAccess: async () => supportsNotifications() && Notification.permission === 'granted',
-    requestAccess: async () =>
-      supportsNotifications() && (await Notification.requestPermission()) === 'granted',
-  },
+  notifications: { checkAccess: checkNotificationAccess, requestAccess: requestNotificationAccess },
   // In a browser these are a file dialog, a `tel:` link and a vCard download.
   photos: ALWAYS_GRANTED,
   audio: ALWAYS_GRANTED,
