@@ -58,6 +58,7 @@ const auditFieldSchema = z.enum([
   'language',
   'timeZone',
   'workHours',
+  'workdays',
   'department',
   'parentDepartment',
   'head',

@@ -57,6 +57,12 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+export function isCancelledInvite(member: Pick<Member, 'status' | 'joinedAt'>): boolean {
+  return member.status === 'deactivated' && member.joinedAt === null;
+}
+
+export const titleSchema = createLineSchema(NAME_MAX_LENGTH);
+
 /** The fields that members may change on their own row. */
 export const profileUpdateSchema = z
   .object({
@@ -71,14 +77,20 @@ export const profileUpdateSchema = z
 /** The fields that admins may change. `email` is immutable because it is the member's verified identity. */
 export const memberUpdateSchema = profileUpdateSchema
   .extend({
-    title: createLineSchema(NAME_MAX_LENGTH),
+    title: titleSchema,
+    departmentId: idSchema.nullable(),
     role: z.enum(MEMBER_ROLES),
     status: z.enum(['active', 'deactivated']),
   })
   .partial();
 export type MemberUpdate = z.infer<typeof memberUpdateSchema>;
 
-export const inviteSchema = z.object({ email: emailSchema, name: nameSchema });
+export const inviteSchema = z.object({
+  email: emailSchema,
+  name: nameSchema,
+  departmentId: idSchema.nullish(),
+  timeZone: timeZoneSchema.nullish(),
+});
 export type Invite = z.infer<typeof inviteSchema>;
 
 const memberListSchema = z.object({ members: z.array(memberSchema) });

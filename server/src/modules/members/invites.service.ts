@@ -1,16 +1,19 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import type { Language } from '@/contract/languages';
-import type { Invite, Member } from '@/contract/members';
+import { type Invite, isCancelledInvite, type Member } from '@/contract/members';
 import type { Actor, ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
 import { createNotFoundError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
 import { enqueueJobs } from '../../jobs/job';
 import { defineRateLimit } from '../../rate-limits/rate-limit';
+import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service';
+import { assertDepartmentExists, loadDepartmentTree } from '../departments/department-tree.service';
 import type { WorkspaceRow } from '../workspaces/workspaces.tables';
 import { assertSeatsAvailable, getMember, lockDirectory, serializeMember } from './directory.service';
 import { inviteMailJob } from './invites.jobs';
+import { createStatusEntry } from './member-audit';
 import { memberStatusChangedEvent } from './members.events';
 import { type MemberRow, members } from './members.tables';
 
@@ -22,29 +25,55 @@ const resendLimit = defineRateLimit({
   isScaled: true,
 });
 
-function isCancelledInvite(member: MemberRow): boolean {
-  return member.status === 'deactivated' && member.joinedAt === null;
+/** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
+const UPSERT_BATCH_SIZE = 1000;
+
+export type MemberDetails = Pick<
+  typeof members.$inferInsert,
+  'email' | 'name' | 'title' | 'departmentId' | 'phone' | 'timeZone'
+>;
+
+/** Writes `details` by e-mail address. An existing row also receives `resetFields`. */
+export async function upsertMembers(
+  tx: Transaction,
+  workspace: WorkspaceRow,
+  details: MemberDetails[],
+  resetFields: Partial<MemberRow> = {},
+): Promise<MemberRow[]> {
+  const { id: workspaceId, defaultLanguage: language, directoryRev: rev } = workspace;
+  const rows: MemberRow[] = [];
+  for (const batch of chunk(details, UPSERT_BATCH_SIZE)) {
+    const batchRows = await tx
+      .insert(members)
+      .values(batch.map((member) => ({ ...member, workspaceId, language, rev })))
+      .onConflictDoUpdate({
+        target: [members.email, members.workspaceId],
+        set: {
+          name: sql`excluded.name`,
+          title: sql`excluded.title`,
+          departmentId: sql`excluded.department_id`,
+          phone: sql`excluded.phone`,
+          timeZone: sql`excluded.time_zone`,
+          rev,
+          ...resetFields,
+        },
+      })
+      .returning();
+    rows.push(...batchRows);
+  }
+  return rows;
 }
 
 /** Takes a seat and queues the invitation for each of `invites`. A cancelled invite's row is reused. */
-async function insertInvites(
+export async function insertInvites(
   context: ServerContext,
   tx: Transaction,
   workspace: WorkspaceRow,
-  invites: Invite[],
+  invites: MemberDetails[],
 ): Promise<MemberRow[]> {
-  if (invites.length === 0) return [];
   await assertSeatsAvailable(tx, workspace, invites.length);
-  const { id: workspaceId, defaultLanguage: language, directoryRev: rev } = workspace;
-  const rows = await tx
-    .insert(members)
-    .values(invites.map((invite) => ({ ...invite, workspaceId, language, rev })))
-    .onConflictDoUpdate({
-      target: [members.email, members.workspaceId],
-      set: { name: sql`excluded.name`, status: 'invited', role: 'member', rev },
-    })
-    .returning();
-  const jobItems = rows.map((row) => ({ workspaceId, memberId: row.id }));
+  const rows = await upsertMembers(tx, workspace, invites, { status: 'invited', role: 'member' });
+  const jobItems = rows.map((row) => ({ workspaceId: workspace.id, memberId: row.id }));
   await enqueueJobs(context, tx, inviteMailJob, jobItems);
   return rows;
 }
@@ -59,6 +88,8 @@ export async function createInvites(
   const emails = uniqueInvites.map((invite) => invite.email);
   return runTransaction(context.db, async (tx) => {
     const workspace = await lockDirectory(context, tx, actor.workspaceId);
+    const tree = await loadDepartmentTree(tx, workspace.id);
+    for (const invite of uniqueInvites) assertDepartmentExists(tree, invite.departmentId);
     const storedRows = await tx
       .select()
       .from(members)
@@ -67,6 +98,7 @@ export async function createInvites(
     const existingEmails = new Set(existingRows.map((row) => row.email));
     const newInvites = uniqueInvites.filter((invite) => !existingEmails.has(invite.email));
     const insertedRows = await insertInvites(context, tx, workspace, newInvites);
+    await recordAuditEntries(context, tx, actor, insertedRows.map(createStatusEntry));
     return [...existingRows, ...insertedRows]
       .sort((left, right) => emails.indexOf(left.email) - emails.indexOf(right.email))
       .map(serializeMember);
@@ -74,10 +106,13 @@ export async function createInvites(
 }
 
 export async function resendInvite(context: ServerContext, actor: Actor, memberId: string): Promise<void> {
-  const member = await getMember(context.db, actor.workspaceId, memberId);
-  if (member.status !== 'invited') throw createNotFoundError('Invite');
+  const { workspaceId, name, email, status } = await getMember(context.db, actor.workspaceId, memberId);
+  if (status !== 'invited') throw createNotFoundError('Invite');
   await resendLimit.consumePoint(context, memberId);
-  await enqueueJobs(context, context.db, inviteMailJob, [{ workspaceId: actor.workspaceId, memberId }]);
+  await runTransaction(context.db, async (tx) => {
+    await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId }]);
+    await recordAuditEntry(context, tx, actor, { action: 'invite_resent', values: { name, email } });
+  });
 }
 
 /** Activates an invited member. Returns the current row unchanged if its status changed concurrently. */

@@ -4,8 +4,18 @@ import type { Actor, ServerContext } from '../../context';
 import { getFirstRow, runTransaction, type Transaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
+import { enqueueJobs } from '../../jobs/job';
+import { recordAuditEntries } from '../audit/audit.service';
 import { revokeMemberSessions } from '../auth/revocation.service';
+import {
+  assertDepartmentExists,
+  loadDepartmentTree,
+  removeDepartmentHead,
+} from '../departments/department-tree.service';
+import type { WorkspaceRow } from '../workspaces/workspaces.tables';
 import { assertSeatsAvailable, getMember, lockDirectory, serializeMember } from './directory.service';
+import { inviteMailJob } from './invites.jobs';
+import { listMemberAuditEntries } from './member-audit';
 import { memberStatusChangedEvent } from './members.events';
 import { type MemberRow, members } from './members.tables';
 
@@ -13,12 +23,10 @@ function isActiveAdmin(member: MemberRow): boolean {
   return member.role === 'admin' && member.status === 'active';
 }
 
-function assertUpdateAllowed(caller: MemberRow, memberId: string, update: MemberUpdate): void {
-  if (isActiveAdmin(caller)) return;
-  const hasOnlyProfileFields = Object.keys(update).every((field) => field in profileUpdateSchema.shape);
-  if (caller.id !== memberId || !hasOnlyProfileFields) {
-    throw new ApiError('forbidden', 'This update requires the admin role.');
-  }
+function isOwnProfileUpdate(actor: Actor, memberId: string, update: MemberUpdate): boolean {
+  return (
+    actor.memberId === memberId && Object.keys(update).every((field) => field in profileUpdateSchema.shape)
+  );
 }
 
 async function assertAdminRemains(tx: Transaction, workspaceId: string): Promise<void> {
@@ -35,34 +43,58 @@ function resolveStatus(member: MemberRow, requestedStatus: MemberUpdate['status'
   return requestedStatus ?? member.status;
 }
 
+async function handleStatusChange(context: ServerContext, tx: Transaction, member: MemberRow): Promise<void> {
+  const { id: memberId, workspaceId, status } = member;
+  if (status === 'deactivated') {
+    await revokeMemberSessions(context, tx, memberId);
+    await removeDepartmentHead(context, tx, workspaceId, memberId);
+  }
+  if (status === 'invited') await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId }]);
+  tx.afterCommit(() => publishDomainEvent(context, memberStatusChangedEvent, member));
+}
+
+async function writeUpdate(
+  context: ServerContext,
+  tx: Transaction,
+  workspace: WorkspaceRow,
+  previous: MemberRow,
+  update: MemberUpdate,
+): Promise<MemberRow> {
+  const status = resolveStatus(previous, update.status);
+  if (previous.status === 'deactivated' && status !== 'deactivated') {
+    await assertSeatsAvailable(tx, workspace, 1);
+  }
+  const updated = await tx
+    .update(members)
+    .set({ ...update, status, rev: workspace.directoryRev })
+    .where(eq(members.id, previous.id))
+    .returning()
+    .then(getFirstRow);
+  if (isActiveAdmin(previous) && !isActiveAdmin(updated)) await assertAdminRemains(tx, workspace.id);
+  if (status !== previous.status) await handleStatusChange(context, tx, updated);
+  return updated;
+}
+
 export async function updateMember(
   context: ServerContext,
   actor: Actor,
   memberId: string,
   update: MemberUpdate,
 ): Promise<Member> {
-  return runTransaction(context.db, async (tx) => {
+  const row = await runTransaction(context.db, async (tx) => {
     const workspace = await lockDirectory(context, tx, actor.workspaceId);
     const previous = await getMember(tx, workspace.id, memberId);
+    if (isOwnProfileUpdate(actor, memberId, update))
+      return writeUpdate(context, tx, workspace, previous, update);
+
     // Read under the lock, because a concurrent request may have just demoted the caller.
-    assertUpdateAllowed(await getMember(tx, workspace.id, actor.memberId), memberId, update);
-
-    const status = resolveStatus(previous, update.status);
-    if (previous.status === 'deactivated' && status !== 'deactivated') {
-      await assertSeatsAvailable(tx, workspace, 1);
-    }
-    const updated = await tx
-      .update(members)
-      .set({ ...update, status, rev: workspace.directoryRev })
-      .where(eq(members.id, memberId))
-      .returning()
-      .then(getFirstRow);
-
-    if (isActiveAdmin(previous) && !isActiveAdmin(updated)) await assertAdminRemains(tx, workspace.id);
-    if (status === 'deactivated') await revokeMemberSessions(context, tx, memberId);
-    if (status !== previous.status) {
-      tx.afterCommit(() => publishDomainEvent(context, memberStatusChangedEvent, updated));
-    }
-    return serializeMember(updated);
+    const caller = await getMember(tx, workspace.id, actor.memberId);
+    if (!isActiveAdmin(caller)) throw new ApiError('forbidden', 'This update requires the admin role.');
+    const tree = await loadDepartmentTree(tx, workspace.id);
+    assertDepartmentExists(tree, update.departmentId);
+    const updated = await writeUpdate(context, tx, workspace, previous, update);
+    await recordAuditEntries(context, tx, actor, listMemberAuditEntries(tree, previous, updated));
+    return updated;
   });
+  return serializeMember(row);
 }

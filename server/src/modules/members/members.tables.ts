@@ -72,5 +72,3 @@ export const departments = pgTable(
     index('departments_head_index').on(table.headId),
   ],
 );
-
-export type DepartmentRow = typeof departments.$inferSelect;

@@ -1,9 +1,12 @@
 import { workspaceEndpoints } from '@/contract/workspaces';
 import { defineRoute, type Route } from '../../http/route';
-import { getWorkspace } from './workspaces.service';
+import { getWorkspace, updateWorkspace } from './workspaces.service';
 
 export const workspaceRoutes: Route[] = [
   defineRoute(workspaceEndpoints.getWorkspace, async ({ context, actor }) => ({
     workspace: await getWorkspace(context.db, actor.workspaceId),
+  })),
+  defineRoute(workspaceEndpoints.updateWorkspace, async ({ context, actor, body }) => ({
+    workspace: await updateWorkspace(context, actor, body),
   })),
 ];

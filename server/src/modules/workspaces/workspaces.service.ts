@@ -2,13 +2,20 @@ import { eq } from 'drizzle-orm';
 import type { NewWorkspace } from '@/contract/auth';
 import type { Language } from '@/contract/languages';
 import { PLAN_LIMITS } from '@/contract/plans';
-import { type Workspace, workspaceSchema } from '@/contract/workspaces';
+import {
+  type Workspace,
+  workspaceSchema,
+  type WorkspaceSettings,
+  WORKSPACE_TOPIC,
+} from '@/contract/workspaces';
 import type { Config } from '../../config';
-import type { ServerContext } from '../../context';
-import { type Executor, getFirstRow, runTransaction } from '../../db/database';
+import type { Actor, ServerContext } from '../../context';
+import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
+import { publishChange } from '../../realtime/change-notices';
+import { listAuditChanges, recordAuditEntry } from '../audit/audit.service';
 import { type MemberRow, members } from '../members/members.tables';
-import { workspaces } from './workspaces.tables';
+import { type WorkspaceRow, workspaces } from './workspaces.tables';
 
 export function canCreateWorkspace(config: Config, email: string): boolean {
   return config.WORKSPACE_CREATORS.some((creator) => creator === '*' || creator === email);
@@ -17,6 +24,37 @@ export function canCreateWorkspace(config: Config, email: string): boolean {
 export async function getWorkspace(executor: Executor, workspaceId: string): Promise<Workspace> {
   const rows = await executor.select().from(workspaces).where(eq(workspaces.id, workspaceId));
   return workspaceSchema.parse(getFirstRow(rows));
+}
+
+/** Serialises admin changes to one workspace. Inserts that reference the workspace are not blocked. */
+export function lockWorkspace(tx: Transaction, workspaceId: string): Promise<WorkspaceRow> {
+  return tx
+    .select()
+    .from(workspaces)
+    .where(eq(workspaces.id, workspaceId))
+    .for('no key update')
+    .then(getFirstRow);
+}
+
+export function updateWorkspace(
+  context: ServerContext,
+  actor: Actor,
+  settings: Partial<WorkspaceSettings>,
+): Promise<Workspace> {
+  return runTransaction(context.db, async (tx) => {
+    const previous = await lockWorkspace(tx, actor.workspaceId);
+    const { name, defaultLanguage, timeZone } = { ...previous, ...settings };
+    const changes = listAuditChanges(
+      { name: previous.name, language: previous.defaultLanguage, timeZone: previous.timeZone },
+      { name, language: defaultLanguage, timeZone },
+    );
+    if (changes.length > 0) {
+      await tx.update(workspaces).set(settings).where(eq(workspaces.id, previous.id));
+      await recordAuditEntry(context, tx, actor, { action: 'workspace_updated', values: {}, changes });
+      tx.afterCommit(() => publishChange(context, 'workspace', previous.id, WORKSPACE_TOPIC));
+    }
+    return getWorkspace(tx, previous.id);
+  });
 }
 
 /** Creates a workspace for the verified `email` and returns its first member, an admin. */
