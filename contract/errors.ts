@@ -22,6 +22,17 @@ export const ERROR_STATUS = {
   last_admin: 409,
   mail_unavailable: 503,
 
+  // Organisation
+  department_cycle: 409,
+  department_name_taken: 409,
+  department_too_deep: 409,
+  department_limit_reached: 409,
+  system_link_limit_reached: 409,
+  unsupported_photo: 400,
+  csv_not_utf8: 400,
+  csv_header_missing: 400,
+  csv_too_large: 413,
+
   // Files
   file_too_large: 413,
   storage_limit_reached: 413,

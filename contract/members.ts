@@ -42,7 +42,7 @@ export const memberSchema = z.object({
   title: z.string(),
   departmentId: idSchema.nullable(),
   phone: z.string().nullable(),
-  /** Changes with every upload, so that a photo's URL can be cached without revalidation. */
+  /** The id of a file. The file may since have been removed. */
   photoId: idSchema.nullable(),
   role: z.enum(MEMBER_ROLES),
   status: z.enum(MEMBER_STATUSES),
@@ -110,6 +110,14 @@ export const memberEndpoints = {
     access: 'member',
     params: idParamsSchema,
     body: memberUpdateSchema,
+    response: z.object({ member: memberSchema }),
+  }),
+  /** `photoId` is the id of an uploaded image, or `null` to remove the photo. */
+  setOwnPhoto: defineEndpoint({
+    method: 'put',
+    path: '/members/me/photo',
+    access: 'member',
+    body: z.object({ photoId: idSchema.nullable() }),
     response: z.object({ member: memberSchema }),
   }),
   createInvites: defineEndpoint({

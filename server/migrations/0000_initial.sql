@@ -100,6 +100,14 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_email_lower_case" CHECK ("members"."email" = lower("members"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "system_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"url" text NOT NULL,
+	"sort_order" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "workspaces" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -131,6 +139,7 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_f
 ALTER TABLE "departments" ADD CONSTRAINT "departments_head_id_members_id_fk" FOREIGN KEY ("head_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "system_links" ADD CONSTRAINT "system_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("workspace_id","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
@@ -143,4 +152,5 @@ CREATE INDEX "departments_workspace_index" ON "departments" USING btree ("worksp
 CREATE INDEX "departments_parent_index" ON "departments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "departments_head_index" ON "departments" USING btree ("head_id");--> statement-breakpoint
 CREATE INDEX "members_workspace_rev_index" ON "members" USING btree ("workspace_id","rev");--> statement-breakpoint
-CREATE INDEX "members_department_index" ON "members" USING btree ("department_id");
+CREATE INDEX "members_department_index" ON "members" USING btree ("department_id");--> statement-breakpoint
+CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");

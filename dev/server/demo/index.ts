@@ -2,11 +2,12 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '@/server/src/context';
 import { members } from '@/server/src/modules/members/members.tables';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
+import { seedOrganization } from './organization';
 
 type SeedFunction = (context: ServerContext, company: DemoCompany) => Promise<void>;
 
 /** One per feature, in dependency order. */
-const SEED_FUNCTIONS: SeedFunction[] = [];
+const SEED_FUNCTIONS: SeedFunction[] = [seedOrganization];
 
 /** Creates the demo company unless the database already has it. */
 export async function seedDemoCompany(context: ServerContext): Promise<void> {

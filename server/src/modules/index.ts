@@ -1,10 +1,23 @@
 import type { ServerModule } from '../server-module';
+import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
+import { departmentsModule } from './departments/departments.module';
 import { filesModule } from './files/files.module';
+import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
+import { systemLinksModule } from './system-links/system-links.module';
 import { workspacesModule } from './workspaces/workspaces.module';
 
-const modules: ServerModule[] = [authModule, filesModule, membersModule, workspacesModule];
+const modules: ServerModule[] = [
+  auditModule,
+  authModule,
+  departmentsModule,
+  filesModule,
+  memberImportModule,
+  membersModule,
+  systemLinksModule,
+  workspacesModule,
+];
 
 export const routes = modules.flatMap((module) => module.routes ?? []);
 export const socketHandlers = modules.flatMap((module) => module.socketHandlers ?? []);

@@ -27,4 +27,13 @@ export const errors = {
   file_unavailable: 'This file is no longer available.',
   range_not_satisfiable: 'The download couldn’t be resumed. Start it again.',
   emoticon_limit_reached: 'The emoticon limit has been reached.',
+  department_cycle: 'A department cannot be moved into itself or one of its sub-departments.',
+  department_name_taken: 'Another department at that level already has this name.',
+  department_too_deep: 'Departments can be nested up to 10 levels.',
+  department_limit_reached: 'A workspace can have up to 3,000 departments.',
+  system_link_limit_reached: 'A workspace can have up to 100 links.',
+  unsupported_photo: 'This image cannot be used. Choose a JPEG or PNG photo.',
+  csv_not_utf8: 'This file is not UTF-8 text. Save it as “CSV UTF-8” and choose it again.',
+  csv_header_missing: 'The file needs a header row with the columns “email” and “name”.',
+  csv_too_large: 'A file can have up to 10,000 rows and 5 MB. Split it into several files.',
 } satisfies Record<ApiErrorCode, string>;

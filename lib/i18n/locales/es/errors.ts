@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: 'Este archivo ya no está disponible.',
   range_not_satisfiable: 'No se pudo reanudar la descarga. Iníciala de nuevo.',
   emoticon_limit_reached: 'Se alcanzó el límite de emoticonos.',
+  department_cycle: 'No se puede mover un departamento dentro de sí mismo ni de sus subdepartamentos.',
+  department_name_taken: 'Ya hay un departamento con este nombre en ese nivel.',
+  department_too_deep: 'Los departamentos admiten hasta 10 niveles.',
+  department_limit_reached: 'Un espacio de trabajo admite hasta 3000 departamentos.',
+  system_link_limit_reached: 'Un espacio de trabajo admite hasta 100 enlaces.',
+  unsupported_photo: 'No se puede usar esta imagen. Elige una foto JPEG o PNG.',
+  csv_not_utf8: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» y vuelve a elegirlo.',
+  csv_header_missing: 'El archivo necesita una fila de encabezado con las columnas «email» y «name».',
+  csv_too_large: 'Un archivo admite hasta 10 000 filas y 5 MB. Divídelo en varios.',
 };

@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: 'File ini sudah tidak tersedia.',
   range_not_satisfiable: 'Unduhan tidak dapat dilanjutkan. Mulai lagi.',
   emoticon_limit_reached: 'Batas emotikon telah tercapai.',
+  department_cycle: 'Departemen tidak dapat dipindahkan ke dirinya sendiri atau subdepartemennya.',
+  department_name_taken: 'Departemen lain di tingkat itu sudah memakai nama ini.',
+  department_too_deep: 'Departemen dapat disusun hingga 10 tingkat.',
+  department_limit_reached: 'Ruang kerja dapat memiliki hingga 3.000 departemen.',
+  system_link_limit_reached: 'Ruang kerja dapat memiliki hingga 100 tautan.',
+  unsupported_photo: 'Gambar ini tidak dapat digunakan. Pilih foto JPEG atau PNG.',
+  csv_not_utf8: 'File ini bukan teks UTF-8. Simpan sebagai “CSV UTF-8”, lalu pilih lagi.',
+  csv_header_missing: 'File harus memiliki baris judul dengan kolom “email” dan “name”.',
+  csv_too_large: 'Satu file maksimal 10.000 baris dan 5 MB. Bagi menjadi beberapa file.',
 };

@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: 'このファイルは利用できなくなりました。',
   range_not_satisfiable: 'ダウンロードを再開できませんでした。最初からやり直してください。',
   emoticon_limit_reached: 'スタンプの上限に達しました。',
+  department_cycle: '部署を自身またはその下位部署の中には移動できません。',
+  department_name_taken: '同じ階層に同名の部署がすでにあります。',
+  department_too_deep: '部署の階層は10段までです。',
+  department_limit_reached: '部署は3,000件まで作成できます。',
+  system_link_limit_reached: 'リンクは100件まで追加できます。',
+  unsupported_photo: 'この画像は使用できません。JPEGまたはPNGの写真を選んでください。',
+  csv_not_utf8: 'UTF-8のテキストではありません。「CSV UTF-8」形式で保存して選び直してください。',
+  csv_header_missing: '「email」と「name」の列を含む見出し行が必要です。',
+  csv_too_large: 'ファイルは10,000行、5 MBまでです。複数のファイルに分けてください。',
 };

@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: '더 이상 사용할 수 없는 파일입니다.',
   range_not_satisfiable: '다운로드를 이어받을 수 없습니다. 다시 시작하세요.',
   emoticon_limit_reached: '이모티콘 한도에 도달했습니다.',
+  department_cycle: '부서를 자기 자신이나 하위 부서 아래로 옮길 수 없습니다.',
+  department_name_taken: '같은 위치에 이름이 같은 부서가 이미 있습니다.',
+  department_too_deep: '부서는 최대 10단계까지 만들 수 있습니다.',
+  department_limit_reached: '부서는 최대 3,000개까지 만들 수 있습니다.',
+  system_link_limit_reached: '링크는 최대 100개까지 추가할 수 있습니다.',
+  unsupported_photo: '사용할 수 없는 이미지입니다. JPEG 또는 PNG 사진을 선택하세요.',
+  csv_not_utf8: 'UTF-8 텍스트 파일이 아닙니다. ‘CSV UTF-8’ 형식으로 저장한 뒤 다시 선택하세요.',
+  csv_header_missing: '파일에 ‘email’과 ‘name’ 열이 있는 머리글 행이 필요합니다.',
+  csv_too_large: '파일은 최대 10,000행, 5MB까지 가능합니다. 여러 파일로 나누세요.',
 };

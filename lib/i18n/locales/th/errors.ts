@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: 'ไฟล์นี้ไม่พร้อมใช้งานแล้ว',
   range_not_satisfiable: 'ดาวน์โหลดต่อไม่ได้ โปรดเริ่มใหม่',
   emoticon_limit_reached: 'อีโมติคอนครบตามจำนวนที่จำกัดแล้ว',
+  department_cycle: 'ไม่สามารถย้ายแผนกไปไว้ในแผนกเดียวกันหรือแผนกย่อยของแผนกนั้น',
+  department_name_taken: 'มีแผนกชื่อนี้ในระดับเดียวกันอยู่แล้ว',
+  department_too_deep: 'แผนกซ้อนกันได้สูงสุด 10 ระดับ',
+  department_limit_reached: 'พื้นที่ทำงานมีแผนกได้สูงสุด 3,000 แผนก',
+  system_link_limit_reached: 'พื้นที่ทำงานมีลิงก์ได้สูงสุด 100 ลิงก์',
+  unsupported_photo: 'ใช้รูปภาพนี้ไม่ได้ โปรดเลือกรูป JPEG หรือ PNG',
+  csv_not_utf8: 'ไฟล์นี้ไม่ใช่ข้อความ UTF-8 โปรดบันทึกเป็น “CSV UTF-8” แล้วเลือกอีกครั้ง',
+  csv_header_missing: 'ไฟล์ต้องมีแถวหัวตารางที่มีคอลัมน์ “email” และ “name”',
+  csv_too_large: 'ไฟล์มีได้สูงสุด 10,000 แถวและ 5 MB โปรดแบ่งเป็นหลายไฟล์',
 };

@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: 'Tệp này không còn nữa.',
   range_not_satisfiable: 'Không thể tải tiếp. Hãy tải lại từ đầu.',
   emoticon_limit_reached: 'Đã đạt giới hạn nhãn dán.',
+  department_cycle: 'Không thể chuyển phòng ban vào chính nó hoặc phòng ban con của nó.',
+  department_name_taken: 'Đã có phòng ban cùng tên ở cấp này.',
+  department_too_deep: 'Phòng ban có tối đa 10 cấp.',
+  department_limit_reached: 'Mỗi không gian làm việc có tối đa 3.000 phòng ban.',
+  system_link_limit_reached: 'Mỗi không gian làm việc có tối đa 100 liên kết.',
+  unsupported_photo: 'Không dùng được ảnh này. Hãy chọn ảnh JPEG hoặc PNG.',
+  csv_not_utf8: 'Tệp này không phải văn bản UTF-8. Hãy lưu dưới dạng “CSV UTF-8” rồi chọn lại.',
+  csv_header_missing: 'Tệp cần có hàng tiêu đề với các cột “email” và “name”.',
+  csv_too_large: 'Mỗi tệp có tối đa 10.000 hàng và 5 MB. Hãy chia thành nhiều tệp.',
 };

@@ -25,4 +25,13 @@ export const errors = {
   file_unavailable: '此文件已失效。',
   range_not_satisfiable: '无法继续下载，请重新开始。',
   emoticon_limit_reached: '表情数量已达上限。',
+  department_cycle: '不能将部门移到其自身或其下级部门中。',
+  department_name_taken: '同一层级已有同名部门。',
+  department_too_deep: '部门最多可设 10 级。',
+  department_limit_reached: '一个工作区最多可有 3,000 个部门。',
+  system_link_limit_reached: '一个工作区最多可有 100 个链接。',
+  unsupported_photo: '无法使用此图片。请选择 JPEG 或 PNG 照片。',
+  csv_not_utf8: '此文件不是 UTF-8 文本。请另存为“CSV UTF-8”后重新选择。',
+  csv_header_missing: '文件需要包含“email”和“name”列的标题行。',
+  csv_too_large: '文件最多 10,000 行、5 MB。请拆分为多个文件。',
 };

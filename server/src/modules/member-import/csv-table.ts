@@ -56,7 +56,7 @@ function parseRecords(text: string): CsvRecord[] {
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    ltrim: true,
+    trim: true,
     to: MAX_RECORD_COUNT + 1,
   });
   assertRowCount(records.length, MAX_RECORD_COUNT);
@@ -67,7 +67,7 @@ function parseRecords(text: string): CsvRecord[] {
 
 function assertRowCount(rowCount: number, maxCount: number): void {
   if (rowCount > maxCount) {
-    throw new ApiError('csv_too_many_rows', `The file has more than ${MAX_IMPORT_ROW_COUNT} rows. Split it.`);
+    throw new ApiError('csv_too_large', `The file has more than ${MAX_IMPORT_ROW_COUNT} rows. Split it.`);
   }
 }
 

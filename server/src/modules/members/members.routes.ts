@@ -3,6 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { listMembers } from './directory.service';
 import { createInvites, resendInvite } from './invites.service';
 import { updateMember } from './members.service';
+import { setOwnPhoto } from './photos.service';
 
 export const memberRoutes: Route[] = [
   defineRoute(memberEndpoints.listMembers, async ({ context, actor, query }) => ({
@@ -10,6 +11,9 @@ export const memberRoutes: Route[] = [
   })),
   defineRoute(memberEndpoints.updateMember, async ({ context, actor, params, body }) => ({
     member: await updateMember(context, actor, params.id, body),
+  })),
+  defineRoute(memberEndpoints.setOwnPhoto, async ({ context, actor, body }) => ({
+    member: await setOwnPhoto(context, actor, body.photoId),
   })),
   defineRoute(memberEndpoints.createInvites, async ({ context, actor, body }) => ({
     members: await createInvites(context, actor, body.invites),

@@ -14,6 +14,7 @@ import { type Executor, getFirstRow, runTransaction, type Transaction } from '..
 import { ApiError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { listAuditChanges, recordAuditEntry } from '../audit/audit.service';
+import { lockDirectory } from '../members/directory.service';
 import { type MemberRow, members } from '../members/members.tables';
 import { type WorkspaceRow, workspaces } from './workspaces.tables';
 
@@ -42,7 +43,8 @@ export function updateWorkspace(
   settings: Partial<WorkspaceSettings>,
 ): Promise<Workspace> {
   return runTransaction(context.db, async (tx) => {
-    const previous = await lockWorkspace(tx, actor.workspaceId);
+    // Members without a time zone of their own follow the workspace's, so this is a directory change.
+    const previous = await lockDirectory(context, tx, actor.workspaceId);
     const { name, defaultLanguage, timeZone } = { ...previous, ...settings };
     const changes = listAuditChanges(
       { name: previous.name, language: previous.defaultLanguage, timeZone: previous.timeZone },
