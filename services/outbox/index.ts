@@ -1,0 +1,8 @@
+export { createOutbox, isEntryDelivered, type Outbox } from './outbox';
+export type {
+  AttachmentUploader,
+  OutboxEntry,
+  OutgoingMessage,
+  PendingAttachment,
+  UploadOptions,
+} from './outbox-entry';

@@ -1,0 +1,6 @@
+import { random } from 'es-toolkit';
+
+/** Returns `delayMs` plus or minus half, so that devices do not all reach the server at the same moment. */
+export function addJitter(delayMs: number): number {
+  return delayMs * random(0.5, 1.5);
+}

@@ -1,0 +1,117 @@
+import { mapValues, noop, throttle } from 'es-toolkit';
+import type { Message } from '@/contract/messages';
+import { changedEvent } from '@/contract/realtime';
+import { membershipChangedEvent, patchEvents, type RoomPatch, SYNC_TOPIC, syncEvent } from '@/contract/sync';
+import {
+  combineSubscriptions,
+  isSocketConnected,
+  type SocketClient,
+  type Unsubscribe,
+} from '@/services/socket';
+import { coalesceCalls } from './coalesce-calls';
+import { compactRoom } from './compact-room';
+import { mergeMembership, mergeThreadReads } from './merge-rows';
+import { createReadMarkers, type ReadMarkers } from './read-markers';
+import type { RoomCache } from './room-cache';
+import { getRoomCursor } from './room-selectors';
+import type { RoomState } from './room-state';
+import { applyAcknowledgement, applyPatch, applySyncResponse, hasRevisionGap } from './sync-reducer';
+import { createSyncStore, type SyncStore, updateRoomState } from './sync-store';
+
+const CACHE_SAVE_INTERVAL_MS = 1000;
+/** A room that is not on screen is compacted when it exceeds this row count. */
+export const MAX_IDLE_ROOM_MESSAGE_COUNT = 300;
+const COMPACTED_MESSAGE_COUNT = 50;
+
+export type SyncEngine = Pick<ReadMarkers, 'markTimelineRead'> & {
+  store: SyncStore;
+  /** Subscribes to the socket and keeps the cache current. */
+  startEngine: () => Unsubscribe;
+  /** Restores the cache on the first call, then fetches all changes. Never rejects: the next call retries. */
+  syncRooms: () => Promise<void>;
+  /** Writes the cache now instead of at the next interval. */
+  saveCache: () => Promise<void>;
+  /** Merges the row that a send, edit, delete or pin returned. */
+  acceptMessage: (message: Message) => void;
+  /** Keeps the room's loaded history in memory until the returned function is called. */
+  retainRoom: (roomId: string) => Unsubscribe;
+};
+
+export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEngine {
+  const store = createSyncStore();
+  const { markTimelineRead, sendReadMarkers } = createReadMarkers(store, socket);
+  const retainedRoomIds: string[] = [];
+
+  // With storage full, the older values stay valid and the next start fetches the difference.
+  const saveCache = coalesceCalls(async () => {
+    const { rooms, status } = store.getState();
+    if (status !== 'restoring') await cache.saveRooms(rooms).catch(noop);
+  });
+
+  async function fetchChanges(): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      const cursors = mapValues(store.getState().rooms, getRoomCursor);
+      const response = await socket.emitEvent(syncEvent, { rooms: cursors });
+      store.setState(({ rooms }) => ({ rooms: applySyncResponse(rooms, response) }));
+      hasMore = response.more;
+    }
+  }
+
+  const syncRooms = coalesceCalls(async () => {
+    if (store.getState().status === 'restoring') {
+      store.setState({ rooms: await cache.loadRooms().catch(() => ({})), status: 'cached' });
+    }
+    if (!isSocketConnected(socket)) return;
+    try {
+      await fetchChanges();
+      store.setState({ status: 'synced' });
+      void sendReadMarkers();
+    } catch {
+      if (store.getState().status === 'cached') store.setState({ status: 'failed' });
+    }
+  });
+
+  function limitIdleRoom(state: RoomState): RoomState {
+    const isOverLimit = state.messages.length > MAX_IDLE_ROOM_MESSAGE_COUNT;
+    if (!isOverLimit || retainedRoomIds.includes(state.room.id)) return state;
+    return compactRoom(state, COMPACTED_MESSAGE_COUNT);
+  }
+
+  function handlePatch(patch: RoomPatch): void {
+    if (hasRevisionGap(store.getState().rooms[patch.roomId], patch)) void syncRooms();
+    else updateRoomState(store, patch.roomId, (state) => limitIdleRoom(applyPatch(state, patch)));
+  }
+
+  function startEngine(): Unsubscribe {
+    const scheduleSave = throttle(saveCache, CACHE_SAVE_INTERVAL_MS);
+    return combineSubscriptions(
+      store.subscribe(() => scheduleSave()),
+      scheduleSave.cancel,
+      ...Object.values(patchEvents).map((event) => socket.subscribeToEvent(event, handlePatch)),
+      socket.subscribeToEvent(changedEvent, ({ topic }) => {
+        if (topic === SYNC_TOPIC) void syncRooms();
+      }),
+      socket.subscribeToEvent(membershipChangedEvent, ({ membership, threadReads }) => {
+        updateRoomState(store, membership.roomId, (state) =>
+          mergeThreadReads(mergeMembership(state, membership), threadReads),
+        );
+      }),
+    );
+  }
+
+  return {
+    store,
+    startEngine,
+    syncRooms,
+    saveCache,
+    markTimelineRead,
+    acceptMessage(message) {
+      updateRoomState(store, message.roomId, (state) => applyAcknowledgement(state, message));
+    },
+    retainRoom(roomId) {
+      retainedRoomIds.push(roomId);
+      return () => void retainedRoomIds.splice(retainedRoomIds.indexOf(roomId), 1);
+    },
+  };
+}
