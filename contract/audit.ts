@@ -65,6 +65,7 @@ const auditFieldSchema = z.enum([
   'url',
   'clockIn',
   'clockOut',
+  'reason',
   'weeklyLimitMinutes',
   'breakMinutes',
 ]);

@@ -1,7 +1,10 @@
 import type { z } from 'zod';
 
 /** Who may call an endpoint. The server checks it before it reads the request body. */
-export type Access = 'public' | 'member' | 'admin';
+export type Access = 'public' | 'member' | 'admin' | 'apiKey';
+
+export const API_SCOPES = ['attendance:write', 'vacation:write', 'message:write'] as const;
+export type ApiScope = (typeof API_SCOPES)[number];
 
 /** One REST endpoint. The server's validation and the app's typed client both derive from it. */
 export type Endpoint = {
@@ -9,6 +12,8 @@ export type Endpoint = {
   /** An Express path. `params` describes its `:name` segments. */
   path: string;
   access: Access;
+  /** With `apiKey` access, the key must have at least one of these. */
+  scopes?: readonly ApiScope[];
   /** Whether the web app's file cookie may stand for the bearer token. Only for endpoints that read a file. */
   acceptsFileCookie?: true;
   /** The success status. Defaults to 200. */

@@ -39,6 +39,12 @@ export const ERROR_STATUS = {
   file_unavailable: 404,
   range_not_satisfiable: 416,
   emoticon_limit_reached: 409,
+
+  // Attendance and open API
+  not_clocked_in: 409,
+  attendance_managed_by_api: 409,
+  shift_limit_reached: 409,
+  api_key_limit_reached: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -1,8 +1,66 @@
+CREATE TYPE "public"."api_scope" AS ENUM('attendance:write', 'vacation:write', 'message:write');--> statement-breakpoint
+CREATE TYPE "public"."attendance_status" AS ENUM('working', 'away', 'vacation', 'off');--> statement-breakpoint
+CREATE TYPE "public"."clock_event_action" AS ENUM('in', 'out');--> statement-breakpoint
+CREATE TYPE "public"."record_source" AS ENUM('app', 'api');--> statement-breakpoint
+CREATE TYPE "public"."vacation_part" AS ENUM('full', 'am', 'pm');--> statement-breakpoint
 CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'standard', 'premium');--> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"hash" text NOT NULL,
+	"secret_suffix" text NOT NULL,
+	"scopes" "api_scope"[] NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "api_keys_hash_unique" UNIQUE("hash")
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_policies" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"weekly_limit_minutes" integer NOT NULL,
+	"daily_break_minutes" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"clock_in" timestamp (3) with time zone,
+	"clock_out" timestamp (3) with time zone,
+	"status" "attendance_status" NOT NULL,
+	"source" "record_source" NOT NULL,
+	"is_corrected" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "attendance_records_clock_out_follows_clock_in" CHECK ("attendance_records"."clock_out" is null or ("attendance_records"."clock_in" is not null and "attendance_records"."clock_out" >= "attendance_records"."clock_in"))
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_live_statuses" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"status" "attendance_status" DEFAULT 'off' NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"last_clock_action" "clock_event_action",
+	"last_clock_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "vacations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"kind" text NOT NULL,
+	"part" "vacation_part" NOT NULL,
+	"source" "record_source" NOT NULL,
+	CONSTRAINT "vacations_member_period_unique" UNIQUE("member_id","end_date","start_date","part"),
+	CONSTRAINT "vacations_end_follows_start" CHECK ("vacations"."end_date" >= "vacations"."start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"workspace_id" uuid NOT NULL,
@@ -126,6 +184,13 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_policies" ADD CONSTRAINT "attendance_policies_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_live_statuses" ADD CONSTRAINT "attendance_live_statuses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_live_statuses" ADD CONSTRAINT "attendance_live_statuses_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacations" ADD CONSTRAINT "vacations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -140,6 +205,10 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_head_id_members_id_fk" FOR
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "system_links" ADD CONSTRAINT "system_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "api_keys_workspace_index" ON "api_keys" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "attendance_records_member_date_index" ON "attendance_records" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "attendance_live_statuses_workspace_index" ON "attendance_live_statuses" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "attendance_live_statuses_expiry_index" ON "attendance_live_statuses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("workspace_id","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 import type { Endpoint } from '@/contract/endpoint';
 import type { Actor, ServerContext } from '../context';
 import { ApiError } from '../errors/api-error';
+import { type ApiKeyActor, authorizeApiKey } from '../modules/api-keys/api-key-authorization.service';
 import { authenticateSession, authenticateToken } from '../modules/auth/authentication.service';
 import { getFileCookieSessionId } from '../modules/auth/file-cookie';
 import { defineRateLimit } from '../rate-limits/rate-limit';
@@ -45,8 +46,9 @@ function getBearerToken(request: Request): string | undefined {
 export async function authorizeRequest(
   context: ServerContext,
   request: Request,
-  { access, acceptsFileCookie }: Endpoint,
-): Promise<Actor | undefined> {
+  { access, scopes = [], acceptsFileCookie }: Endpoint,
+): Promise<Actor | ApiKeyActor | undefined> {
+  if (access === 'apiKey') return authorizeApiKey(context, getBearerToken(request), scopes);
   if (access === 'public') {
     await addressRequestLimit.consumePoint(context, getClientAddress(request));
     return undefined;

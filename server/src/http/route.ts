@@ -1,8 +1,9 @@
 import type { Request, Response } from 'express';
 import type { Endpoint, EndpointResponse, ParsedEndpointInput } from '@/contract/endpoint';
 import type { Actor, ServerContext } from '../context';
+import type { ApiKeyActor } from '../modules/api-keys/api-key-authorization.service';
 
-type ActorByAccess = { public: undefined; member: Actor; admin: Actor };
+type ActorByAccess = { public: undefined; member: Actor; admin: Actor; apiKey: ApiKeyActor };
 
 export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
   context: ServerContext;

@@ -1,20 +1,26 @@
 import type { ServerModule } from '../server-module';
+import { apiKeysModule } from './api-keys/api-keys.module';
+import { attendanceModule } from './attendance/attendance.module';
 import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
 import { departmentsModule } from './departments/departments.module';
 import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
+import { openApiModule } from './open-api/open-api.module';
 import { systemLinksModule } from './system-links/system-links.module';
 import { workspacesModule } from './workspaces/workspaces.module';
 
 const modules: ServerModule[] = [
+  apiKeysModule,
+  attendanceModule,
   auditModule,
   authModule,
   departmentsModule,
   filesModule,
   memberImportModule,
   membersModule,
+  openApiModule,
   systemLinksModule,
   workspacesModule,
 ];

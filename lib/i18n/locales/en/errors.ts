@@ -36,4 +36,8 @@ export const errors = {
   csv_not_utf8: 'This file is not UTF-8 text. Save it as “CSV UTF-8” and choose it again.',
   csv_header_missing: 'The file needs a header row with the columns “email” and “name”.',
   csv_too_large: 'A file can have up to 10,000 rows and 5 MB. Split it into several files.',
+  not_clocked_in: 'Clock in first.',
+  attendance_managed_by_api: 'A company system keeps this record. Ask to have it changed there.',
+  shift_limit_reached: 'This day has too many shifts. Delete one first.',
+  api_key_limit_reached: 'There are too many API keys. Revoke one first.',
 } satisfies Record<ApiErrorCode, string>;

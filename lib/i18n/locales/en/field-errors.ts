@@ -16,4 +16,10 @@ export const fieldErrors = {
   invalid_instant: 'Enter a valid date and time.',
   invalid_time_zone: 'Choose a time zone such as Asia/Seoul.',
   invalid_code_format: 'Enter the six digits from the e-mail.',
+  before_start: 'The end must come after the start.',
+  in_future: 'This time hasn’t come yet.',
+  overlapping: 'This overlaps another entry.',
+  date_mismatch: 'This time is on a different date.',
+  conflicting: 'Fill in only one of these fields.',
+  unknown_member: 'No member matches this.',
 } satisfies Record<FieldErrorCode, string>;

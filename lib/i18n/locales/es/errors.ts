@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» y vuelve a elegirlo.',
   csv_header_missing: 'El archivo necesita una fila de encabezado con las columnas «email» y «name».',
   csv_too_large: 'Un archivo admite hasta 10 000 filas y 5 MB. Divídelo en varios.',
+  not_clocked_in: 'Primero registra la entrada.',
+  attendance_managed_by_api: 'Un sistema de la empresa gestiona este registro. Pide el cambio allí.',
+  shift_limit_reached: 'Este día tiene demasiados turnos. Elimina uno primero.',
+  api_key_limit_reached: 'Hay demasiadas claves de API. Revoca una primero.',
 };

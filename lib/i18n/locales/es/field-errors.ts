@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: 'Escribe una fecha y hora válidas.',
   invalid_time_zone: 'Elige una zona horaria como Europe/Madrid.',
   invalid_code_format: 'Escribe los seis dígitos del correo.',
+  before_start: 'El final debe ser posterior al inicio.',
+  in_future: 'Esta hora aún no ha llegado.',
+  overlapping: 'Se solapa con otro registro.',
+  date_mismatch: 'Esta hora corresponde a otra fecha.',
+  conflicting: 'Rellena solo uno de estos campos.',
+  unknown_member: 'Ningún miembro coincide.',
 };

@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: 'File ini bukan teks UTF-8. Simpan sebagai “CSV UTF-8”, lalu pilih lagi.',
   csv_header_missing: 'File harus memiliki baris judul dengan kolom “email” dan “name”.',
   csv_too_large: 'Satu file maksimal 10.000 baris dan 5 MB. Bagi menjadi beberapa file.',
+  not_clocked_in: 'Absen masuk terlebih dahulu.',
+  attendance_managed_by_api: 'Catatan ini dikelola sistem perusahaan. Minta perubahan di sana.',
+  shift_limit_reached: 'Sif pada hari ini terlalu banyak. Hapus salah satu dahulu.',
+  api_key_limit_reached: 'Kunci API terlalu banyak. Cabut salah satu dahulu.',
 };

@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: 'Masukkan tanggal dan waktu yang valid.',
   invalid_time_zone: 'Pilih zona waktu seperti Asia/Jakarta.',
   invalid_code_format: 'Masukkan enam angka dari email.',
+  before_start: 'Waktu selesai harus setelah waktu mulai.',
+  in_future: 'Waktu ini belum tiba.',
+  overlapping: 'Ini bertumpang tindih dengan catatan lain.',
+  date_mismatch: 'Waktu ini berada pada tanggal lain.',
+  conflicting: 'Isi salah satu kolom saja.',
+  unknown_member: 'Tidak ada anggota yang cocok.',
 };

@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: 'UTF-8のテキストではありません。「CSV UTF-8」形式で保存して選び直してください。',
   csv_header_missing: '「email」と「name」の列を含む見出し行が必要です。',
   csv_too_large: 'ファイルは10,000行、5 MBまでです。複数のファイルに分けてください。',
+  not_clocked_in: '先に出勤を記録してください。',
+  attendance_managed_by_api: 'この記録は社内システムで管理されています。そちらで変更を依頼してください。',
+  shift_limit_reached: 'この日の勤務記録が多すぎます。先に1件削除してください。',
+  api_key_limit_reached: 'APIキーが多すぎます。先に1つ無効にしてください。',
 };

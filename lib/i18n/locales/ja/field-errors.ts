@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: '正しい日時を入力してください。',
   invalid_time_zone: 'Asia/Tokyo などのタイムゾーンを選択してください。',
   invalid_code_format: 'メールに記載の6桁の数字を入力してください。',
+  before_start: '終了は開始より後にしてください。',
+  in_future: '未来の時刻は指定できません。',
+  overlapping: '他の記録と重なっています。',
+  date_mismatch: '時刻と日付が一致しません。',
+  conflicting: 'いずれか1つだけ入力してください。',
+  unknown_member: '該当するメンバーがいません。',
 };

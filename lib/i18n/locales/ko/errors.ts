@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: 'UTF-8 텍스트 파일이 아닙니다. ‘CSV UTF-8’ 형식으로 저장한 뒤 다시 선택하세요.',
   csv_header_missing: '파일에 ‘email’과 ‘name’ 열이 있는 머리글 행이 필요합니다.',
   csv_too_large: '파일은 최대 10,000행, 5MB까지 가능합니다. 여러 파일로 나누세요.',
+  not_clocked_in: '먼저 출근을 기록하세요.',
+  attendance_managed_by_api: '사내 시스템에서 관리하는 기록입니다. 해당 시스템에서 변경을 요청하세요.',
+  shift_limit_reached: '이 날짜의 근무 기록이 너무 많습니다. 먼저 하나를 삭제하세요.',
+  api_key_limit_reached: 'API 키가 너무 많습니다. 먼저 하나를 폐기하세요.',
 };

@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: '올바른 날짜와 시간을 입력하세요.',
   invalid_time_zone: 'Asia/Seoul 같은 시간대를 선택하세요.',
   invalid_code_format: '이메일로 받은 6자리 숫자를 입력하세요.',
+  before_start: '종료는 시작 이후여야 합니다.',
+  in_future: '아직 지나지 않은 시각입니다.',
+  overlapping: '다른 기록과 겹칩니다.',
+  date_mismatch: '날짜가 일치하지 않는 시각입니다.',
+  conflicting: '이 중 하나만 입력하세요.',
+  unknown_member: '일치하는 멤버가 없습니다.',
 };

@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: 'กรอกวันที่และเวลาให้ถูกต้อง',
   invalid_time_zone: 'เลือกเขตเวลา เช่น Asia/Bangkok',
   invalid_code_format: 'กรอกตัวเลข 6 หลักจากอีเมล',
+  before_start: 'เวลาสิ้นสุดต้องอยู่หลังเวลาเริ่มต้น',
+  in_future: 'ยังไม่ถึงเวลานี้',
+  overlapping: 'ซ้อนทับกับรายการอื่น',
+  date_mismatch: 'เวลานี้ไม่ตรงกับวันที่',
+  conflicting: 'กรอกเพียงช่องเดียวเท่านั้น',
+  unknown_member: 'ไม่พบสมาชิกที่ตรงกัน',
 };

@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: 'Tệp này không phải văn bản UTF-8. Hãy lưu dưới dạng “CSV UTF-8” rồi chọn lại.',
   csv_header_missing: 'Tệp cần có hàng tiêu đề với các cột “email” và “name”.',
   csv_too_large: 'Mỗi tệp có tối đa 10.000 hàng và 5 MB. Hãy chia thành nhiều tệp.',
+  not_clocked_in: 'Hãy chấm công vào trước.',
+  attendance_managed_by_api: 'Bản ghi này do hệ thống công ty quản lý. Hãy yêu cầu thay đổi tại đó.',
+  shift_limit_reached: 'Ngày này có quá nhiều ca. Hãy xóa bớt một ca.',
+  api_key_limit_reached: 'Có quá nhiều khóa API. Hãy thu hồi bớt một khóa.',
 };

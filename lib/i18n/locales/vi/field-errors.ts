@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: 'Hãy nhập ngày giờ hợp lệ.',
   invalid_time_zone: 'Hãy chọn múi giờ, ví dụ Asia/Ho_Chi_Minh.',
   invalid_code_format: 'Hãy nhập sáu chữ số trong email.',
+  before_start: 'Thời điểm kết thúc phải sau thời điểm bắt đầu.',
+  in_future: 'Không thể chọn thời điểm trong tương lai.',
+  overlapping: 'Bị trùng với một mục khác.',
+  date_mismatch: 'Thời điểm này thuộc một ngày khác.',
+  conflicting: 'Chỉ điền một trong các trường này.',
+  unknown_member: 'Không có thành viên phù hợp.',
 };

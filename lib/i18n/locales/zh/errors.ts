@@ -34,4 +34,8 @@ export const errors = {
   csv_not_utf8: '此文件不是 UTF-8 文本。请另存为“CSV UTF-8”后重新选择。',
   csv_header_missing: '文件需要包含“email”和“name”列的标题行。',
   csv_too_large: '文件最多 10,000 行、5 MB。请拆分为多个文件。',
+  not_clocked_in: '请先上班打卡。',
+  attendance_managed_by_api: '此记录由公司系统管理，请在该系统中申请修改。',
+  shift_limit_reached: '这一天的班次过多，请先删除一个。',
+  api_key_limit_reached: 'API 密钥过多，请先撤销一个。',
 };

@@ -14,4 +14,10 @@ export const fieldErrors = {
   invalid_instant: '请输入有效的日期和时间。',
   invalid_time_zone: '请选择时区，例如 Asia/Shanghai。',
   invalid_code_format: '请输入邮件中的 6 位数字。',
+  before_start: '结束必须晚于开始。',
+  in_future: '不能填写未来的时间。',
+  overlapping: '与其他记录重叠。',
+  date_mismatch: '时间与日期不一致。',
+  conflicting: '只需填写其中一项。',
+  unknown_member: '没有匹配的成员。',
 };
