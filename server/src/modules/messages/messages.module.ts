@@ -1,0 +1,10 @@
+import type { ServerModule } from '../../server-module';
+import { messageRoutes } from './messages.routes';
+import { messageSocketHandlers } from './messages.socket';
+import { getSendQueue } from './send-queue';
+
+export const messagesModule: ServerModule = {
+  routes: messageRoutes,
+  socketHandlers: messageSocketHandlers,
+  backgroundTasks: [(context) => getSendQueue(context).waitUntilIdle],
+};

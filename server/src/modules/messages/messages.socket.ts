@@ -1,0 +1,14 @@
+import { sendMessageEvent, toggleReactionEvent } from '@/contract/messages';
+import { defineSocketHandler, type SocketHandler } from '../../realtime/socket-handler';
+import { toggleReaction } from './message-changes.service';
+import { sendMessage } from './sending.service';
+
+export const messageSocketHandlers: SocketHandler[] = [
+  defineSocketHandler(sendMessageEvent, async ({ context, actor, payload }) => ({
+    message: await sendMessage(context, actor.memberId, payload),
+  })),
+  defineSocketHandler(toggleReactionEvent, async ({ context, actor, payload }) => {
+    await toggleReaction(context, actor.memberId, payload);
+    return {};
+  }),
+];

@@ -1,0 +1,44 @@
+import { type PresenceUpdate, presenceEvent } from '@/contract/presence';
+import type { EventPayload } from '@/contract/socket-event';
+import { definePerServer, type ServerContext } from '../../context';
+import { emitEvent } from '../../realtime/broadcast';
+
+/** Listing a mass reconnect to every device would cost the square of the workspace's size. */
+const MAX_ONLINE_UPDATES_PER_EVENT = 50;
+
+const getPendingUpdates = definePerServer(() => new Map<string, Map<string, PresenceUpdate>>());
+
+/** Merges `update` into the workspace's next `presence` event. Call after the commit. */
+export function queuePresenceUpdate(
+  context: ServerContext,
+  workspaceId: string,
+  update: PresenceUpdate,
+): void {
+  const updatesByWorkspaceId = getPendingUpdates(context);
+  const updateByMemberId = updatesByWorkspaceId.get(workspaceId) ?? new Map<string, PresenceUpdate>();
+  updateByMemberId.set(update.memberId, { ...updateByMemberId.get(update.memberId), ...update });
+  updatesByWorkspaceId.set(workspaceId, updateByMemberId);
+}
+
+function buildPayload(updates: PresenceUpdate[]): EventPayload<typeof presenceEvent> {
+  const onlineUpdateCount = updates.filter(({ isOnline }) => isOnline !== undefined).length;
+  if (onlineUpdateCount <= MAX_ONLINE_UPDATES_PER_EVENT) return { updates };
+  const otherUpdates = updates.flatMap(({ memberId, isOnline, ...otherFields }) =>
+    Object.keys(otherFields).length === 0 ? [] : [{ memberId, ...otherFields }],
+  );
+  return { updates: otherUpdates, isOnlineStale: true };
+}
+
+export function emitPresenceUpdates(context: ServerContext): void {
+  const updatesByWorkspaceId = getPendingUpdates(context);
+  for (const [workspaceId, updateByMemberId] of updatesByWorkspaceId) {
+    emitEvent(
+      context,
+      'workspace',
+      [workspaceId],
+      presenceEvent,
+      buildPayload([...updateByMemberId.values()]),
+    );
+  }
+  updatesByWorkspaceId.clear();
+}

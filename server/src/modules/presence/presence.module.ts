@@ -1,0 +1,33 @@
+import { presenceSnapshotEvent, sendTypingEvent } from '@/contract/presence';
+import { defineSubscription } from '../../events/domain-events';
+import { socketConnectedEvent, socketDisconnectedEvent } from '../../realtime/socket-events';
+import { defineSocketHandler } from '../../realtime/socket-handler';
+import type { ServerModule } from '../../server-module';
+import { adjustSocketCount, listOnlineMemberIds } from './online.service';
+import { startPresence } from './presence-task';
+import { relayTyping } from './typing.service';
+
+export const presenceModule: ServerModule = {
+  socketHandlers: [
+    defineSocketHandler(presenceSnapshotEvent, async ({ context, actor, payload }) => ({
+      onlineMemberIds: await listOnlineMemberIds(context.db, actor.workspaceId, payload.memberIds),
+    })),
+    defineSocketHandler(sendTypingEvent, async ({ context, actor, payload }) => {
+      await relayTyping(context, {
+        roomId: payload.roomId,
+        parentId: payload.parentId ?? null,
+        memberId: actor.memberId,
+      });
+      return {};
+    }),
+  ],
+  subscriptions: [
+    defineSubscription(socketConnectedEvent, (context, { data }) =>
+      adjustSocketCount(context, data.actor.memberId, 1),
+    ),
+    defineSubscription(socketDisconnectedEvent, (context, { data }) =>
+      adjustSocketCount(context, data.actor.memberId, -1),
+    ),
+  ],
+  backgroundTasks: [startPresence],
+};

@@ -1,0 +1,91 @@
+import { uniq } from 'es-toolkit';
+import { changedEvent } from '@/contract/realtime';
+import { CHANNELS_TOPIC } from '@/contract/rooms';
+import { type PatchEvent, patchEvents, SYNC_TOPIC } from '@/contract/sync';
+import type { ServerContext } from '../../context';
+import { runTransaction, type Transaction } from '../../db/database';
+import { createNotFoundError } from '../../errors/api-error';
+import { publishDomainEvent } from '../../events/domain-events';
+import { emitEvent } from '../../realtime/broadcast';
+import { publishChange } from '../../realtime/change-notices';
+import { insertMessageTargets } from '../messages/message-targets';
+import { getMemberIdsByRoomId, lockRoomRows, readReceiptPatch, saveRooms } from './room-store';
+import { RoomWriter } from './room-writer';
+import { type RoomChange, roomsChangedEvent } from './rooms.events';
+
+/** The locked rooms by id. A room that does not exist is absent. */
+export type RoomWriters = Map<string, RoomWriter>;
+
+/** The event that carries the patches, or `deferred` to leave them for the room's next broadcast. */
+type Publication = PatchEvent | 'deferred';
+
+export function getWriter(writers: RoomWriters, roomId: string): RoomWriter {
+  const writer = writers.get(roomId);
+  if (!writer) throw createNotFoundError('Room');
+  return writer;
+}
+
+async function lockRooms(context: ServerContext, tx: Transaction, roomIds: string[]): Promise<RoomWriter[]> {
+  const rows = await lockRoomRows(tx, roomIds);
+  const memberIdsByRoomId = await getMemberIdsByRoomId(tx, roomIds);
+  const timestamp = context.clock.now().toISOString();
+  return rows.map((room) => new RoomWriter(tx, room, new Set(memberIdsByRoomId.get(room.id)), timestamp));
+}
+
+/** Deferred receipts go out ahead of any other patch of the room, or devices would see a gap. */
+async function releaseReceipts(context: ServerContext, { tx, room, memberIds }: RoomWriter): Promise<void> {
+  const patch = await readReceiptPatch(tx, room);
+  tx.afterCommit(() => emitEvent(context, 'member', [...memberIds], patchEvents.receiptRead, patch));
+}
+
+function publishChanges(context: ServerContext, event: PatchEvent, changes: RoomChange[]): void {
+  for (const { patch, recipientIds, removedMemberIds } of changes) {
+    emitEvent(context, 'member', recipientIds, event, patch);
+    emitEvent(context, 'member', removedMemberIds, changedEvent, { topic: SYNC_TOPIC });
+    if (patch.room?.isPublic) publishChange(context, 'workspace', patch.room.workspaceId, CHANNELS_TOPIC);
+  }
+  if (changes.length > 0) void publishDomainEvent(context, roomsChangedEvent, changes);
+}
+
+/**
+ * The only write path for rooms: locks `roomIds`, runs `operation`, saves, and publishes after `tx` commits.
+ * The lock makes revision order equal commit order on any number of nodes.
+ */
+export async function changeRooms<Result>(
+  context: ServerContext,
+  tx: Transaction,
+  roomIds: string[],
+  operation: (writers: RoomWriters) => Promise<Result>,
+  publication: Publication = patchEvents.roomChanged,
+): Promise<Result> {
+  const writers = await lockRooms(context, tx, uniq(roomIds));
+  const listUnpublished = (): RoomWriter[] => writers.filter(({ room }) => room.publishedRev < room.rev);
+  if (publication !== 'deferred') {
+    for (const writer of listUnpublished()) await releaseReceipts(context, writer);
+  }
+
+  const result = await operation(new Map(writers.map((writer) => [writer.room.id, writer])));
+
+  const changedRooms = listUnpublished().map(({ room }) => room);
+  if (publication !== 'deferred') {
+    for (const room of changedRooms) room.publishedRev = room.rev;
+    const changes = writers.filter((writer) => writer.hasChanges()).map((writer) => writer.buildChange());
+    tx.afterCommit(() => publishChanges(context, publication, changes));
+  }
+  const newMessages = writers.flatMap((writer) => writer.newMessages);
+  await saveRooms(tx, changedRooms, newMessages);
+  await insertMessageTargets(tx, newMessages);
+  return result;
+}
+
+/** Changes one room in its own transaction. `operation` checks access, with `writer.assertMember` for a member. */
+export function changeRoom<Result>(
+  context: ServerContext,
+  roomId: string,
+  operation: (writer: RoomWriter) => Promise<Result>,
+  publication?: Publication,
+): Promise<Result> {
+  return runTransaction(context.db, (tx) =>
+    changeRooms(context, tx, [roomId], (writers) => operation(getWriter(writers, roomId)), publication),
+  );
+}
