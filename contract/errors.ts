@@ -33,6 +33,13 @@ export const ERROR_STATUS = {
   csv_header_missing: 400,
   csv_too_large: 413,
 
+  // Chat
+  room_archived: 409,
+  recipient_deactivated: 409,
+  message_deleted: 409,
+  pin_limit_reached: 409,
+  reaction_limit_reached: 409,
+
   // Files
   file_too_large: 413,
   storage_limit_reached: 413,

@@ -12,6 +12,7 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
+import { fileSummarySchema } from './files';
 import { defineClientEvent } from './socket-event';
 import { systemEventSchema } from './system-events';
 
@@ -23,17 +24,6 @@ export const MAX_EMOJIS_PER_MESSAGE = 50;
 export const MAX_PINS_PER_ROOM = 100;
 
 export const MESSAGE_KINDS = ['text', 'emoticon', 'file', 'system', 'integration'] as const;
-
-export const fileSummarySchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  mime: z.string(),
-  sizeBytes: counterSchema,
-  width: counterSchema.nullable(),
-  height: counterSchema.nullable(),
-  hasPreview: z.boolean(),
-});
-export type FileSummary = z.infer<typeof fileSummarySchema>;
 
 export const reactionSchema = z.object({ emoji: z.string(), memberIds: z.array(idSchema) });
 export type Reaction = z.infer<typeof reactionSchema>;

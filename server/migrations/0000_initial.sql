@@ -6,6 +6,9 @@ CREATE TYPE "public"."vacation_part" AS ENUM('full', 'am', 'pm');--> statement-b
 CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('text', 'emoticon', 'file', 'system', 'integration');--> statement-breakpoint
+CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'muted');--> statement-breakpoint
+CREATE TYPE "public"."room_type" AS ENUM('direct', 'group', 'channel');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'standard', 'premium');--> statement-breakpoint
 CREATE TABLE "api_keys" (
@@ -158,6 +161,109 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_email_lower_case" CHECK ("members"."email" = lower("members"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "message_targets" (
+	"ordinal" bigint NOT NULL,
+	"target_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	CONSTRAINT "message_targets_target_id_ordinal_pk" PRIMARY KEY("target_id","ordinal")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"room_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"rev" bigint NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"sender_label" text,
+	"parent_id" uuid,
+	"kind" "message_kind" NOT NULL,
+	"body" text NOT NULL,
+	"file_id" uuid,
+	"file" jsonb,
+	"emoticon_ref" text,
+	"system_event" jsonb,
+	"is_forwarded" boolean DEFAULT false NOT NULL,
+	"reactions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"last_reply" jsonb,
+	"pinned_at" timestamp (3) with time zone,
+	"edited_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_ordinal_unique" UNIQUE("ordinal"),
+	CONSTRAINT "messages_room_seq_unique" UNIQUE("room_id","seq"),
+	CONSTRAINT "messages_client_id_unique" UNIQUE NULLS NOT DISTINCT("client_id","room_id","sender_id"),
+	CONSTRAINT "messages_deleted_is_empty" CHECK ("messages"."deleted_at" is null or ("messages"."body" = '' and num_nonnulls("messages"."file_id", "messages"."file", "messages"."emoticon_ref") = 0))
+);
+--> statement-breakpoint
+CREATE TABLE "thread_followers" (
+	"parent_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"since_seq" bigint NOT NULL,
+	CONSTRAINT "thread_followers_parent_id_member_id_pk" PRIMARY KEY("parent_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thread_reads" (
+	"parent_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"last_read_seq" bigint NOT NULL,
+	"membership_rev" bigint NOT NULL,
+	CONSTRAINT "thread_reads_parent_id_member_id_pk" PRIMARY KEY("parent_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "online_members" (
+	"member_id" uuid NOT NULL,
+	"node_id" uuid NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	CONSTRAINT "online_members_member_id_node_id_pk" PRIMARY KEY("member_id","node_id")
+);
+--> statement-breakpoint
+CREATE TABLE "presence_nodes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"room_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"has_left" boolean DEFAULT false NOT NULL,
+	"joined_seq" bigint NOT NULL,
+	"last_read_seq" bigint NOT NULL,
+	"notification_level" "notification_level" DEFAULT 'all' NOT NULL,
+	"is_favorite" boolean DEFAULT false NOT NULL,
+	"rev" bigint NOT NULL,
+	"membership_rev" bigint DEFAULT 1 NOT NULL,
+	CONSTRAINT "room_members_room_id_member_id_pk" PRIMARY KEY("room_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"type" "room_type" NOT NULL,
+	"name" text,
+	"topic" text,
+	"is_public" boolean DEFAULT false NOT NULL,
+	"created_by" uuid NOT NULL,
+	"manager_id" uuid,
+	"archived" boolean DEFAULT false NOT NULL,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"is_large" boolean DEFAULT false NOT NULL,
+	"direct_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"last_seq" bigint DEFAULT 0 NOT NULL,
+	"rev" bigint DEFAULT 0 NOT NULL,
+	"details_rev" bigint DEFAULT 0 NOT NULL,
+	"published_rev" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "rooms_direct_key_unique" UNIQUE("direct_key"),
+	CONSTRAINT "rooms_direct_has_key" CHECK (("rooms"."type" = 'direct') = ("rooms"."direct_key" is not null)),
+	CONSTRAINT "rooms_public_is_channel" CHECK (not "rooms"."is_public" or "rooms"."type" = 'channel')
+);
+--> statement-breakpoint
 CREATE TABLE "system_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -204,6 +310,22 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_f
 ALTER TABLE "departments" ADD CONSTRAINT "departments_head_id_members_id_fk" FOREIGN KEY ("head_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_department_id_departments_id_fk" FOREIGN KEY ("department_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_targets" ADD CONSTRAINT "message_targets_ordinal_messages_ordinal_fk" FOREIGN KEY ("ordinal") REFERENCES "public"."messages"("ordinal") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_followers" ADD CONSTRAINT "thread_followers_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_followers" ADD CONSTRAINT "thread_followers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "online_members" ADD CONSTRAINT "online_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "online_members" ADD CONSTRAINT "online_members_node_id_presence_nodes_id_fk" FOREIGN KEY ("node_id") REFERENCES "public"."presence_nodes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "system_links" ADD CONSTRAINT "system_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "api_keys_workspace_index" ON "api_keys" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "attendance_records_member_date_index" ON "attendance_records" USING btree ("member_id","date");--> statement-breakpoint
@@ -222,4 +344,15 @@ CREATE INDEX "departments_parent_index" ON "departments" USING btree ("parent_id
 CREATE INDEX "departments_head_index" ON "departments" USING btree ("head_id");--> statement-breakpoint
 CREATE INDEX "members_workspace_rev_index" ON "members" USING btree ("workspace_id","rev");--> statement-breakpoint
 CREATE INDEX "members_department_index" ON "members" USING btree ("department_id");--> statement-breakpoint
+CREATE INDEX "message_targets_ordinal_index" ON "message_targets" USING btree ("ordinal");--> statement-breakpoint
+CREATE INDEX "message_targets_room_index" ON "message_targets" USING btree ("target_id","room_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_room_rev_index" ON "messages" USING btree ("room_id","rev");--> statement-breakpoint
+CREATE INDEX "messages_top_level_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."parent_id" is null;--> statement-breakpoint
+CREATE INDEX "messages_thread_index" ON "messages" USING btree ("parent_id","seq") WHERE "messages"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","pinned_at") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_room_file_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."file_id" is not null;--> statement-breakpoint
+CREATE INDEX "thread_reads_membership_index" ON "thread_reads" USING btree ("member_id","room_id","membership_rev");--> statement-breakpoint
+CREATE INDEX "online_members_workspace_index" ON "online_members" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "room_members_member_index" ON "room_members" USING btree ("member_id","room_id");--> statement-breakpoint
+CREATE INDEX "rooms_public_name_index" ON "rooms" USING btree ("workspace_id",lower("name"),"id") WHERE "rooms"."is_public";--> statement-breakpoint
 CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");

@@ -7,7 +7,12 @@ import { departmentsModule } from './departments/departments.module';
 import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
+import { messagesModule } from './messages/messages.module';
 import { openApiModule } from './open-api/open-api.module';
+import { presenceModule } from './presence/presence.module';
+import { receiptsModule } from './receipts/receipts.module';
+import { roomsModule } from './rooms/rooms.module';
+import { syncModule } from './sync/sync.module';
 import { systemLinksModule } from './system-links/system-links.module';
 import { workspacesModule } from './workspaces/workspaces.module';
 
@@ -20,7 +25,12 @@ const modules: ServerModule[] = [
   filesModule,
   memberImportModule,
   membersModule,
+  messagesModule,
   openApiModule,
+  presenceModule,
+  receiptsModule,
+  roomsModule,
+  syncModule,
   systemLinksModule,
   workspacesModule,
 ];

@@ -40,4 +40,9 @@ export const errors = {
   attendance_managed_by_api: 'A company system keeps this record. Ask to have it changed there.',
   shift_limit_reached: 'This day has too many shifts. Delete one first.',
   api_key_limit_reached: 'There are too many API keys. Revoke one first.',
+  room_archived: 'This room is archived and read-only.',
+  recipient_deactivated: 'This person has left the workspace.',
+  message_deleted: 'This message was deleted.',
+  pin_limit_reached: 'This room has too many pinned messages. Unpin one first.',
+  reaction_limit_reached: 'This message can’t take any more kinds of reaction.',
 } satisfies Record<ApiErrorCode, string>;

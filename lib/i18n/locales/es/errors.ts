@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: 'Un sistema de la empresa gestiona este registro. Pide el cambio allí.',
   shift_limit_reached: 'Este día tiene demasiados turnos. Elimina uno primero.',
   api_key_limit_reached: 'Hay demasiadas claves de API. Revoca una primero.',
+  room_archived: 'Esta sala está archivada y es de solo lectura.',
+  recipient_deactivated: 'Esta persona ya no está en el espacio de trabajo.',
+  message_deleted: 'Este mensaje se eliminó.',
+  pin_limit_reached: 'Esta sala tiene demasiados mensajes fijados. Desfija uno primero.',
+  reaction_limit_reached: 'Este mensaje no admite más tipos de reacción.',
 };

@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: 'Catatan ini dikelola sistem perusahaan. Minta perubahan di sana.',
   shift_limit_reached: 'Sif pada hari ini terlalu banyak. Hapus salah satu dahulu.',
   api_key_limit_reached: 'Kunci API terlalu banyak. Cabut salah satu dahulu.',
+  room_archived: 'Ruang ini sudah diarsipkan dan hanya dapat dibaca.',
+  recipient_deactivated: 'Orang ini sudah keluar dari ruang kerja.',
+  message_deleted: 'Pesan ini telah dihapus.',
+  pin_limit_reached: 'Pesan yang disematkan sudah terlalu banyak. Lepas salah satunya dulu.',
+  reaction_limit_reached: 'Pesan ini tidak dapat menerima jenis reaksi lain lagi.',
 };

@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: 'この記録は社内システムで管理されています。そちらで変更を依頼してください。',
   shift_limit_reached: 'この日の勤務記録が多すぎます。先に1件削除してください。',
   api_key_limit_reached: 'APIキーが多すぎます。先に1つ無効にしてください。',
+  room_archived: 'このルームはアーカイブ済みのため、閲覧のみ可能です。',
+  recipient_deactivated: 'このメンバーはワークスペースを退出しました。',
+  message_deleted: 'このメッセージは削除されました。',
+  pin_limit_reached: 'ピン留めの上限に達しました。先にどれかを解除してください。',
+  reaction_limit_reached: 'このメッセージには、これ以上の種類のリアクションを追加できません。',
 };

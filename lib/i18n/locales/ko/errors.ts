@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: '사내 시스템에서 관리하는 기록입니다. 해당 시스템에서 변경을 요청하세요.',
   shift_limit_reached: '이 날짜의 근무 기록이 너무 많습니다. 먼저 하나를 삭제하세요.',
   api_key_limit_reached: 'API 키가 너무 많습니다. 먼저 하나를 폐기하세요.',
+  room_archived: '보관된 채팅방은 읽기만 할 수 있습니다.',
+  recipient_deactivated: '워크스페이스를 떠난 멤버입니다.',
+  message_deleted: '삭제된 메시지입니다.',
+  pin_limit_reached: '고정된 메시지가 너무 많습니다. 먼저 하나를 고정 해제하세요.',
+  reaction_limit_reached: '이 메시지에는 새로운 종류의 반응을 더 추가할 수 없습니다.',
 };

@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: 'Bản ghi này do hệ thống công ty quản lý. Hãy yêu cầu thay đổi tại đó.',
   shift_limit_reached: 'Ngày này có quá nhiều ca. Hãy xóa bớt một ca.',
   api_key_limit_reached: 'Có quá nhiều khóa API. Hãy thu hồi bớt một khóa.',
+  room_archived: 'Phòng này đã được lưu trữ và chỉ có thể xem.',
+  recipient_deactivated: 'Người này đã rời không gian làm việc.',
+  message_deleted: 'Tin nhắn này đã bị xóa.',
+  pin_limit_reached: 'Phòng này đã ghim quá nhiều tin nhắn. Hãy bỏ ghim một tin trước.',
+  reaction_limit_reached: 'Không thể thêm loại cảm xúc khác vào tin nhắn này.',
 };

@@ -38,4 +38,9 @@ export const errors = {
   attendance_managed_by_api: '此记录由公司系统管理，请在该系统中申请修改。',
   shift_limit_reached: '这一天的班次过多，请先删除一个。',
   api_key_limit_reached: 'API 密钥过多，请先撤销一个。',
+  room_archived: '此聊天已归档，只能查看。',
+  recipient_deactivated: '该成员已离开工作区。',
+  message_deleted: '此消息已被删除。',
+  pin_limit_reached: '置顶消息已达上限，请先取消一条。',
+  reaction_limit_reached: '此消息的表情回应种类已达上限。',
 };

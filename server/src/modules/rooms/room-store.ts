@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { snakeCase } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import type { RoomPatch } from '@/contract/sync';
