@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { OverlayProvider } from '@/components/ui';
+import { useDirectoryQuery } from '@/lib/hooks/query/members';
+
+function DirectorySync(): null {
+  useDirectoryQuery();
+  return null;
+}
+
+/** Mounted once for each signed-in member. `OverlayProvider` stays innermost, so sheets can read the others. */
+export function SignedInProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <OverlayProvider>
+      <DirectorySync />
+      {children}
+    </OverlayProvider>
+  );
+}

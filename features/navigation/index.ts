@@ -1,0 +1,9 @@
+export { HomeRedirect } from './components/HomeRedirect';
+export { RootLayout } from './layouts/RootLayout';
+export { SignedInLayout } from './layouts/SignedInLayout';
+export { SignedOutLayout } from './layouts/SignedOutLayout';
+export { StackLayout } from './layouts/StackLayout';
+export { TabsLayout } from './layouts/TabsLayout';
+export { CrashScreen } from './screens/CrashScreen';
+export { MoreScreen } from './screens/MoreScreen';
+export { NotFoundScreen } from './screens/NotFoundScreen';

@@ -1,0 +1,30 @@
+import { type Href, Redirect, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { SignedInProviders } from '@/components/app-root/SignedInProviders';
+import { useSession } from '@/lib/hooks/useSession';
+import { DrawerNavigator } from '../components/DrawerNavigator';
+
+function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }): ReactNode {
+  const next = useUnstableGlobalHref();
+  // The current address changes as the redirect proceeds.
+  const [href] = useState<Href>({
+    pathname: '/sign-in',
+    params: shouldReturn && next !== '/' ? { next } : {},
+  });
+  return <Redirect href={href} />;
+}
+
+export function SignedInLayout(): ReactNode {
+  const memberId = useSession((state) => state.member?.id);
+  const hasExpired = useSession((state) => state.endReason === 'expired');
+  const [memberIdAtMount] = useState(memberId);
+
+  if (!memberIdAtMount) return <SignInRedirect shouldReturn />;
+  // A workspace switch also leaves through the sign-in route, which discards the old member's screens.
+  if (memberId !== memberIdAtMount) return <SignInRedirect shouldReturn={hasExpired} />;
+  return (
+    <SignedInProviders>
+      <DrawerNavigator />
+    </SignedInProviders>
+  );
+}

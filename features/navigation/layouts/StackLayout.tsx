@@ -1,0 +1,25 @@
+import { useNavigationState } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useIsWide } from '@/theme';
+
+const MAX_MOUNTED_SCREEN_COUNT = 3;
+
+/** The sidebar only ever pushes, which keeps the browser's history right, so old screens are unmounted. */
+function RecentScreen({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  const isOld = useNavigationState(({ routes }) =>
+    routes.slice(0, -MAX_MOUNTED_SCREEN_COUNT).some(({ key }) => key === routeKey),
+  );
+  return isWide && isOld ? null : children;
+}
+
+export function StackLayout(): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+      screenLayout={({ route, children }) => <RecentScreen routeKey={route.key}>{children}</RecentScreen>}
+    />
+  );
+}

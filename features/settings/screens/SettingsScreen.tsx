@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '@/components/layout';
+import { ListRow, Panel, SectionTitle } from '@/components/ui';
+import { useCurrentMember, useSession } from '@/lib/hooks/useSession';
+import { spacing } from '@/theme';
+import { AppearanceRow } from '../components/AppearanceRow';
+import { LanguageRow } from '../components/LanguageRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+  const serverUrl = useSession((state) => state.serverUrl);
+
+  return (
+    <Screen
+      header={<Header title={t('destinations.settings')} leading="backOnPhone" backHref="/more" />}
+      isScrollable
+    >
+      <SectionTitle>{t('settings.preferences')}</SectionTitle>
+      <Panel padding={spacing.xs}>
+        <LanguageRow />
+        <AppearanceRow />
+      </Panel>
+      <SectionTitle>{t('navigation.account')}</SectionTitle>
+      <Panel padding={spacing.xs}>
+        <ListRow icon="mail-outline" title={t('settings.signedInAs')} subtitle={member.email} />
+        <ListRow icon="server-outline" title={t('settings.server')} subtitle={serverUrl} />
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { type ComponentType, createContext, use } from 'react';
+
+/** What an entry point hands to `startApp`. */
+export interface AppServices {
+  /** Rendered below the e-mail form on the sign-in screen. */
+  SignInFooter?: ComponentType<{ serverUrl: string }>;
+}
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = use(AppServicesContext);
+  if (!services) throw new Error('useAppServices requires an AppServicesContext provider.');
+  return services;
+}

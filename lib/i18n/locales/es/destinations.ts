@@ -1,0 +1,14 @@
+export const destinations = {
+  chats: 'Chats',
+  org: 'Equipo',
+  workboard: 'Tablón',
+  more: 'Más',
+  todos: 'Tareas',
+  attendance: 'Asistencia',
+  assistant: 'Asistente',
+  systems: 'Sistemas internos',
+  integrations: 'Integraciones',
+  usage: 'Uso del plan',
+  settings: 'Ajustes',
+  admin: 'Administración',
+};

@@ -1,0 +1,16 @@
+export const navigation = {
+  mainMenu: 'メインメニュー',
+  account: 'アカウント',
+  myProfile: 'マイプロフィール',
+  switchWorkspace: '{{name}}に切り替え',
+  signOut: 'ログアウト',
+  signOutTitle: 'Madangからログアウトしますか？',
+  signOutMessage: 'この端末の下書きと未送信のメッセージは削除されます。送信済みの内容は残ります。',
+  notFoundTitle: 'ページが見つかりません',
+  notFoundMessage: 'リンクが間違っているか、古くなっている可能性があります。',
+  goHome: 'チャットへ移動',
+  crashTitle: '画面を表示できませんでした',
+  crashMessage: '再読み込みしてください。下書きと未送信のメッセージは保持されます。',
+  reload: '再読み込み',
+  updateReady: 'Madangの新しいバージョンを利用できます。',
+};

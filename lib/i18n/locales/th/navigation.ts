@@ -1,0 +1,16 @@
+export const navigation = {
+  mainMenu: 'เมนูหลัก',
+  account: 'บัญชี',
+  myProfile: 'โปรไฟล์ของฉัน',
+  switchWorkspace: 'สลับไปที่ {{name}}',
+  signOut: 'ออกจากระบบ',
+  signOutTitle: 'ออกจากระบบ Madang ไหม',
+  signOutMessage: 'ฉบับร่างและข้อความที่ยังไม่ได้ส่งในอุปกรณ์นี้จะถูกลบ ส่วนที่ส่งแล้วจะยังอยู่',
+  notFoundTitle: 'ไม่พบหน้านี้',
+  notFoundMessage: 'ลิงก์อาจพิมพ์ผิดหรือหมดอายุแล้ว',
+  goHome: 'ไปที่แชท',
+  crashTitle: 'แสดงหน้าจอนี้ไม่ได้',
+  crashMessage: 'โหลดใหม่เพื่อใช้งานต่อ ฉบับร่างและข้อความที่ยังไม่ได้ส่งจะยังอยู่',
+  reload: 'โหลดใหม่',
+  updateReady: 'Madang เวอร์ชันใหม่พร้อมใช้งานแล้ว',
+};

@@ -1,0 +1,16 @@
+export const navigation = {
+  mainMenu: '主菜单',
+  account: '账号',
+  myProfile: '我的资料',
+  switchWorkspace: '切换到 {{name}}',
+  signOut: '退出登录',
+  signOutTitle: '要退出 Madang 吗？',
+  signOutMessage: '此设备上的草稿和未发送的消息将被删除，已发送的内容会保留。',
+  notFoundTitle: '页面不存在',
+  notFoundMessage: '链接可能有误或已失效。',
+  goHome: '前往聊天',
+  crashTitle: '无法显示此页面',
+  crashMessage: '请重新加载。草稿和未发送的消息会保留。',
+  reload: '重新加载',
+  updateReady: 'Madang 新版本已就绪。',
+};

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { getFieldErrorCode } from '@/contract/field-errors';
+
+// An entry point imports this first: without `jitless`, defining a schema probes for `eval`, which the
+// page's content security policy reports as a violation.
+z.config({ customError: getFieldErrorCode, jitless: true });

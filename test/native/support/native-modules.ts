@@ -1,0 +1,30 @@
+// Each library's own Jest implementation replaces its native code.
+import 'react-native-gesture-handler/jestSetup';
+import '@/lib/validation-setup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// jest-expo's versions of these two return `undefined` from every call.
+jest.mock('expo-secure-store', () => {
+  const storage = jest.requireActual('../../fakes/memory-device-storage').createMemoryDeviceStorage();
+  return {
+    getItemAsync: storage.getItem,
+    setItemAsync: storage.setItem,
+    deleteItemAsync: storage.removeItem,
+  };
+});
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
