@@ -1,11 +1,14 @@
-import { type Href, Redirect, useUnstableGlobalHref } from 'expo-router';
+import { type Href, Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
 import { useSession } from '@/lib/hooks/useSession';
 import { DrawerNavigator } from '../components/DrawerNavigator';
 
 function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }): ReactNode {
-  const next = useUnstableGlobalHref();
+  // The global href starts with the web app's base path, so only its query is used.
+  const [, query] = useUnstableGlobalHref().split('?');
+  const pathname = usePathname();
+  const next = query ? `${pathname}?${query}` : pathname;
   // The current address changes as the redirect proceeds.
   const [href] = useState<Href>({
     pathname: '/sign-in',

@@ -1,3 +1,4 @@
+export { auth } from './auth';
 export { common } from './common';
 export { destinations } from './destinations';
 export { errors } from './errors';
