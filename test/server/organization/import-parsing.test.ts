@@ -24,6 +24,7 @@ test.each([
   ["Excel's sep= line", `sep=;\n${HEADER}\n${ROW}`.replaceAll(',', ';')],
   ['a title above the header', `Staff list, March\n\n${HEADER}\n${ROW}`],
   ['empty rows', `${HEADER}\n\n,,,\n${ROW}\n , , , \n`],
+  ['a row of dashes', `${HEADER}\n-----,-----\n${ROW}`],
   ['a repeated header', `${HEADER}\n${HEADER}\n${ROW}`],
   ['a repeated row', `${HEADER}\n${ROW}\n${ROW}`],
   ['a delimiter after every row', `${HEADER}\n${ROW},`],

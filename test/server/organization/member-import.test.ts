@@ -60,6 +60,14 @@ describe('on the standard plan', () => {
     expect(await listDepartmentPaths(admin)).toEqual(['SALES', 'SALES / Hanoi', 'Product']);
   });
 
+  test('spellings of one department name give one department', async () => {
+    const rows = ['Finance', 'finance', 'Finance.', 'Ｆｉｎａｎｃｅ'].map(
+      (name) => `${generateEmail()},Kim,${name}`,
+    );
+    const result = await importCsv(await createAdmin(server), ['email,name,department', ...rows].join('\n'));
+    expect(result.newDepartments).toEqual(['Finance']);
+  });
+
   test('a path matches an existing department whose name has a slash', async () => {
     const admin = await createAdmin(server);
     const { id } = await createDepartment(admin, 'UI/UX');

@@ -4,9 +4,9 @@ import { type Department, MAX_DEPARTMENT_COUNT, MAX_DEPARTMENT_DEPTH } from '@/c
 import { ApiError } from '../../errors/api-error';
 import { assertDepartmentExists } from './department-tree.service';
 
-/** Two names with the same key are the same department name. */
+/** Names that differ only in letter case, width, spacing, apostrophe style or a final period share a key. */
 export function getNameKey(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/\.$/, '');
 }
 
 function getSubtreeHeight(tree: DepartmentTree, departmentId: string): number {

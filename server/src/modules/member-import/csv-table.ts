@@ -49,7 +49,7 @@ function cleanCell(cell: string): string {
     .trim();
 }
 
-/** Returns the records that have a value, each with its spreadsheet row number. */
+/** Returns the records that have a letter or a digit, each with its spreadsheet row number. */
 function parseRecords(text: string): CsvRecord[] {
   const records = parse(text, {
     delimiter: findDelimiter(text),
@@ -62,7 +62,7 @@ function parseRecords(text: string): CsvRecord[] {
   assertRowCount(records.length, MAX_RECORD_COUNT);
   return records
     .map((cells, index) => ({ row: index + 1, cells: cells.map(cleanCell) }))
-    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+    .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }
 
 function assertRowCount(rowCount: number, maxCount: number): void {
