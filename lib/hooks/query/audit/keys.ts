@@ -1,0 +1,3 @@
+import { AUDIT_TOPIC } from '@/contract/audit';
+
+export const auditKeys = { list: [AUDIT_TOPIC, 'list'] as const };
