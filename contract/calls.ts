@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { counterSchema, emptySchema, idSchema, instantSchema } from './fields';
 import { defineClientEvent, defineServerEvent } from './socket-event';
 
+/** Sent without content to a member who may no longer see a room's call. */
+export const CALLS_TOPIC = 'calls';
+
 export const CALL_MODES = ['voice', 'video'] as const;
 export const CALL_STATES = ['ringing', 'active', 'ended'] as const;
 /** `mesh` connects every pair of participants directly; `janus` routes media through a Janus server. */

@@ -52,6 +52,11 @@ export const ERROR_STATUS = {
   attendance_managed_by_api: 409,
   shift_limit_reached: 409,
   api_key_limit_reached: 409,
+
+  // Calls
+  call_full: 409,
+  call_ended: 409,
+  no_call_recipients: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

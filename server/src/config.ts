@@ -16,7 +16,7 @@ const trustProxySchema = z.union(
   'expected a hop count, or a comma-separated list of addresses, CIDR ranges or "loopback"',
 );
 
-const configSchema = z.object({
+const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SECRET_KEY: z.string().min(32, 'expected at least 32 characters, such as from `openssl rand -hex 32`'),
   PUBLIC_URL: z
@@ -35,6 +35,36 @@ const configSchema = z.object({
   DEFAULT_PLAN: planSchema.default('standard'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TURN_URLS: listSchema
+    .pipe(
+      z.array(
+        z.string().regex(/^(stun|turns?):[^/\s]+$/, 'expected URLs such as turn:turn.example.com:3478'),
+      ),
+    )
+    .optional(),
+  TURN_SECRET: z.string().optional(),
+  TURN_RELAY_ONLY: z.stringbool().default(false),
+  JANUS_URL: z.url({ protocol: /^wss?$/ }).optional(),
+  JANUS_API_SECRET: z.string().optional(),
+  JANUS_ADMIN_KEY: z.string().optional(),
+});
+
+type SettingName = keyof typeof settingsSchema.shape;
+
+/** Each pair is an optional setting and another that it cannot work without. */
+const SETTING_DEPENDENCIES: [SettingName, SettingName][] = [
+  ['TURN_URLS', 'TURN_SECRET'],
+  ['TURN_SECRET', 'TURN_URLS'],
+  ['TURN_RELAY_ONLY', 'TURN_URLS'],
+  ['JANUS_URL', 'JANUS_API_SECRET'],
+  ['JANUS_API_SECRET', 'JANUS_URL'],
+];
+
+const configSchema = settingsSchema.superRefine((settings, context) => {
+  for (const [name, requiredName] of SETTING_DEPENDENCIES) {
+    if (!settings[name] || settings[requiredName]) continue;
+    context.addIssue({ code: 'custom', path: [requiredName], message: `required when ${name} is set` });
+  }
 });
 
 export type Config = z.infer<typeof configSchema>;

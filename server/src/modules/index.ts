@@ -3,6 +3,7 @@ import { apiKeysModule } from './api-keys/api-keys.module';
 import { attendanceModule } from './attendance/attendance.module';
 import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
+import { callsModule } from './calls/calls.module';
 import { departmentsModule } from './departments/departments.module';
 import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
@@ -21,6 +22,7 @@ const modules: ServerModule[] = [
   attendanceModule,
   auditModule,
   authModule,
+  callsModule,
   departmentsModule,
   filesModule,
   memberImportModule,

@@ -45,4 +45,7 @@ export const errors = {
   message_deleted: 'This message was deleted.',
   pin_limit_reached: 'This room has too many pinned messages. Unpin one first.',
   reaction_limit_reached: 'This message can’t take any more kinds of reaction.',
+  call_full: 'This meeting is full.',
+  call_ended: 'This call has already ended.',
+  no_call_recipients: 'There’s no one here to call.',
 } satisfies Record<ApiErrorCode, string>;

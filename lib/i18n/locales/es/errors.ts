@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: 'Este mensaje se eliminó.',
   pin_limit_reached: 'Esta sala tiene demasiados mensajes fijados. Desfija uno primero.',
   reaction_limit_reached: 'Este mensaje no admite más tipos de reacción.',
+  call_full: 'Esta reunión está llena.',
+  call_ended: 'Esta llamada ya ha terminado.',
+  no_call_recipients: 'Aquí no hay nadie a quien llamar.',
 };

@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: 'Pesan ini telah dihapus.',
   pin_limit_reached: 'Pesan yang disematkan sudah terlalu banyak. Lepas salah satunya dulu.',
   reaction_limit_reached: 'Pesan ini tidak dapat menerima jenis reaksi lain lagi.',
+  call_full: 'Rapat ini sudah penuh.',
+  call_ended: 'Panggilan ini sudah berakhir.',
+  no_call_recipients: 'Tidak ada yang bisa dipanggil di sini.',
 };

@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: 'このメッセージは削除されました。',
   pin_limit_reached: 'ピン留めの上限に達しました。先にどれかを解除してください。',
   reaction_limit_reached: 'このメッセージには、これ以上の種類のリアクションを追加できません。',
+  call_full: 'このミーティングは満員です。',
+  call_ended: 'この通話はすでに終了しています。',
+  no_call_recipients: '通話できる相手がいません。',
 };

@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: '삭제된 메시지입니다.',
   pin_limit_reached: '고정된 메시지가 너무 많습니다. 먼저 하나를 고정 해제하세요.',
   reaction_limit_reached: '이 메시지에는 새로운 종류의 반응을 더 추가할 수 없습니다.',
+  call_full: '회의 인원이 가득 찼습니다.',
+  call_ended: '이미 종료된 통화입니다.',
+  no_call_recipients: '통화할 상대가 없습니다.',
 };

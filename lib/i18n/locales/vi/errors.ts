@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: 'Tin nhắn này đã bị xóa.',
   pin_limit_reached: 'Phòng này đã ghim quá nhiều tin nhắn. Hãy bỏ ghim một tin trước.',
   reaction_limit_reached: 'Không thể thêm loại cảm xúc khác vào tin nhắn này.',
+  call_full: 'Cuộc họp đã đủ người.',
+  call_ended: 'Cuộc gọi này đã kết thúc.',
+  no_call_recipients: 'Không có ai ở đây để gọi.',
 };

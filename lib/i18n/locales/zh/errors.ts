@@ -43,4 +43,7 @@ export const errors = {
   message_deleted: '此消息已被删除。',
   pin_limit_reached: '置顶消息已达上限，请先取消一条。',
   reaction_limit_reached: '此消息的表情回应种类已达上限。',
+  call_full: '会议人数已满。',
+  call_ended: '通话已结束。',
+  no_call_recipients: '这里没有可以呼叫的成员。',
 };
