@@ -3,6 +3,9 @@ CREATE TYPE "public"."attendance_status" AS ENUM('working', 'away', 'vacation', 
 CREATE TYPE "public"."clock_event_action" AS ENUM('in', 'out');--> statement-breakpoint
 CREATE TYPE "public"."record_source" AS ENUM('app', 'api');--> statement-breakpoint
 CREATE TYPE "public"."vacation_part" AS ENUM('full', 'am', 'pm');--> statement-breakpoint
+CREATE TYPE "public"."call_mode" AS ENUM('voice', 'video');--> statement-breakpoint
+CREATE TYPE "public"."call_state" AS ENUM('ringing', 'active', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."call_transport" AS ENUM('mesh', 'janus');--> statement-breakpoint
 CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
@@ -96,6 +99,35 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "call_participants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"call_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"joined_rev" integer NOT NULL,
+	"is_muted" boolean NOT NULL,
+	"is_camera_on" boolean NOT NULL,
+	"is_sharing_screen" boolean NOT NULL,
+	"feed_id" uuid,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_participants_call_member_unique" UNIQUE("call_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"mode" "call_mode" NOT NULL,
+	"state" "call_state" NOT NULL,
+	"transport" "call_transport" NOT NULL,
+	"started_by" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"ringing_member_ids" uuid[] NOT NULL,
+	"attendee_ids" uuid[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "file_attachments" (
@@ -301,6 +333,10 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_workspace_id_workspace
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_started_by_members_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_attachments" ADD CONSTRAINT "file_attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +370,7 @@ CREATE INDEX "attendance_live_statuses_expiry_index" ON "attendance_live_statuse
 CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("workspace_id","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_room_in_progress_unique" ON "calls" USING btree ("room_id") WHERE "calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "file_attachments_file_index" ON "file_attachments" USING btree ("file_id","room_id");--> statement-breakpoint
 CREATE INDEX "files_workspace_size_index" ON "files" USING btree ("workspace_id","size_bytes","id");--> statement-breakpoint
 CREATE INDEX "files_owner_size_index" ON "files" USING btree ("owner_id","size_bytes","id");--> statement-breakpoint

@@ -1,0 +1,39 @@
+import { keyBy, noop } from 'es-toolkit';
+import { callEvents, CALLS_TOPIC, callStateEvent } from '@/contract/calls';
+import { changedEvent } from '@/contract/realtime';
+import {
+  combineSubscriptions,
+  type SocketClient,
+  subscribeToConnection,
+  type Unsubscribe,
+} from '@/services/socket';
+import { type CallStore, mergeCall } from './call-store';
+
+async function refreshCalls(socket: SocketClient, store: CallStore): Promise<void> {
+  const callsBeforeRequest = Object.values(store.getState().callsByRoomId);
+  const { calls } = await socket.emitEvent(callEvents.listCalls, {});
+  const listedIds = calls.map(({ id }) => id);
+  // A state that arrived during the request may be newer than the list, so it stays.
+  const keptCalls = Object.values(store.getState().callsByRoomId).filter(
+    (call) => listedIds.includes(call.id) || !callsBeforeRequest.includes(call),
+  );
+  store.setState({ callsByRoomId: keyBy(keptCalls, ({ roomId }) => roomId) });
+  calls.forEach((call) => mergeCall(store, call));
+}
+
+/** Keeps `callsByRoomId` current. It is empty while disconnected, so nothing rings that cannot be answered. */
+export function trackCalls(socket: SocketClient, store: CallStore): Unsubscribe {
+  // A failed request is repeated after the reconnect that follows it.
+  const requestRefresh = (): void => void refreshCalls(socket, store).catch(noop);
+  requestRefresh();
+  return combineSubscriptions(
+    socket.subscribeToEvent(callStateEvent, (call) => mergeCall(store, call)),
+    socket.subscribeToEvent(changedEvent, ({ topic }) => {
+      if (topic === CALLS_TOPIC) requestRefresh();
+    }),
+    subscribeToConnection(socket, (isConnected) => {
+      if (isConnected) requestRefresh();
+      else store.setState({ callsByRoomId: {} });
+    }),
+  );
+}
