@@ -4,5 +4,6 @@ export { destinations } from './destinations';
 export { errors } from './errors';
 export { fieldErrors } from './field-errors';
 export { navigation } from './navigation';
+export { rooms } from './rooms';
 export { settings } from './settings';
 export { ui } from './ui';

@@ -1,0 +1,2 @@
+export { ChatServicesProvider } from './ChatServicesProvider';
+export { RoomAvatar } from './RoomAvatar';

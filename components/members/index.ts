@@ -1,0 +1,3 @@
+export { MemberAvatar } from './MemberAvatar';
+export { MemberPicker } from './MemberPicker';
+export { useMemberSearch } from './useMemberSearch';

@@ -1,0 +1,10 @@
+export * from './message-hooks';
+export * from './message-mutations';
+export type { PagedList } from './paged-list';
+export * from './presence-hooks';
+export * from './receipt-hooks';
+export * from './room-hooks';
+export * from './room-mutations';
+export * from './useChatServices';
+export * from './useOpenDirectChat';
+export * from './useTimeline';
