@@ -1,15 +1,21 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { createLineSchema, emptySchema, idParamsSchema, idSchema, instantSchema, nameSchema } from './fields';
+import { FILE_NAME_MAX_LENGTH, type FileSummary } from './files';
 
 export const EMOTICONS_TOPIC = 'emoticons';
 
 export const MAX_EMOTICON_BYTES = 2 * 1024 ** 2;
 export const MAX_EMOTICONS_PER_LINK = 500;
 export const MAX_EMOTICON_LINKS = 20;
-export const EMOTICON_MIMES = ['image/png', 'image/apng', 'image/webp', 'image/gif', 'image/jpeg'];
 
+const EMOTICON_MIMES = ['image/png', 'image/apng', 'image/webp', 'image/gif', 'image/jpeg'];
 const LINKED_REF_PREFIX = 'file:';
+
+/** `hasPreview` shows that the server could decode the image. */
+export function isEmoticonImage({ mime, sizeBytes, hasPreview }: FileSummary): boolean {
+  return hasPreview && EMOTICON_MIMES.includes(mime) && sizeBytes <= MAX_EMOTICON_BYTES;
+}
 
 /** A message's `emoticonRef` is `file:<file id>` for a linked emoticon, or `starter:<name>` for a bundled one. */
 export function createLinkedEmoticonRef(fileId: string): string {
@@ -29,8 +35,6 @@ export const emoticonPackSchema = z.object({
   packId: z.string(),
   name: z.string(),
   itemRefs: z.array(z.string()),
-  /** Accessible names, by item ref. */
-  labels: z.record(z.string(), z.string()),
 });
 export type EmoticonPack = z.infer<typeof emoticonPackSchema>;
 
@@ -54,7 +58,7 @@ const newPackSchema = z.object({
 
 export const newEmoticonLinkSchema = z.object({
   source: z.enum(EMOTICON_SOURCES),
-  sourceName: createLineSchema(255).min(1),
+  sourceName: createLineSchema(FILE_NAME_MAX_LENGTH).min(1),
   packs: z.array(newPackSchema).min(1).max(MAX_EMOTICONS_PER_LINK),
 });
 export type NewEmoticonLink = z.infer<typeof newEmoticonLinkSchema>;
