@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { idParamsSchema, idSchema, instantSchema } from './fields';
+import { counterParamSchema, counterSchema, idParamsSchema, idSchema, instantSchema } from './fields';
 
 export const MAX_FILE_BYTES = 300 * 1024 ** 2;
 export const FILE_NAME_MAX_LENGTH = 255;
+export const ROOM_FILES_PAGE_SIZE = 50;
 export const DEFAULT_MIME = 'application/octet-stream';
 
 /** What a message or post shows of a file. */
@@ -26,6 +27,15 @@ export const storedFileSchema = fileSummarySchema.extend({
   createdAt: instantSchema,
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
+
+const roomFileSchema = z.object({
+  messageId: idSchema,
+  seq: counterSchema,
+  senderId: idSchema.nullable(),
+  createdAt: instantSchema,
+  file: fileSummarySchema,
+});
+export type RoomFile = z.infer<typeof roomFileSchema>;
 
 /** Control characters, and the bidirectional controls that can make `fdp.exe` display as `exe.pdf`. */
 const HIDDEN_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069\uD800-\uDFFF]/gu;
@@ -66,5 +76,14 @@ export const fileEndpoints = {
     access: 'member',
     acceptsFileCookie: true,
     params: idParamsSchema,
+  }),
+  /** The newest files of the room and its threads whose `seq` is below `before`. */
+  listRoomFiles: defineEndpoint({
+    method: 'get',
+    path: '/rooms/:id/files',
+    access: 'member',
+    params: idParamsSchema,
+    query: z.object({ before: counterParamSchema.optional() }),
+    response: z.object({ items: z.array(roomFileSchema) }),
   }),
 };

@@ -6,6 +6,8 @@ CREATE TYPE "public"."vacation_part" AS ENUM('full', 'am', 'pm');--> statement-b
 CREATE TYPE "public"."call_mode" AS ENUM('voice', 'video');--> statement-breakpoint
 CREATE TYPE "public"."call_state" AS ENUM('ringing', 'active', 'ended');--> statement-breakpoint
 CREATE TYPE "public"."call_transport" AS ENUM('mesh', 'janus');--> statement-breakpoint
+CREATE TYPE "public"."emoticon_link_status" AS ENUM('linked', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."emoticon_source" AS ENUM('matrix', 'pack_file');--> statement-breakpoint
 CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
@@ -128,6 +130,16 @@ CREATE TABLE "calls" (
 	"rev" integer DEFAULT 0 NOT NULL,
 	"ringing_member_ids" uuid[] NOT NULL,
 	"attendee_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "emoticon_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"source" "emoticon_source" NOT NULL,
+	"source_name" text NOT NULL,
+	"status" "emoticon_link_status" NOT NULL,
+	"packs" jsonb NOT NULL,
+	"linked_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "file_attachments" (
@@ -337,6 +349,7 @@ ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_call_id_calls_
 ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_started_by_members_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "emoticon_links" ADD CONSTRAINT "emoticon_links_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_attachments" ADD CONSTRAINT "file_attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +384,7 @@ CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("wo
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_room_in_progress_unique" ON "calls" USING btree ("room_id") WHERE "calls"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "emoticon_links_member_index" ON "emoticon_links" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "file_attachments_file_index" ON "file_attachments" USING btree ("file_id","room_id");--> statement-breakpoint
 CREATE INDEX "files_workspace_size_index" ON "files" USING btree ("workspace_id","size_bytes","id");--> statement-breakpoint
 CREATE INDEX "files_owner_size_index" ON "files" USING btree ("owner_id","size_bytes","id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
 import { callsModule } from './calls/calls.module';
 import { departmentsModule } from './departments/departments.module';
+import { emoticonsModule } from './emoticons/emoticons.module';
 import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
@@ -15,6 +16,7 @@ import { receiptsModule } from './receipts/receipts.module';
 import { roomsModule } from './rooms/rooms.module';
 import { syncModule } from './sync/sync.module';
 import { systemLinksModule } from './system-links/system-links.module';
+import { usageModule } from './usage/usage.module';
 import { workspacesModule } from './workspaces/workspaces.module';
 
 const modules: ServerModule[] = [
@@ -24,6 +26,7 @@ const modules: ServerModule[] = [
   authModule,
   callsModule,
   departmentsModule,
+  emoticonsModule,
   filesModule,
   memberImportModule,
   membersModule,
@@ -34,6 +37,7 @@ const modules: ServerModule[] = [
   roomsModule,
   syncModule,
   systemLinksModule,
+  usageModule,
   workspacesModule,
 ];
 
