@@ -1,7 +1,9 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { SocketClient, SocketSession } from '@/services/socket';
 
 /** What an entry point hands to `startApp`. */
 export interface AppServices {
+  createSocket: (session: SocketSession) => SocketClient;
   /** Rendered below the e-mail form on the sign-in screen. */
   SignInFooter?: ComponentType<{ serverUrl: string }>;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ChatServicesProvider } from '@/components/chat/ChatServicesProvider';
 import { OverlayProvider } from '@/components/ui';
 import { useDirectoryQuery } from '@/lib/hooks/query/members';
 
@@ -10,9 +11,11 @@ function DirectorySync(): null {
 /** Mounted once for each signed-in member. `OverlayProvider` stays innermost, so sheets can read the others. */
 export function SignedInProviders({ children }: { children: ReactNode }): ReactNode {
   return (
-    <OverlayProvider>
-      <DirectorySync />
-      {children}
-    </OverlayProvider>
+    <ChatServicesProvider>
+      <OverlayProvider>
+        <DirectorySync />
+        {children}
+      </OverlayProvider>
+    </ChatServicesProvider>
   );
 }

@@ -1,4 +1,5 @@
 import type { AppServices } from '@/lib/app-services';
+import { createSocketIoClient } from '@/services/socket';
 
 /** The real services. The dev entry and the tests start from these and replace some. */
-export const productionServices: AppServices = {};
+export const productionServices: AppServices = { createSocket: createSocketIoClient };

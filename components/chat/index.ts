@@ -1,2 +1,1 @@
-export { ChatServicesProvider } from './ChatServicesProvider';
 export { RoomAvatar } from './RoomAvatar';

@@ -1,3 +1,3 @@
 export { addJitter } from './jitter';
 export * from './socket-client';
-export { createSocketIoClient } from './socket-io-client';
+export { createSocketIoClient, type SocketSession } from './socket-io-client';

@@ -1,15 +1,10 @@
-import { useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createContext, use } from 'react';
 import type { ChatServices } from '@/services/chat/chat-services';
 
-/** A store and not a context, because a phone renders sheets outside the signed-in tree. */
-export const chatServicesStore = createStore<{ services: ChatServices | null }>(() => ({ services: null }));
+export const ChatServicesContext = createContext<ChatServices | null>(null);
 
 export function useChatServices(): ChatServices {
-  const currentServices = useStore(chatServicesStore, (state) => state.services);
-  // A closing sheet can render once more after sign-out.
-  const [servicesAtMount] = useState(currentServices);
-  const services = currentServices ?? servicesAtMount;
-  if (!services) throw new Error('useChatServices requires a mounted ChatServicesProvider.');
+  const services = use(ChatServicesContext);
+  if (!services) throw new Error('useChatServices requires a ChatServicesProvider.');
   return services;
 }
