@@ -82,8 +82,10 @@ export const attendanceTodaySchema = z.object({
   /** The current and next vacations. `kind` is `null` unless `canViewHistory` is true. */
   vacations: z.array(vacationSchema.extend({ kind: z.string().nullable() })),
   canViewHistory: z.boolean(),
-  /** Recent dates with a forgotten clock-out, newest first. Empty unless `canViewHistory` is true. */
-  missingClockOutDates: z.array(dateSchema),
+  /** Whether the caller is an admin or a department head. */
+  canViewTeam: z.boolean(),
+  /** Recent shifts with a forgotten clock-out, earliest first. Empty unless `canViewHistory` is true. */
+  missingClockOuts: z.array(attendanceRecordSchema),
 });
 export type AttendanceToday = z.infer<typeof attendanceTodaySchema>;
 
@@ -98,6 +100,8 @@ export type ShiftCorrection = z.infer<typeof shiftCorrectionSchema>;
 
 export const teamMemberWeekSchema = z.object({
   memberId: idSchema,
+  /** The live status, whichever week is requested. */
+  status: attendanceStatusSchema,
   workedMinutes: z.int(),
   missingClockOutCount: z.int(),
 });

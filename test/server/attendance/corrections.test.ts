@@ -34,14 +34,14 @@ describe('a forgotten clock-out', () => {
   test('does not block the next clock-in', async () => {
     expect(await sendClockAction(admin, 'in')).toMatchObject({
       status: 'working',
-      missingClockOutDates: ['2027-03-08'],
+      missingClockOuts: [{ date: '2027-03-08' }],
     });
   });
 
   test('counts once it is corrected', async () => {
     await correctShift(admin, recordId, '18:00');
     expect((await fetchWeek(admin)).workedMinutes).toBe(540);
-    expect((await fetchToday(admin)).missingClockOutDates).toEqual([]);
+    expect((await fetchToday(admin)).missingClockOuts).toEqual([]);
   });
 
   test('leaves an audit entry when it is corrected', async () => {

@@ -3,7 +3,7 @@ import type { Actor } from '../../context';
 import type { Executor } from '../../db/database';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
 import { isOverseenBy } from '../departments/oversight.service';
-import { members } from '../members/members.tables';
+import { departments, members } from '../members/members.tables';
 import { workspaces } from '../workspaces/workspaces.tables';
 import { MEMBER_TIME_ZONE } from './timesheets.service';
 
@@ -12,6 +12,11 @@ export type AttendanceMember = { id: string; name: string; timeZone: string; can
 /** A condition on `members`: the whole workspace for an admin, and the departments below a head. */
 export function isInTeamOf(actor: Actor): SQL {
   return actor.role === 'admin' ? eq(members.workspaceId, actor.workspaceId) : isOverseenBy(actor.memberId);
+}
+
+export async function canViewTeam(executor: Executor, actor: Actor): Promise<boolean> {
+  if (actor.role === 'admin') return true;
+  return (await executor.$count(departments, eq(departments.headId, actor.memberId))) > 0;
 }
 
 /** Returns a member of the actor's workspace, and throws `not_found` for any other. */

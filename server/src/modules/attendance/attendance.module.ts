@@ -1,11 +1,14 @@
+import { defineSubscription } from '../../events/domain-events';
 import { defineIntervalTask } from '../../jobs/interval-task';
 import type { ServerModule } from '../../server-module';
+import { directoryChangedEvent } from '../members/members.events';
 import { attendanceRoutes } from './attendance.routes';
-import { refreshExpiredStatuses } from './live-status.service';
+import { expireLiveStatuses, refreshExpiredStatuses } from './live-status.service';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
 export const attendanceModule: ServerModule = {
   routes: attendanceRoutes,
+  subscriptions: [defineSubscription(directoryChangedEvent, expireLiveStatuses)],
   backgroundTasks: [defineIntervalTask(EXPIRY_CHECK_INTERVAL_MS, refreshExpiredStatuses)],
 };

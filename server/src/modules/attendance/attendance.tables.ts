@@ -78,6 +78,8 @@ export const liveStatuses = pgTable(
     status: attendanceStatusEnum().notNull().default('off'),
     /** When the passage of time can next change `status`. */
     expiresAt: instant().notNull(),
+    /** The member's time zone when `status` was computed. */
+    timeZone: text(),
     lastClockAction: clockEventActionEnum(),
     lastClockAt: instant(),
   },

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, or, sql } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
 import { ATTENDANCE_TOPIC, type AttendanceStatus } from '@/contract/attendance';
 import {
@@ -11,10 +11,13 @@ import type { ServerContext } from '../../context';
 import { type Executor, runTransaction, type Transaction } from '../../db/database';
 import { publishDomainEvent } from '../../events/domain-events';
 import { publishChange } from '../../realtime/change-notices';
+import type { DirectoryChange } from '../members/members.events';
 import { members } from '../members/members.tables';
+import { queuePresenceUpdate } from '../presence/presence-updates';
+import { workspaces } from '../workspaces/workspaces.tables';
 import { memberClockedEvent } from './attendance.events';
 import { type LiveStatusRow, liveStatuses } from './attendance.tables';
-import { getLiveRange, loadTimesheets } from './timesheets.service';
+import { getLiveRange, loadTimesheets, MEMBER_TIME_ZONE } from './timesheets.service';
 
 const EXPIRY_BATCH_SIZE = 250;
 
@@ -24,6 +27,7 @@ function computeLiveStatus(previous: LiveStatusRow, timesheet: Timesheet, now: D
   const clockEvent = findLastClockEvent(timesheet, now);
   return {
     ...previous,
+    timeZone: timesheet.timeZone,
     status: getLiveStatus(timesheet, now),
     expiresAt: getStatusExpiry(timesheet, now),
     // The timesheet holds only recent dates, so an older event stays as stored.
@@ -35,7 +39,10 @@ async function publishLiveStatus(
   context: ServerContext,
   { previous, next }: LiveStatusChange,
 ): Promise<void> {
-  const { workspaceId, memberId, lastClockAction: action, lastClockAt: at } = next;
+  const { workspaceId, memberId, status, lastClockAction: action, lastClockAt: at } = next;
+  if (status !== previous.status) {
+    queuePresenceUpdate(context, workspaceId, { memberId, attendanceStatus: status });
+  }
   if (action && at && (action !== previous.lastClockAction || at !== previous.lastClockAt)) {
     await publishDomainEvent(context, memberClockedEvent, { workspaceId, memberId, action, at });
   }
@@ -119,16 +126,18 @@ export async function refreshExpiredStatuses(context: ServerContext): Promise<vo
   } while (rowCount === EXPIRY_BATCH_SIZE);
 }
 
-/** Marks the members that match `memberCondition` for the next `refreshExpiredStatuses`. */
+/** Expires the statuses that a directory change can affect, through a time zone or work hours. */
 export async function expireLiveStatuses(
   context: ServerContext,
-  memberCondition: SQL | undefined,
+  { workspaceId, directoryRev }: DirectoryChange,
 ): Promise<void> {
+  const isAffected = or(eq(members.rev, directoryRev), ne(liveStatuses.timeZone, MEMBER_TIME_ZONE));
   const lockedMemberIds = context.db
     .select({ memberId: liveStatuses.memberId })
     .from(liveStatuses)
     .innerJoin(members, eq(members.id, liveStatuses.memberId))
-    .where(memberCondition)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(and(eq(liveStatuses.workspaceId, workspaceId), isAffected))
     .orderBy(liveStatuses.memberId)
     .for('update', { of: liveStatuses });
   await context.db
@@ -137,14 +146,21 @@ export async function expireLiveStatuses(
     .where(inArray(liveStatuses.memberId, lockedMemberIds));
 }
 
-/** Returns the status of each member of the workspace who is not `off`. */
+/** Returns the statuses other than `off`, of `memberIds` or else of the whole workspace. */
 export async function getLiveStatuses(
   executor: Executor,
   workspaceId: string,
+  memberIds?: string[],
 ): Promise<Record<string, AttendanceStatus>> {
   const rows = await executor
     .select({ memberId: liveStatuses.memberId, status: liveStatuses.status })
     .from(liveStatuses)
-    .where(and(eq(liveStatuses.workspaceId, workspaceId), ne(liveStatuses.status, 'off')));
+    .where(
+      and(
+        eq(liveStatuses.workspaceId, workspaceId),
+        ne(liveStatuses.status, 'off'),
+        memberIds && inArray(liveStatuses.memberId, memberIds),
+      ),
+    );
   return Object.fromEntries(rows.map(({ memberId, status }) => [memberId, status]));
 }

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit';
 import type { AttendanceToday, AttendanceWeek } from '@/contract/attendance';
 import { calculateWorkedMinutes, isClockOutMissing, listShifts } from '@/contract/attendance-hours';
 import {
@@ -6,23 +5,18 @@ import {
   getLiveStatus,
   isManagedByApi,
   listRecordsOnDate,
-  type Timesheet,
 } from '@/contract/attendance-status';
 import { summarizeWeek } from '@/contract/attendance-week';
 import { addDays, getWeekRange } from '@/contract/calendar-dates';
 import { getLocalDate } from '@/contract/zoned-time';
 import type { Actor, ServerContext } from '../../context';
-import { getAttendanceMember, getMemberWithHistory } from './attendance-access.service';
+import { canViewTeam, getAttendanceMember, getMemberWithHistory } from './attendance-access.service';
 import { getPolicy } from './policy.service';
 import { loadTimesheet } from './timesheets.service';
 
 const MISSING_CLOCK_OUT_LOOKBACK_DAYS = 31;
 const VACATION_LOOKAHEAD_DAYS = 366;
 const MAX_UPCOMING_VACATION_COUNT = 5;
-
-function listMissingClockOutDates({ records }: Timesheet, now: Date): string[] {
-  return uniq(records.filter((record) => isClockOutMissing(record, now)).map(({ date }) => date)).reverse();
-}
 
 export async function getToday(
   context: ServerContext,
@@ -55,7 +49,10 @@ export async function getToday(
       .slice(0, MAX_UPCOMING_VACATION_COUNT)
       .map((vacation) => ({ ...vacation, kind: canViewHistory ? vacation.kind : null })),
     canViewHistory,
-    missingClockOutDates: canViewHistory ? listMissingClockOutDates(timesheet, now) : [],
+    canViewTeam: await canViewTeam(context.db, actor),
+    missingClockOuts: canViewHistory
+      ? timesheet.records.filter((record) => isClockOutMissing(record, now))
+      : [],
   };
 }
 

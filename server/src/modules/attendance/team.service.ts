@@ -8,14 +8,15 @@ import { getLocalDate } from '@/contract/zoned-time';
 import type { Actor, ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
-import { departments, members } from '../members/members.tables';
+import { members } from '../members/members.tables';
 import { getWorkspace } from '../workspaces/workspaces.service';
-import { isInTeamOf } from './attendance-access.service';
+import { canViewTeam, isInTeamOf } from './attendance-access.service';
 import { attendanceRecords } from './attendance.tables';
+import { getLiveStatuses } from './live-status.service';
 import { getPolicy } from './policy.service';
 import { loadTimesheets } from './timesheets.service';
 
-export type TeamReportRow = TeamMemberWeek & {
+export type TeamReportRow = Omit<TeamMemberWeek, 'status'> & {
   timeZone: string;
   dailyMinutes: number[];
   vacationDays: number;
@@ -26,13 +27,6 @@ export type TeamReport = {
   policy: AttendancePolicy;
   rows: TeamReportRow[];
 };
-
-async function assertHasTeam(executor: Executor, actor: Actor): Promise<void> {
-  if (actor.role === 'admin') return;
-  const departmentCount = await executor.$count(departments, eq(departments.headId, actor.memberId));
-  if (departmentCount === 0)
-    throw new ApiError('forbidden', 'The team view requires an admin or a department head.');
-}
 
 /** A condition on `members`. An invited or deactivated member appears only in weeks with records. */
 function isReportedIn(executor: Executor, { startDate, endDate }: DateRange): SQL | undefined {
@@ -70,7 +64,9 @@ export async function buildTeamReport(
   actor: Actor,
   requestedDate: string | undefined,
 ): Promise<TeamReport> {
-  await assertHasTeam(db, actor);
+  if (!(await canViewTeam(db, actor))) {
+    throw new ApiError('forbidden', 'The team view requires an admin or a department head.');
+  }
   const now = clock.now();
   const { timeZone } = await getWorkspace(db, actor.workspaceId);
   const range = getWeekRange(requestedDate ?? getLocalDate(now, timeZone));
@@ -91,12 +87,12 @@ export async function getTeamWeek(
   requestedDate: string | undefined,
 ): Promise<TeamWeek> {
   const { policy, rows } = await buildTeamReport(context, actor, requestedDate);
-  return {
-    policy,
-    members: rows.map(({ memberId, workedMinutes, missingClockOutCount }) => ({
-      memberId,
-      workedMinutes,
-      missingClockOutCount,
-    })),
-  };
+  const statusByMemberId = await getLiveStatuses(context.db, actor.workspaceId);
+  const teamMembers = rows.map(({ memberId, workedMinutes, missingClockOutCount }) => ({
+    memberId,
+    status: statusByMemberId[memberId] ?? 'off',
+    workedMinutes,
+    missingClockOutCount,
+  }));
+  return { policy, members: teamMembers };
 }

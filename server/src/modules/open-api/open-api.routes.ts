@@ -1,7 +1,14 @@
-import { openApiDocumentEndpoint, openApiEndpoints } from '@/contract/open-api';
+import {
+  IDEMPOTENCY_KEY_HEADER,
+  noticeHeadersSchema,
+  openApiDocumentEndpoint,
+  openApiEndpoints,
+} from '@/contract/open-api';
 import { definePerServer } from '../../context';
+import { parseInput } from '../../errors/parse-input';
 import { defineRoute, type Route } from '../../http/route';
 import { storeAttendanceRows } from './attendance-rows.service';
+import { postNotice } from './notices.service';
 import { buildOpenApiDocument } from './openapi-document';
 import { buildBatchResponse, unwrapSingleResult } from './row-results';
 import { cancelVacationPeriod, storeVacationRows } from './vacation-rows.service';
@@ -24,6 +31,12 @@ export const openApiRoutes: Route[] = [
   defineRoute(openApiEndpoints.cancelVacation, async ({ context, actor, body }) => ({
     cancelledCount: await cancelVacationPeriod(context, actor.workspaceId, body),
   })),
+  defineRoute(openApiEndpoints.postMessage, ({ context, actor, body, request }) => {
+    const headers = parseInput(noticeHeadersSchema, {
+      [IDEMPOTENCY_KEY_HEADER]: request.get(IDEMPOTENCY_KEY_HEADER),
+    });
+    return postNotice(context, actor, body, headers[IDEMPOTENCY_KEY_HEADER]);
+  }),
   defineRoute(openApiDocumentEndpoint, async ({ context, response }) => {
     response.json(getOpenApiDocument(context));
   }),
