@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attendanceStatusSchema } from './attendance';
 import { emptySchema, idSchema } from './fields';
 import { defineClientEvent, defineServerEvent } from './socket-event';
 
@@ -10,7 +11,11 @@ export const TYPING_TIMEOUT_MS = 6000;
 export const MAX_SNAPSHOT_MEMBER_IDS = 500;
 
 /** An absent field is unchanged. */
-export const presenceUpdateSchema = z.object({ memberId: idSchema, isOnline: z.boolean().optional() });
+export const presenceUpdateSchema = z.object({
+  memberId: idSchema,
+  isOnline: z.boolean().optional(),
+  attendanceStatus: attendanceStatusSchema.optional(),
+});
 export type PresenceUpdate = z.infer<typeof presenceUpdateSchema>;
 
 /** A workspace's updates, batched by time. */
@@ -30,7 +35,11 @@ export const presenceEvent = defineServerEvent({
 export const presenceSnapshotEvent = defineClientEvent({
   name: 'presence:snapshot',
   request: z.object({ memberIds: z.array(idSchema).max(MAX_SNAPSHOT_MEMBER_IDS).optional() }),
-  response: z.object({ onlineMemberIds: z.array(idSchema) }),
+  response: z.object({
+    onlineMemberIds: z.array(idSchema),
+    /** By member id. A member who is not listed is `off`. */
+    attendanceStatuses: z.record(z.string(), attendanceStatusSchema),
+  }),
 });
 
 export const sendTypingEvent = defineClientEvent({

@@ -53,6 +53,7 @@ CREATE TABLE "attendance_live_statuses" (
 	"workspace_id" uuid NOT NULL,
 	"status" "attendance_status" DEFAULT 'off' NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text,
 	"last_clock_action" "clock_event_action",
 	"last_clock_at" timestamp (3) with time zone
 );

@@ -42,9 +42,17 @@ export function createPresence(socket: SocketClient): Presence {
 
   async function requestSnapshot(memberIds: string[]): Promise<void> {
     memberIds.forEach((memberId) => requestedMemberIds.add(memberId));
-    const { onlineMemberIds } = await socket.emitEvent(presenceSnapshotEvent, { memberIds });
+    const { onlineMemberIds, attendanceStatuses } = await socket.emitEvent(presenceSnapshotEvent, {
+      memberIds,
+    });
     const onlineIds = new Set(onlineMemberIds);
-    applyUpdates(memberIds.map((memberId) => ({ memberId, isOnline: onlineIds.has(memberId) })));
+    applyUpdates(
+      memberIds.map((memberId) => ({
+        memberId,
+        isOnline: onlineIds.has(memberId),
+        attendanceStatus: attendanceStatuses[memberId] ?? 'off',
+      })),
+    );
   }
 
   function requestMissingSnapshots(): void {

@@ -82,7 +82,7 @@ test("another workspace's admin cannot find the member", async () => {
 test("a head's team is the departments below them", async () => {
   const team = await accounts.head.callEndpoint(attendanceEndpoints.getTeamWeek, { query: {} });
   expect(team.members).toEqual([
-    { memberId: accounts.worker.id, workedMinutes: 510, missingClockOutCount: 0 },
+    { memberId: accounts.worker.id, status: 'off', workedMinutes: 510, missingClockOutCount: 0 },
   ]);
 });
 

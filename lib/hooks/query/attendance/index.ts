@@ -1,2 +1,1 @@
 export * from './mutations';
-export * from './queries';

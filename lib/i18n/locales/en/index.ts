@@ -1,3 +1,5 @@
+export { apiKeys } from './api-keys';
+export { attendance } from './attendance';
 export { auth } from './auth';
 export { common } from './common';
 export { destinations } from './destinations';

@@ -74,6 +74,7 @@ async function refreshLiveStatuses(
       set: {
         status: sql`excluded.status`,
         expiresAt: sql`excluded.expires_at`,
+        timeZone: sql`excluded.time_zone`,
         lastClockAction: sql`excluded.last_clock_action`,
         lastClockAt: sql`excluded.last_clock_at`,
       },

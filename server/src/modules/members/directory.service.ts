@@ -3,8 +3,10 @@ import { type Member, MEMBERS_TOPIC } from '@/contract/members';
 import type { ServerContext } from '../../context';
 import { type Executor, getFirstRow, type Transaction } from '../../db/database';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
+import { publishDomainEvent } from '../../events/domain-events';
 import { publishChange } from '../../realtime/change-notices';
 import { type WorkspaceRow, workspaces } from '../workspaces/workspaces.tables';
+import { directoryChangedEvent } from './members.events';
 import { type MemberRow, members } from './members.tables';
 
 export function serializeMember(row: MemberRow): Member {
@@ -48,12 +50,15 @@ export async function lockDirectory(
   workspaceId: string,
 ): Promise<WorkspaceRow> {
   tx.afterCommit(() => publishChange(context, 'workspace', workspaceId, MEMBERS_TOPIC));
-  return tx
+  const workspace = await tx
     .update(workspaces)
     .set({ directoryRev: sql`${workspaces.directoryRev} + 1` })
     .where(eq(workspaces.id, workspaceId))
     .returning()
     .then(getFirstRow);
+  const { directoryRev } = workspace;
+  tx.afterCommit(() => publishDomainEvent(context, directoryChangedEvent, { workspaceId, directoryRev }));
+  return workspace;
 }
 
 /** Invited and active members take a seat. */
