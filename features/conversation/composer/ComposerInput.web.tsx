@@ -1,0 +1,46 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { Input } from '@/components/ui';
+import { HAS_MOUSE } from '../pointer';
+import { composerInputStyles, type ComposerInputProps } from './composer-input-props';
+
+/** Safari ends a composition before its `keydown`, so only this code shows that the IME took the key. */
+const IME_KEY_CODE = 229;
+
+export function ComposerInput({ ref, caretRequest, onCommandKey, ...props }: ComposerInputProps): ReactNode {
+  // A textarea does not grow with its content.
+  useLayoutEffect(() => {
+    const textarea = ref.current;
+    if (!(textarea instanceof HTMLTextAreaElement)) return;
+    textarea.style.height = 'auto';
+    if (props.value && textarea.scrollHeight > 0) textarea.style.height = `${textarea.scrollHeight}px`;
+  }, [ref, props.value]);
+
+  useLayoutEffect(() => {
+    const textarea = ref.current;
+    if (!caretRequest || !(textarea instanceof HTMLTextAreaElement)) return;
+    textarea.focus();
+    textarea.setSelectionRange(caretRequest.offset, caretRequest.offset);
+  }, [ref, caretRequest]);
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const { key, keyCode, isComposing, shiftKey } = event.nativeEvent as KeyboardEvent;
+    // A Japanese or Chinese IME consumes the Enter that confirms a conversion. A Korean IME commits the
+    // syllable and passes the Enter on as a second `keydown`, which sends the whole text.
+    if (isComposing || keyCode === IME_KEY_CODE) return;
+    if (HAS_MOUSE && !shiftKey && onCommandKey(key)) event.preventDefault();
+  }
+
+  return (
+    <Input
+      {...props}
+      ref={ref}
+      multiline
+      numberOfLines={1}
+      onKeyPress={handleKeyPress}
+      style={[composerInputStyles.input, styles.input]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { lineHeight: 22 } });

@@ -1,0 +1,110 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { EmptyState, IconButton, QueryState, SearchField, Sheet } from '@/components/ui';
+import { getLanguage } from '@/lib/i18n';
+import { matchesQuery } from '@/lib/text/matches-query';
+import { spacing } from '@/theme';
+import { HAS_MOUSE } from '../pointer';
+import { applySkinTone, EMOJI_CATEGORIES, loadEmojiEntries, SKIN_TONES, type EmojiEntry } from './emoji-data';
+import { EmojiButton } from './EmojiButton';
+
+const COLUMN_COUNT = 7;
+
+interface EmojiPickerSheetProps {
+  onSelect: (emoji: string) => void;
+  onClose: () => void;
+}
+
+export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = getLanguage();
+  const entriesQuery = useQuery({
+    queryKey: ['emoji', language],
+    queryFn: () => loadEmojiEntries(language),
+    staleTime: 'static',
+  });
+  const [searchText, setSearchText] = useState('');
+  const [selectedGroup, setSelectedGroup] = useState(0);
+  const [skinTone, setSkinTone] = useState('');
+  const query = useDeferredValue(searchText.trim());
+
+  function isEntryListed(entry: EmojiEntry): boolean {
+    return query ? matchesQuery(entry.keywords, query) : entry.group === selectedGroup;
+  }
+
+  return (
+    <Sheet title={t('conversation.addReaction')} layout="list" onClose={onClose}>
+      <SearchField
+        label={t('conversation.searchEmoji')}
+        value={searchText}
+        onChangeText={setSearchText}
+        autoFocus={HAS_MOUSE}
+      />
+      {!query && (
+        <View role="tablist" style={styles.categories}>
+          {EMOJI_CATEGORIES.map(({ group, icon, labelKey }) => (
+            <IconButton
+              key={group}
+              role="tab"
+              aria-selected={group === selectedGroup}
+              icon={icon}
+              label={t(`conversation.${labelKey}`)}
+              size={36}
+              variant={group === selectedGroup ? 'primary' : 'plain'}
+              onPress={() => setSelectedGroup(group)}
+            />
+          ))}
+        </View>
+      )}
+      <QueryState query={entriesQuery}>
+        {(entries) => (
+          <FlatList
+            key={selectedGroup}
+            data={entries.filter(isEntryListed)}
+            numColumns={COLUMN_COUNT}
+            keyExtractor={(entry) => entry.emoji}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grid}
+            ListEmptyComponent={<EmptyState icon="search" title={t('ui.noMatches')} />}
+            renderItem={({ item }) => {
+              const emoji = applySkinTone(item, skinTone);
+              return (
+                <EmojiButton
+                  emoji={emoji}
+                  label={item.label}
+                  onPress={() => onSelect(emoji)}
+                  style={styles.cell}
+                />
+              );
+            }}
+          />
+        )}
+      </QueryState>
+      <View style={styles.skinTones}>
+        {SKIN_TONES.map((tone, index) => (
+          <EmojiButton
+            key={tone}
+            emoji={`✋${tone}`}
+            label={t('conversation.skinTone', { number: index + 1 })}
+            isSelected={tone === skinTone}
+            onPress={() => setSkinTone(tone)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  grid: { paddingTop: spacing.xs },
+  cell: { width: `${100 / COLUMN_COUNT}%` },
+  skinTones: { flexDirection: 'row', justifyContent: 'center', paddingTop: spacing.sm },
+});
