@@ -25,6 +25,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
 const styles = StyleSheet.create({
   // iOS Safari zooms the page when a focused input's font is under 16 px.
   input: {
+    position: 'relative',
     minWidth: 0,
     paddingHorizontal: 0,
     fontFamily: FONT_FAMILY,

@@ -25,13 +25,13 @@ export interface MentionQuery {
 /** An `@` that is not part of an e-mail address or a URL, followed by the start of a name. */
 const QUERY_PATTERN = /(?<![\w./])[@＠]((?:[^\s@＠][^\n@＠]{0,30})?)$/;
 
-export function parseDraft(body: string, getName: (target: string) => string): MentionDraft {
+export function parseDraft(body: string, formatToken: (token: string) => string): MentionDraft {
   let text = '';
   const mentions: MentionRange[] = [];
   for (const [index, part] of body.split(MENTION_TOKEN_PATTERN).entries()) {
     const isTarget = index % 2 === 1;
     const start = text.length;
-    text += isTarget ? `@${getName(part)}` : part;
+    text += isTarget ? formatToken(createMentionToken(part)) : part;
     if (isTarget) mentions.push({ start, end: text.length, target: part });
   }
   return { text, mentions, caret: text.length };

@@ -1,25 +1,24 @@
-import { LinkifyIt } from 'linkify-it';
+import { LinkifyIt, type Match } from 'linkify-it';
 import { MENTION_TOKEN_PATTERN } from '@/contract/mentions';
 
 // Chat text is not Markdown: `__init__`, `2*3*4`, a leading `#` and indentation must display as typed.
 
 export type Span =
   | { type: 'text'; text: string }
-  | { type: 'code'; text: string }
   | { type: 'link'; text: string; url: string }
   | { type: 'mention'; target: string }
-  | { type: 'bold'; spans: Span[] };
+  | { type: 'bold' | 'code'; spans: Span[] };
 
-export type Block = { type: 'paragraph'; spans: Span[] } | { type: 'codeBlock'; text: string };
+export type Block = { type: 'paragraph' | 'codeBlock'; spans: Span[] };
 
 const CODE_BLOCK_PATTERN = /\n?```([\s\S]+?)```\n?/;
-/** The line breaks inside the fences, and a language name such as `sql` after the opening one. */
-const CODE_BLOCK_PADDING_PATTERN = /^[a-z+#]{0,12}\n(?=[\s\S])|\n$/g;
+const CODE_BLOCK_PADDING_PATTERN = /^\n|\n$/g;
 const CODE_OR_BOLD_PATTERN = /(`[^`\n]+`|\*\*(?![\s*])(?:(?!\*\*).)+(?<!\s)\*\*)/;
 /** CJK text has no space after a link, so its punctuation ends the link. */
 const CJK_PUNCTUATION_PATTERN = /([、。「」『』【】（），！？]+)/;
 
-const linkify = new LinkifyIt().add('ftp:', null).add('//', null);
+// Without a scheme only `www.` starts a link, because `main.py` and `README.md` are valid host names too.
+const linkify = new LinkifyIt({ fuzzyLink: true }).add('ftp:', null).add('//', null);
 
 /** Splits `text` at `pattern`, which must have one capture group, and parses matches and the rest separately. */
 function splitText<Node>(
@@ -38,10 +37,23 @@ function createTextSpan(text: string): Span {
   return { type: 'text', text };
 }
 
+function createMentionSpan(target: string): Span {
+  return { type: 'mention', target };
+}
+
+/** A mention notifies its member from inside code too, so it displays as one. */
+function parseCode(code: string): Span[] {
+  return splitText(code, MENTION_TOKEN_PATTERN, createMentionSpan, (rest) => [createTextSpan(rest)]);
+}
+
+function findLinks(text: string): Match[] {
+  return (linkify.match(text) ?? []).filter(({ schema, raw }) => schema !== '' || raw.startsWith('www.'));
+}
+
 function parseLinks(text: string): Span[] {
   const spans: Span[] = [];
   let offset = 0;
-  for (const { index, lastIndex, raw, url } of linkify.match(text) ?? []) {
+  for (const { index, lastIndex, raw, url } of findLinks(text)) {
     if (index > offset) spans.push(createTextSpan(text.slice(offset, index)));
     spans.push({ type: 'link', text: raw, url });
     offset = lastIndex;
@@ -51,16 +63,13 @@ function parseLinks(text: string): Span[] {
 }
 
 function parseMentions(text: string): Span[] {
-  return splitText<Span>(
-    text,
-    MENTION_TOKEN_PATTERN,
-    (target) => ({ type: 'mention', target }),
-    (rest) => splitText(rest, CJK_PUNCTUATION_PATTERN, createTextSpan, parseLinks),
+  return splitText<Span>(text, MENTION_TOKEN_PATTERN, createMentionSpan, (rest) =>
+    splitText(rest, CJK_PUNCTUATION_PATTERN, createTextSpan, parseLinks),
   );
 }
 
 function parseCodeOrBold(markup: string): Span {
-  if (markup.startsWith('`')) return { type: 'code', text: markup.slice(1, -1) };
+  if (markup.startsWith('`')) return { type: 'code', spans: parseCode(markup.slice(1, -1)) };
   return { type: 'bold', spans: parseSpans(markup.slice(2, -2)) };
 }
 
@@ -73,11 +82,11 @@ export function parseBody(body: string): Block[] {
   return splitText<Block>(
     body,
     CODE_BLOCK_PATTERN,
-    (code) => ({ type: 'codeBlock', text: code.replace(CODE_BLOCK_PADDING_PATTERN, '') }),
+    (code) => ({ type: 'codeBlock', spans: parseCode(code.replace(CODE_BLOCK_PADDING_PATTERN, '')) }),
     (rest) => [{ type: 'paragraph', spans: parseSpans(rest) }],
   );
 }
 
 export function containsLink(body: string): boolean {
-  return linkify.test(body);
+  return findLinks(body).length > 0;
 }

@@ -1,0 +1,127 @@
+import { noop } from 'es-toolkit';
+import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { MESSAGE_MAX_LENGTH } from '@/contract/messages';
+import { formatMessageBody } from '@/lib/chat';
+import { useMembersById } from '@/lib/hooks/query/members';
+import {
+  editDraft,
+  findMentionQuery,
+  insertMention,
+  parseDraft,
+  serializeDraft,
+  type MentionDraft,
+} from '../text/mention-draft';
+import type { ComposerInputProps } from './composer-input-props';
+import { useMentionSuggestions, type MentionSuggestion } from './useMentionSuggestions';
+
+export interface ComposerOptions {
+  roomId: string;
+  initialBody: string;
+  autoFocus: boolean;
+  onChange?: (body: string) => void;
+  /** The text is cleared only after this resolves. The caller reports a rejection. */
+  onSubmit: (body: string) => Promise<void>;
+  onEscape?: () => void;
+}
+
+interface ComposerState {
+  inputProps: Omit<ComposerInputProps, 'ref'>;
+  suggestions: MentionSuggestion[];
+  activeIndex: number;
+  /** The number of characters above `MESSAGE_MAX_LENGTH`. */
+  excessLength: number;
+  canSubmit: boolean;
+  selectSuggestion: (suggestion: MentionSuggestion) => void;
+  submitDraft: () => Promise<void>;
+}
+
+export function useComposer({
+  roomId,
+  initialBody,
+  autoFocus,
+  onChange,
+  onSubmit,
+  onEscape,
+}: ComposerOptions): ComposerState {
+  const membersById = useMembersById();
+  const [draft, setDraft] = useState(() =>
+    parseDraft(initialBody, (token) => formatMessageBody(token, membersById)),
+  );
+  const [caretRequest, setCaretRequest] = useState(autoFocus ? { offset: draft.caret } : null);
+  /** `null` while the suggestions are dismissed. */
+  const [activeIndex, setActiveIndex] = useState<number | null>(null);
+  const selectionStart = useRef<number>(undefined);
+  const isSubmitting = useRef(false);
+
+  const query = activeIndex === null ? null : findMentionQuery(draft);
+  const suggestions = useMentionSuggestions(roomId, query?.text);
+  const body = serializeDraft(draft).trim();
+  const excessLength = Math.max(0, body.length - MESSAGE_MAX_LENGTH);
+  const canSubmit = body !== '' && excessLength === 0;
+
+  function updateDraft(newDraft: MentionDraft): void {
+    setDraft(newDraft);
+    setActiveIndex(0);
+    onChange?.(serializeDraft(newDraft));
+  }
+
+  function selectSuggestion(suggestion: MentionSuggestion): void {
+    if (!query) return;
+    const newDraft = insertMention(draft, query, suggestion);
+    updateDraft(newDraft);
+    setCaretRequest({ offset: newDraft.caret });
+  }
+
+  // Keeps whatever was typed while `onSubmit` was pending.
+  const removeSubmittedText = useLatestCallback((submittedText: string) => {
+    if (!draft.text.startsWith(submittedText)) return;
+    const remainingText = draft.text.slice(submittedText.length);
+    updateDraft(editDraft(draft, remainingText, 0));
+    setCaretRequest({ offset: remainingText.length });
+  });
+
+  async function submitDraft(): Promise<void> {
+    if (!canSubmit || isSubmitting.current) return;
+    isSubmitting.current = true;
+    await onSubmit(body).then(() => removeSubmittedText(draft.text), noop);
+    isSubmitting.current = false;
+  }
+
+  function getKeyHandlers(): Record<string, (() => void) | undefined> {
+    const index = activeIndex ?? 0;
+    const activeSuggestion = suggestions[index];
+    if (!activeSuggestion) return { Enter: submitDraft, Escape: onEscape };
+    return {
+      Enter: () => selectSuggestion(activeSuggestion),
+      Tab: () => selectSuggestion(activeSuggestion),
+      ArrowDown: () => setActiveIndex((index + 1) % suggestions.length),
+      ArrowUp: () => setActiveIndex((index + suggestions.length - 1) % suggestions.length),
+      Escape: () => setActiveIndex(null),
+    };
+  }
+
+  const inputProps: ComposerState['inputProps'] = {
+    value: draft.text,
+    caretRequest,
+    onChangeText: (text) => updateDraft(editDraft(draft, text, selectionStart.current)),
+    onSelectionChange({ nativeEvent: { selection } }) {
+      selectionStart.current = selection.start === selection.end ? undefined : selection.start;
+    },
+    onCommandKey(key) {
+      const handleKey = getKeyHandlers()[key];
+      handleKey?.();
+      return handleKey !== undefined;
+    },
+  };
+
+  return {
+    inputProps,
+    suggestions,
+    activeIndex: activeIndex ?? 0,
+    excessLength,
+    canSubmit,
+    selectSuggestion,
+    submitDraft,
+  };
+}

@@ -1,0 +1,2 @@
+export { RoomScreen } from './screens/RoomScreen';
+export { ThreadScreen } from './screens/ThreadScreen';

@@ -1,0 +1,67 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { Anchor } from '@/components/ui';
+import type { Message } from '@/contract/messages';
+import { useConversationActions } from '../conversation-context';
+import { HAS_MOUSE } from '../pointer';
+import { containsLink } from '../text/parse-body';
+import { ContextMenuArea } from './ContextMenuArea';
+
+const LONG_PRESS_MS = 400;
+const MAX_TAP_DISTANCE = 10;
+
+interface MessageGesturesProps {
+  message: Message;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A long press or a right-click opens the menu. So does a tap on plain text, which needs no learning. */
+export function MessageGestures({ message, style, children }: MessageGesturesProps): ReactNode {
+  const { t } = useTranslation();
+  const { openOverlay } = useConversationActions();
+  const { id: messageId, kind, body } = message;
+  const isPlainText = useMemo(() => kind !== 'file' && !containsLink(body), [kind, body]);
+
+  const gesture = useMemo(() => {
+    const longPress = Gesture.LongPress()
+      .runOnJS(true)
+      .enabled(!HAS_MOUSE)
+      .minDuration(LONG_PRESS_MS)
+      .onStart(() => openOverlay({ type: 'menu', messageId }));
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .enabled(!HAS_MOUSE && isPlainText)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(() => openOverlay({ type: 'menu', messageId }));
+    return Gesture.Race(longPress, tap);
+  }, [messageId, isPlainText, openOverlay]);
+
+  function openMenu(anchor?: Anchor): void {
+    openOverlay({ type: 'menu', messageId, anchor });
+  }
+
+  if (message.deletedAt) return <View style={style}>{children}</View>;
+  return (
+    <ContextMenuArea onOpen={openMenu}>
+      <GestureDetector
+        gesture={gesture}
+        userSelect={HAS_MOUSE ? 'text' : 'none'}
+        touchAction="pan-y"
+        enableContextMenu
+      >
+        <View
+          collapsable={false}
+          accessible={isPlainText}
+          accessibilityActions={[{ name: 'activate', label: t('conversation.actions') }]}
+          onAccessibilityAction={() => openMenu()}
+          style={style}
+        >
+          {children}
+        </View>
+      </GestureDetector>
+    </ContextMenuArea>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text, Touchable } from '@/components/ui';
+import type { Message } from '@/contract/messages';
+import { useMessageUnreadCount } from '@/lib/hooks/chat';
+import { formatTime } from '@/lib/i18n';
+import { spacing } from '@/theme';
+import { useConversationActions } from '../conversation-context';
+import { rowStyles } from './row-styles';
+
+/** The time beside a message and, above it, how many members have not read it. A receipt re-renders only this. */
+export function MessageMeta({ message, isOwn }: { message: Message; isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { openOverlay } = useConversationActions();
+  const unreadCount = useMessageUnreadCount(message);
+  const time = formatTime(message.createdAt);
+  const timeText = (
+    <Text color="mutedText" style={[rowStyles.metaText, styles.time]}>
+      {time}
+    </Text>
+  );
+
+  if (unreadCount === 0 || message.deletedAt) return timeText;
+  return (
+    <Touchable
+      aria-label={`${t('conversation.unreadBy', { count: unreadCount })}, ${time}`}
+      hitSlop={spacing.sm}
+      onPress={() => openOverlay({ type: 'unreadMembers', messageId: message.id })}
+      style={[styles.button, isOwn && rowStyles.alignEnd]}
+    >
+      <Text color="unreadCount" weight="bold" style={rowStyles.metaText}>
+        {unreadCount}
+      </Text>
+      {timeText}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ time: { flexShrink: 0 }, button: { borderRadius: spacing.xs } });

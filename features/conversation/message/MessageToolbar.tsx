@@ -1,0 +1,82 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui';
+import type { Message } from '@/contract/messages';
+import { useIsWide } from '@/theme';
+import { useConversationActions } from '../conversation-context';
+import { HAS_MOUSE } from '../pointer';
+
+const BUTTON_SIZE = 30;
+
+/** A thread or a narrow window has room only for the menu button. */
+function useHasShortcuts(): boolean {
+  const { openThread } = useConversationActions();
+  return useIsWide() && openThread !== undefined;
+}
+
+/** Reserves the toolbar's width, so that hovering never wraps a bubble. A touch screen has no toolbar. */
+export function ToolbarSlot({ children }: { children?: ReactNode }): ReactNode {
+  const buttonCount = useHasShortcuts() ? 3 : 1;
+  if (!HAS_MOUSE) return null;
+  return <View style={[styles.slot, { width: buttonCount * BUTTON_SIZE }]}>{children}</View>;
+}
+
+interface MessageToolbarProps {
+  message: Message;
+  isOwn: boolean;
+  isHovered: boolean;
+}
+
+export function MessageToolbar({ message, isOwn, isHovered }: MessageToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const { openOverlay, openThread } = useConversationActions();
+  const hasShortcuts = useHasShortcuts();
+  const menuButtonRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const buttonProps = { variant: 'plain', size: BUTTON_SIZE } as const;
+
+  function openMenu(): void {
+    menuButtonRef.current?.measureInWindow((x, y, width, height) =>
+      openOverlay({ type: 'menu', messageId: message.id, anchor: { x, y, width, height } }),
+    );
+  }
+
+  return (
+    <View style={[isOwn ? styles.ownToolbar : styles.toolbar, !isHovered && !isFocused && styles.hidden]}>
+      <IconButton
+        {...buttonProps}
+        ref={menuButtonRef}
+        icon="ellipsis-horizontal"
+        label={t('conversation.actions')}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        onPress={openMenu}
+      />
+      {isHovered && hasShortcuts && (
+        <>
+          <IconButton
+            {...buttonProps}
+            icon="happy-outline"
+            label={t('conversation.addReaction')}
+            onPress={() => openOverlay({ type: 'emojiPicker', messageId: message.id })}
+          />
+          <IconButton
+            {...buttonProps}
+            icon="chatbubble-outline"
+            label={t('conversation.replyInThread')}
+            onPress={() => openThread?.(message.id)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { alignSelf: 'center' },
+  toolbar: { flexDirection: 'row' },
+  ownToolbar: { flexDirection: 'row-reverse' },
+  // The menu button stays mounted, so that Tab reaches it.
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,18 @@
+import { getPeerId } from '@/lib/chat';
+import { useRoomState } from '@/lib/hooks/chat';
+import { useMembersById, type MembersById } from '@/lib/hooks/query/members';
+import type { RoomState } from '@/services/sync';
+
+type ReadOnlyReason = 'archived' | 'peerLeft';
+
+/** Why nothing can be written to the room, or `undefined` if it is open. */
+export function getReadOnlyReason(state: RoomState, membersById: MembersById): ReadOnlyReason | undefined {
+  if (state.room.archived) return 'archived';
+  const peerId = getPeerId(state);
+  return peerId && membersById.get(peerId)?.status === 'deactivated' ? 'peerLeft' : undefined;
+}
+
+export function useReadOnlyReason(roomId: string): ReadOnlyReason | undefined {
+  const membersById = useMembersById();
+  return useRoomState(roomId, (state) => getReadOnlyReason(state, membersById));
+}

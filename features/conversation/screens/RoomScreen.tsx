@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { Panes } from '@/components/layout';
+import { RoomDetailsPane } from '@/features/chats';
+import { getRoomPath } from '@/lib/chat';
+import { useMessage } from '@/lib/hooks/chat';
+import { useIsWide } from '@/theme';
+import { RoomGuard } from '../panes/RoomGuard';
+import { RoomPane } from '../panes/RoomPane';
+import { ThreadPane } from '../panes/ThreadPane';
+import { useEscapeKey } from '../panes/useEscapeKey';
+
+/** The sidebar, the room list, a usable room and a side pane fit from this width. */
+const SIDE_PANE_MIN_WINDOW_WIDTH = 1280;
+
+type RoomParams = { roomId: string; message?: string; thread?: string; details?: string };
+
+export function RoomScreen(): ReactNode {
+  const { roomId, message: messageId, thread, details } = useLocalSearchParams<RoomParams>();
+  const hasSidePane = useIsWide(SIDE_PANE_MIN_WINDOW_WIDTH);
+  const linkedParentId = useMessage(roomId, messageId)?.parentId;
+  const parentId = linkedParentId ?? thread;
+
+  function setSidePane(params: Pick<RoomParams, 'thread' | 'details'>): void {
+    // A link to a reply keeps its thread open, so the link moves to the parent.
+    router.setParams({
+      thread: undefined,
+      details: undefined,
+      message: linkedParentId ?? messageId,
+      ...params,
+    });
+  }
+
+  function closeSidePane(): void {
+    if (parentId || details) setSidePane({});
+  }
+
+  const openThread = useLatestCallback((id: string) => {
+    if (hasSidePane) setSidePane({ thread: id });
+    else router.push(`${getRoomPath(roomId)}/threads/${id}`);
+  });
+
+  function toggleDetails(): void {
+    if (hasSidePane) setSidePane(details ? {} : { details: 'open' });
+    else router.push(`${getRoomPath(roomId)}/details`);
+  }
+
+  useEscapeKey(closeSidePane);
+
+  const threadPane = parentId ? (
+    <ThreadPane
+      key={parentId}
+      roomId={roomId}
+      parentId={parentId}
+      linkedMessageId={linkedParentId ? messageId : undefined}
+      isSidePane={hasSidePane}
+      onClose={closeSidePane}
+    />
+  ) : null;
+  const detailsPane = details ? <RoomDetailsPane roomId={roomId} onClose={closeSidePane} /> : null;
+  const roomPane = (
+    <RoomPane
+      roomId={roomId}
+      linkedMessageId={linkedParentId ?? messageId}
+      onOpenThread={openThread}
+      onOpenDetails={toggleDetails}
+    />
+  );
+
+  return (
+    <RoomGuard key={roomId} roomId={roomId}>
+      <Panes aside={hasSidePane && (threadPane ?? detailsPane)}>
+        {hasSidePane ? roomPane : (threadPane ?? roomPane)}
+      </Panes>
+    </RoomGuard>
+  );
+}

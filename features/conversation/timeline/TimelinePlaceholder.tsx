@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui';
+import type { Timeline } from '@/lib/hooks/chat';
+import { JumpButton } from './JumpButton';
+
+interface TimelinePlaceholderProps {
+  timeline: Timeline;
+  /** Offers a way out of a link whose message cannot be loaded. */
+  onJumpToLatest?: () => void;
+}
+
+export function TimelinePlaceholder({ timeline, onJumpToLatest }: TimelinePlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  if (timeline.status === 'loading') return <LoadingState />;
+  if (timeline.status === 'ready') {
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('conversation.emptyTitle')}
+        message={t('conversation.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <View style={styles.error}>
+      <ErrorState error={timeline.error} onRetry={timeline.retry} />
+      {onJumpToLatest && (
+        <JumpButton direction="down" label={t('conversation.jumpToLatest')} onPress={onJumpToLatest} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ error: { flex: 1 } });

@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Whether the member can see this screen: it is on top, in a foreground app or a visible tab. */
+export function useIsViewing(): boolean {
+  const isAppActive = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+  return useIsFocused() && isAppActive;
+}
