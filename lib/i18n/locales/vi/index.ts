@@ -2,6 +2,7 @@ export { apiKeys } from './api-keys';
 export { attendance } from './attendance';
 export { auth } from './auth';
 export { common } from './common';
+export { conversation } from './conversation';
 export { destinations } from './destinations';
 export { errors } from './errors';
 export { fieldErrors } from './field-errors';
