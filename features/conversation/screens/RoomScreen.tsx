@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Panes } from '@/components/layout';
-import { RoomDetailsPane } from '@/features/chats';
 import { getRoomPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
 import { useIsWide } from '@/theme';
@@ -58,7 +57,6 @@ export function RoomScreen(): ReactNode {
       onClose={closeSidePane}
     />
   ) : null;
-  const detailsPane = details ? <RoomDetailsPane roomId={roomId} onClose={closeSidePane} /> : null;
   const roomPane = (
     <RoomPane
       roomId={roomId}
@@ -70,9 +68,7 @@ export function RoomScreen(): ReactNode {
 
   return (
     <RoomGuard key={roomId} roomId={roomId}>
-      <Panes aside={hasSidePane && (threadPane ?? detailsPane)}>
-        {hasSidePane ? roomPane : (threadPane ?? roomPane)}
-      </Panes>
+      <Panes aside={hasSidePane && threadPane}>{hasSidePane ? roomPane : (threadPane ?? roomPane)}</Panes>
     </RoomGuard>
   );
 }
