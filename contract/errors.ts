@@ -57,6 +57,9 @@ export const ERROR_STATUS = {
   call_full: 409,
   call_ended: 409,
   no_call_recipients: 409,
+
+  // Workboard
+  pinned_post_limit_reached: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

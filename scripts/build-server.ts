@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 
 // The bundle resolves the `@/` alias and inlines the contract. Dependencies stay in node_modules.
 void build({
-  entryPoints: { main: 'server/src/main.ts' },
+  entryPoints: ['server/src/main.ts', 'server/src/text-extractor.ts'],
   outdir: 'server/dist',
   outExtension: { '.js': '.mjs' },
   tsconfig: 'server/tsconfig.json',

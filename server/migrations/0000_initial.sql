@@ -1,4 +1,5 @@
 CREATE TYPE "public"."api_scope" AS ENUM('attendance:write', 'vacation:write', 'message:write');--> statement-breakpoint
+CREATE TYPE "public"."answer_kind" AS ENUM('quoted', 'generated', 'no_source', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."attendance_status" AS ENUM('working', 'away', 'vacation', 'off');--> statement-breakpoint
 CREATE TYPE "public"."clock_event_action" AS ENUM('in', 'out');--> statement-breakpoint
 CREATE TYPE "public"."record_source" AS ENUM('app', 'api');--> statement-breakpoint
@@ -14,6 +15,7 @@ CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated')
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'emoticon', 'file', 'system', 'integration');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'muted');--> statement-breakpoint
 CREATE TYPE "public"."room_type" AS ENUM('direct', 'group', 'channel');--> statement-breakpoint
+CREATE TYPE "public"."todo_status" AS ENUM('open', 'done');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'standard', 'premium');--> statement-breakpoint
 CREATE TABLE "api_keys" (
@@ -28,6 +30,17 @@ CREATE TABLE "api_keys" (
 	"last_used_at" timestamp (3) with time zone,
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "api_keys_hash_unique" UNIQUE("hash")
+);
+--> statement-breakpoint
+CREATE TABLE "assistant_turns" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "assistant_turns_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"kind" "answer_kind" NOT NULL,
+	"answer" text NOT NULL,
+	"citations" jsonb NOT NULL,
+	"source_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "attendance_policies" (
@@ -260,6 +273,29 @@ CREATE TABLE "thread_reads" (
 	CONSTRAINT "thread_reads_parent_id_member_id_pk" PRIMARY KEY("parent_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "post_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "post_comments_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"workspace_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"file_ids" uuid[] NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "online_members" (
 	"member_id" uuid NOT NULL,
 	"node_id" uuid NOT NULL,
@@ -309,12 +345,49 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_public_is_channel" CHECK (not "rooms"."is_public" or "rooms"."type" = 'channel')
 );
 --> statement-breakpoint
+CREATE TABLE "document_sections" (
+	"ordinal" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "document_sections_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"workspace_id" uuid NOT NULL,
+	"file_id" uuid,
+	"post_id" uuid,
+	"text" text NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	CONSTRAINT "document_sections_one_source" CHECK (num_nonnulls("document_sections"."file_id", "document_sections"."post_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "message_terms" (
+	"ordinal" bigint PRIMARY KEY NOT NULL,
+	"rev" bigint NOT NULL,
+	"room_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_cursors" (
+	"room_id" uuid PRIMARY KEY NOT NULL,
+	"rev" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "system_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
 	"label" text NOT NULL,
 	"url" text NOT NULL,
 	"sort_order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "todos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"source_message_id" uuid,
+	"source_room_id" uuid,
+	"due_at" timestamp (3) with time zone,
+	"status" "todo_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "todos_done_has_time" CHECK (("todos"."status" = 'done') = ("todos"."completed_at" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "workspaces" (
@@ -337,6 +410,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_turns" ADD CONSTRAINT "assistant_turns_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_policies" ADD CONSTRAINT "attendance_policies_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_live_statuses" ADD CONSTRAINT "attendance_live_statuses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -369,6 +443,10 @@ ALTER TABLE "thread_followers" ADD CONSTRAINT "thread_followers_member_id_member
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_comments" ADD CONSTRAINT "post_comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_comments" ADD CONSTRAINT "post_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "online_members" ADD CONSTRAINT "online_members_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "online_members" ADD CONSTRAINT "online_members_node_id_presence_nodes_id_fk" FOREIGN KEY ("node_id") REFERENCES "public"."presence_nodes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,8 +454,13 @@ ALTER TABLE "room_members" ADD CONSTRAINT "room_members_member_id_members_id_fk"
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_sections" ADD CONSTRAINT "document_sections_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_sections" ADD CONSTRAINT "document_sections_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "system_links" ADD CONSTRAINT "system_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "todos" ADD CONSTRAINT "todos_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "todos" ADD CONSTRAINT "todos_source_message_id_messages_id_fk" FOREIGN KEY ("source_message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "api_keys_workspace_index" ON "api_keys" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "assistant_turns_member_index" ON "assistant_turns" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "attendance_records_member_date_index" ON "attendance_records" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "attendance_live_statuses_workspace_index" ON "attendance_live_statuses" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "attendance_live_statuses_expiry_index" ON "attendance_live_statuses" USING btree ("expires_at");--> statement-breakpoint
@@ -404,7 +487,18 @@ CREATE INDEX "messages_thread_index" ON "messages" USING btree ("parent_id","seq
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","pinned_at") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_room_file_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "thread_reads_membership_index" ON "thread_reads" USING btree ("member_id","room_id","membership_rev");--> statement-breakpoint
+CREATE INDEX "post_comments_post_index" ON "post_comments" USING btree ("post_id","ordinal");--> statement-breakpoint
+CREATE INDEX "posts_feed_index" ON "posts" USING btree ("workspace_id","pinned","ordinal");--> statement-breakpoint
 CREATE INDEX "online_members_workspace_index" ON "online_members" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "room_members_member_index" ON "room_members" USING btree ("member_id","room_id");--> statement-breakpoint
 CREATE INDEX "rooms_public_name_index" ON "rooms" USING btree ("workspace_id",lower("name"),"id") WHERE "rooms"."is_public";--> statement-breakpoint
-CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");
+CREATE INDEX "document_sections_terms_index" ON "document_sections" USING gin ("terms") WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "document_sections_workspace_index" ON "document_sections" USING btree ("workspace_id","ordinal");--> statement-breakpoint
+CREATE INDEX "document_sections_file_index" ON "document_sections" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "document_sections_post_index" ON "document_sections" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "message_terms_terms_index" ON "message_terms" USING gin ("terms") WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "message_terms_room_index" ON "message_terms" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "message_terms_sender_index" ON "message_terms" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "message_terms_time_index" ON "message_terms" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");--> statement-breakpoint
+CREATE INDEX "todos_member_index" ON "todos" USING btree ("member_id","status","completed_at");

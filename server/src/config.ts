@@ -1,5 +1,6 @@
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { MAX_MODEL_TIMEOUT_SECONDS } from '@/contract/assistant';
 import { emailSchema } from '@/contract/fields';
 import { planSchema } from '@/contract/plans';
 import { StartupError } from './startup-error';
@@ -47,6 +48,10 @@ const settingsSchema = z.object({
   JANUS_URL: z.url({ protocol: /^wss?$/ }).optional(),
   JANUS_API_SECRET: z.string().optional(),
   JANUS_ADMIN_KEY: z.string().optional(),
+  ASSISTANT_URL: z.url({ protocol: /^https?$/ }).optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_API_KEY: z.string().optional(),
+  ASSISTANT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(MAX_MODEL_TIMEOUT_SECONDS).default(30),
 });
 
 type SettingName = keyof typeof settingsSchema.shape;
@@ -58,6 +63,8 @@ const SETTING_DEPENDENCIES: [SettingName, SettingName][] = [
   ['TURN_RELAY_ONLY', 'TURN_URLS'],
   ['JANUS_URL', 'JANUS_API_SECRET'],
   ['JANUS_API_SECRET', 'JANUS_URL'],
+  ['ASSISTANT_URL', 'ASSISTANT_MODEL'],
+  ['ASSISTANT_MODEL', 'ASSISTANT_URL'],
 ];
 
 const configSchema = settingsSchema.superRefine((settings, context) => {

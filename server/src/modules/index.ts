@@ -1,5 +1,6 @@
 import type { ServerModule } from '../server-module';
 import { apiKeysModule } from './api-keys/api-keys.module';
+import { assistantModule } from './assistant/assistant.module';
 import { attendanceModule } from './attendance/attendance.module';
 import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
@@ -11,16 +12,20 @@ import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
 import { messagesModule } from './messages/messages.module';
 import { openApiModule } from './open-api/open-api.module';
+import { postsModule } from './posts/posts.module';
 import { presenceModule } from './presence/presence.module';
 import { receiptsModule } from './receipts/receipts.module';
 import { roomsModule } from './rooms/rooms.module';
+import { searchModule } from './search/search.module';
 import { syncModule } from './sync/sync.module';
 import { systemLinksModule } from './system-links/system-links.module';
+import { todosModule } from './todos/todos.module';
 import { usageModule } from './usage/usage.module';
 import { workspacesModule } from './workspaces/workspaces.module';
 
 const modules: ServerModule[] = [
   apiKeysModule,
+  assistantModule,
   attendanceModule,
   auditModule,
   authModule,
@@ -32,11 +37,14 @@ const modules: ServerModule[] = [
   membersModule,
   messagesModule,
   openApiModule,
+  postsModule,
   presenceModule,
   receiptsModule,
   roomsModule,
+  searchModule,
   syncModule,
   systemLinksModule,
+  todosModule,
   usageModule,
   workspacesModule,
 ];

@@ -48,4 +48,5 @@ export const errors = {
   call_full: 'This meeting is full.',
   call_ended: 'This call has already ended.',
   no_call_recipients: 'There’s no one here to call.',
+  pinned_post_limit_reached: 'Too many posts are pinned. Unpin one first.',
 } satisfies Record<ApiErrorCode, string>;

@@ -46,4 +46,5 @@ export const errors = {
   call_full: 'Rapat ini sudah penuh.',
   call_ended: 'Panggilan ini sudah berakhir.',
   no_call_recipients: 'Tidak ada yang bisa dipanggil di sini.',
+  pinned_post_limit_reached: 'Terlalu banyak postingan yang disematkan. Lepas salah satunya dulu.',
 };

@@ -46,4 +46,5 @@ export const errors = {
   call_full: '회의 인원이 가득 찼습니다.',
   call_ended: '이미 종료된 통화입니다.',
   no_call_recipients: '통화할 상대가 없습니다.',
+  pinned_post_limit_reached: '고정된 게시물이 너무 많습니다. 먼저 하나를 고정 해제하세요.',
 };

@@ -46,4 +46,5 @@ export const errors = {
   call_full: 'การประชุมนี้เต็มแล้ว',
   call_ended: 'การโทรนี้สิ้นสุดแล้ว',
   no_call_recipients: 'ไม่มีใครให้โทรหาในห้องนี้',
+  pinned_post_limit_reached: 'ปักหมุดโพสต์ไว้มากเกินไป โปรดเลิกปักหมุดก่อนหนึ่งรายการ',
 };

@@ -46,4 +46,5 @@ export const errors = {
   call_full: 'Cuộc họp đã đủ người.',
   call_ended: 'Cuộc gọi này đã kết thúc.',
   no_call_recipients: 'Không có ai ở đây để gọi.',
+  pinned_post_limit_reached: 'Đã ghim quá nhiều bài đăng. Hãy bỏ ghim một bài trước.',
 };

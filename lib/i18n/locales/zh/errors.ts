@@ -46,4 +46,5 @@ export const errors = {
   call_full: '会议人数已满。',
   call_ended: '通话已结束。',
   no_call_recipients: '这里没有可以呼叫的成员。',
+  pinned_post_limit_reached: '置顶帖子过多，请先取消一个置顶。',
 };

@@ -8,12 +8,11 @@ import { DEFAULT_MIME, MAX_FILE_BYTES, normalizeFileName } from '@/contract/file
 import type { ServerContext } from '../../context';
 import { getFirstRow, runTransaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
-import { publishDomainEvent } from '../../events/domain-events';
 import type { MultipartFile } from '../../http/multipart-file';
 import { getFileStorage } from '../../storage';
+import { indexNewFile } from '../search/indexing/file-index.jobs';
 import { computeSweepTime } from './attachments.service';
 import type { FileActor } from './file-access';
-import { fileUploadedEvent } from './files.events';
 import { type FileRow, files, unreferencedObjects } from './files.tables';
 import { createPreview } from './previews';
 import { deleteUnreferencedObjects } from './removal.service';
@@ -96,7 +95,7 @@ async function insertFile(
       })
       .returning()
       .then(getFirstRow);
-    tx.afterCommit(() => publishDomainEvent(context, fileUploadedEvent, file));
+    await indexNewFile(context, tx, file);
     return file;
   });
 }

@@ -1,0 +1,98 @@
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { formatMentions } from '@/contract/mentions';
+import type { Database } from '../../../db/database';
+import { messages } from '../../messages/messages.tables';
+import { rooms } from '../../rooms/rooms.tables';
+import { matchAnyId } from '../search-conditions';
+import { messageTerms, searchCursors } from '../search.tables';
+import { buildTsvector } from '../text/lexemes';
+
+const BATCH_SIZE = 1000;
+
+type RoomCursor = typeof searchCursors.$inferSelect;
+type ChangedMessage = { ordinal: number; rev: number; body: string };
+/** `message` is `null` for a room whose new revisions changed no message, such as receipts. */
+type PendingRow = { roomId: string; roomRev: number; message: ChangedMessage | null };
+
+/** One statement, so that a room's `rev` and its changed messages come from the same snapshot. */
+function listPendingRows(db: Database, roomCondition: SQL | undefined): Promise<PendingRow[]> {
+  const cursorRev = sql`coalesce(${searchCursors.rev}, 0)`;
+  const changed = db
+    .select({ ordinal: messages.ordinal, rev: messages.rev, body: messages.body })
+    .from(messages)
+    .where(and(eq(messages.roomId, rooms.id), gt(messages.rev, cursorRev)))
+    .orderBy(messages.rev)
+    .limit(BATCH_SIZE)
+    .as('changed');
+  return db
+    .select({
+      roomId: rooms.id,
+      roomRev: rooms.rev,
+      message: { ordinal: changed.ordinal, rev: changed.rev, body: changed.body },
+    })
+    .from(rooms)
+    .leftJoin(searchCursors, eq(searchCursors.roomId, rooms.id))
+    .leftJoinLateral(changed, sql`true`)
+    .where(and(gt(rooms.rev, cursorRev), roomCondition))
+    .orderBy(rooms.id, changed.rev)
+    .limit(BATCH_SIZE);
+}
+
+/** Concurrent indexers are safe: rows are locked in ordinal order, and only a higher `rev` overwrites. */
+async function storeTerms(db: Database, changedMessages: ChangedMessage[]): Promise<void> {
+  const rows = changedMessages.map(({ ordinal, rev, body }) => ({
+    ordinal,
+    rev,
+    terms: buildTsvector(formatMentions(body, () => '')),
+  }));
+  await db.execute(sql`
+    insert into ${messageTerms} (ordinal, rev, room_id, sender_id, created_at, terms)
+    select ordinal, input.rev, room_id, sender_id, created_at, input.terms
+    from json_to_recordset(${JSON.stringify(rows)}) as input (ordinal bigint, rev bigint, terms tsvector)
+    join ${messages} using (ordinal)
+    order by ordinal
+    on conflict (ordinal) do update set rev = excluded.rev, terms = excluded.terms
+    where ${messageTerms.rev} < excluded.rev`);
+}
+
+/** A full batch may end in the middle of its last room, whose cursor then stops at its last message. */
+function computeCursors(rows: PendingRow[]): RoomCursor[] {
+  const revByRoomId = new Map(rows.map(({ roomId, roomRev }) => [roomId, roomRev]));
+  const lastRow = rows[BATCH_SIZE - 1];
+  if (lastRow?.message) revByRoomId.set(lastRow.roomId, lastRow.message.rev);
+  return Array.from(revByRoomId, ([roomId, rev]) => ({ roomId, rev }));
+}
+
+/**
+ * Indexes one batch of the messages that changed since each room's cursor, in `roomIds` or in all rooms.
+ * The cursors move last, so a crash only repeats work. Returns whether more may be pending.
+ */
+async function indexMessageBatch(db: Database, roomIds?: string[]): Promise<boolean> {
+  const rows = await listPendingRows(db, roomIds && matchAnyId(rooms.id, roomIds));
+  if (rows.length === 0) return false;
+  await storeTerms(
+    db,
+    rows.flatMap(({ message }) => message ?? []),
+  );
+  const newRev = sql`excluded.rev`;
+  await db
+    .insert(searchCursors)
+    .values(computeCursors(rows))
+    .onConflictDoUpdate({
+      target: searchCursors.roomId,
+      set: { rev: newRev },
+      setWhere: lt(searchCursors.rev, newRev),
+    });
+  return rows.length === BATCH_SIZE;
+}
+
+/** Indexes until nothing is pending or `maxBatchCount` is reached. */
+export async function indexPendingMessages(
+  db: Database,
+  maxBatchCount: number,
+  roomIds?: string[],
+): Promise<void> {
+  for (let batchCount = 0; batchCount < maxBatchCount; batchCount++) {
+    if (!(await indexMessageBatch(db, roomIds))) return;
+  }
+}
