@@ -1,10 +1,19 @@
 import { callEndpoint } from '@/api/http';
 import { authEndpoints } from '@/contract/auth';
-import { type Workspace, workspaceEndpoints, type WorkspaceSummary } from '@/contract/workspaces';
+import {
+  type Workspace,
+  type WorkspaceSettings,
+  workspaceEndpoints,
+  type WorkspaceSummary,
+} from '@/contract/workspaces';
 
 export async function getWorkspace(): Promise<Workspace> {
   const { workspace } = await callEndpoint(workspaceEndpoints.getWorkspace);
   return workspace;
+}
+
+export async function updateWorkspace(settings: WorkspaceSettings): Promise<void> {
+  await callEndpoint(workspaceEndpoints.updateWorkspace, { body: settings });
 }
 
 /** Lists the workspaces of the signed-in e-mail address. */

@@ -4,17 +4,21 @@ import type { Member } from '@/contract/members';
 import { useMembersById } from '@/lib/hooks/query/members';
 import { createTextSearch } from '@/lib/text/matches-query';
 
-/** The members who are not deactivated and match `query`, by name. Typing does not wait for the result. */
-export function useMemberSearch(query: string): Member[] {
+function isNotDeactivated(member: Member): boolean {
+  return member.status !== 'deactivated';
+}
+
+/** The members who pass `isIncluded` and match `query`, by name. Typing does not wait for the result. */
+export function useMemberSearch(query: string, isIncluded = isNotDeactivated): Member[] {
   const { language } = useTranslation().i18n;
   const membersById = useMembersById();
   const deferredQuery = useDeferredValue(query);
   const searchMembers = useMemo(() => {
     const collator = new Intl.Collator(language);
     const members = [...membersById.values()]
-      .filter(({ status }) => status !== 'deactivated')
+      .filter(isIncluded)
       .sort((first, second) => collator.compare(first.name, second.name));
     return createTextSearch(members, ({ name, title, email }) => `${name} ${title} ${email}`);
-  }, [membersById, language]);
+  }, [membersById, language, isIncluded]);
   return useMemo(() => searchMembers(deferredQuery), [searchMembers, deferredQuery]);
 }

@@ -1,7 +1,11 @@
 import type { Destination } from './destination';
 
 /** The tab bar, the More screen and the PC sidebar all show this list, in this order. */
-export const DESTINATIONS: Destination[] = [{ name: 'settings', icon: 'settings', section: 'workspace' }];
+export const DESTINATIONS: Destination[] = [
+  { name: 'systems', icon: 'apps', section: 'tools' },
+  { name: 'settings', icon: 'settings', section: 'workspace' },
+  { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },
+];
 
 const MORE_TAB: Destination = { name: 'more', icon: 'grid', section: 'tabs' };
 

@@ -1,11 +1,21 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getWorkspace, listMyWorkspaces } from '@/api/workspace/workspace.api';
-import type { Workspace, WorkspaceSummary } from '@/contract/workspaces';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getWorkspace, listMyWorkspaces, updateWorkspace } from '@/api/workspace/workspace.api';
+import {
+  type Workspace,
+  WORKSPACE_TOPIC,
+  type WorkspaceSettings,
+  type WorkspaceSummary,
+} from '@/contract/workspaces';
 import { PERSISTED_QUERY } from '@/lib/query';
+import { useTopicMutation } from '../useTopicMutation';
 import { workspaceKeys } from './keys';
 
 export function useWorkspace(): UseQueryResult<Workspace> {
   return useQuery({ queryKey: workspaceKeys.current, queryFn: getWorkspace, ...PERSISTED_QUERY });
+}
+
+export function useUpdateWorkspace(): UseMutationResult<void, Error, WorkspaceSettings> {
+  return useTopicMutation(WORKSPACE_TOPIC, updateWorkspace);
 }
 
 /** Another workspace's invite sends no `changed` event here, so each mount refetches. */

@@ -1,0 +1,1 @@
+export { SystemLinksScreen as default } from '@/features/admin';

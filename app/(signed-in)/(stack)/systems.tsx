@@ -1,0 +1,1 @@
+export { SystemsScreen as default } from '@/features/systems';

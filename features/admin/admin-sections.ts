@@ -1,0 +1,17 @@
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '@/components/ui';
+
+interface AdminSection {
+  /** The section's address is `/admin/<name>`, which a route file of that name serves. */
+  name: string;
+  titleKey: ParseKeys;
+  icon: IconName;
+}
+
+/** The console's menu, in order. */
+export const ADMIN_SECTIONS = [
+  { name: 'departments', titleKey: 'admin.departments', icon: 'git-network-outline' },
+  { name: 'links', titleKey: 'admin.systemLinks', icon: 'apps-outline' },
+  { name: 'workspace', titleKey: 'admin.workspaceSettings', icon: 'business-outline' },
+  { name: 'audit-log', titleKey: 'admin.auditLog', icon: 'document-text-outline' },
+] as const satisfies AdminSection[];

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormSelect } from '@/components/forms/FormSelect';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/ui';
+import { LANGUAGES } from '@/contract/languages';
+import { type Workspace, workspaceSettingsSchema } from '@/contract/workspaces';
+import { useUpdateWorkspace } from '@/lib/hooks/query/workspace';
+import { LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
+import { listTimeZoneOptions } from '@/lib/time-zones';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface WorkspaceSettingsSheetProps {
+  workspace: Workspace;
+  onClose: () => void;
+}
+
+export function WorkspaceSettingsSheet({ workspace, onClose }: WorkspaceSettingsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const updateWorkspace = useUpdateWorkspace();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(workspaceSettingsSchema),
+    defaultValues: workspace,
+  });
+
+  return (
+    <FormSheet
+      title={t('admin.workspaceSettings')}
+      isDirty={formState.isDirty}
+      isSaving={updateWorkspace.isPending}
+      onSubmit={handleSubmit((settings) => updateWorkspace.mutate(settings, { onSuccess: onClose }))}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label={t('admin.workspaceName')} />
+      <FormSelect
+        control={control}
+        name="timeZone"
+        label={t('fields.timeZone')}
+        hint={t('admin.timeZoneHint')}
+        options={listTimeZoneOptions(workspace.timeZone)}
+      />
+      <FormSelect
+        control={control}
+        name="defaultLanguage"
+        label={t('admin.defaultLanguage')}
+        options={LANGUAGE_OPTIONS}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,28 @@
+export const memberImport = {
+  title: 'Import members',
+  introduction:
+    'Add or update many people from a spreadsheet saved as CSV. You see a preview before anything changes.',
+  columns:
+    'The columns email and name are required. title, department (such as Sales/Hanoi), phone and time zone (such as Asia/Seoul) are optional. An empty cell keeps the current value.',
+  downloadTemplate: 'Download template',
+  chooseFile: 'Choose CSV file',
+  created: 'New',
+  updated: 'Updated',
+  unchanged: 'Unchanged',
+  errors: 'Errors',
+  newDepartments: 'New departments',
+  row: 'Row {{row}}',
+  ignoredColumns: 'Columns not imported: {{columns}}',
+  errorsSkipped: 'Rows with errors are skipped. You can correct them and import the file again.',
+  noChanges: 'This file changes nothing.',
+  invitationNotice: 'Each new member gets an invitation by e-mail.',
+  submit_one: 'Import {{count}} member',
+  submit_other: 'Import {{count}} members',
+  finished: 'Import finished. New: {{created}}, updated: {{updated}}.',
+  duplicate_email: 'An earlier row has this e-mail address with other details.',
+  member_deactivated: 'This member is deactivated. Reactivate them under Members first.',
+  too_many_cells: 'This row has more cells than the header. Put quotes around a value that contains a comma.',
+  duplicate_column: 'Two columns have this meaning. Remove or rename one.',
+  unclosed_quote: 'A quotation mark in this row is not closed, so the file cannot be read.',
+  invalid_character: 'This cell has a line break or a hidden character. Remove it.',
+};

@@ -1,0 +1,27 @@
+export const memberImport = {
+  title: 'メンバーをインポート',
+  introduction:
+    'CSVで保存した表から、メンバーをまとめて追加・更新します。変更の前にプレビューを確認できます。',
+  columns:
+    'emailとnameの列は必須です。title、department（例: 営業/ハノイ）、phone、time zone（例: Asia/Tokyo）は任意です。空のセルは現在の値を保持します。',
+  downloadTemplate: 'テンプレートを入手',
+  chooseFile: 'CSVファイルを選択',
+  created: '新規',
+  updated: '更新',
+  unchanged: '変更なし',
+  errors: 'エラー',
+  newDepartments: '新しい部署',
+  row: '{{row}}行目',
+  ignoredColumns: 'インポートされない列: {{columns}}',
+  errorsSkipped: 'エラーのある行はスキップされます。修正して再度インポートできます。',
+  noChanges: 'このファイルによる変更はありません。',
+  invitationNotice: '新しいメンバーには招待メールが届きます。',
+  submit_other: '{{count}}人をインポート',
+  finished: 'インポートが完了しました。新規{{created}}人、更新{{updated}}人。',
+  duplicate_email: '前の行に、同じメールアドレスで内容の異なるデータがあります。',
+  member_deactivated: 'このメンバーは無効です。先に「メンバー」で再び有効にしてください。',
+  too_many_cells: '見出しよりセルが多い行です。カンマを含む値は引用符で囲んでください。',
+  duplicate_column: '同じ意味の列が2つあります。片方を削除するか名前を変更してください。',
+  unclosed_quote: 'この行の引用符が閉じられていないため、ファイルを読み込めません。',
+  invalid_character: 'セルに改行または見えない文字があります。削除してください。',
+};

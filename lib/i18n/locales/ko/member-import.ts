@@ -1,0 +1,27 @@
+export const memberImport = {
+  title: '구성원 가져오기',
+  introduction:
+    'CSV로 저장한 스프레드시트로 여러 명을 한 번에 추가하거나 수정합니다. 변경 전에 미리 보기를 확인할 수 있습니다.',
+  columns:
+    'email과 name 열은 필수입니다. title, department(예: 영업/하노이), phone, time zone(예: Asia/Seoul)은 선택 사항입니다. 빈 칸은 기존 값을 유지합니다.',
+  downloadTemplate: '템플릿 다운로드',
+  chooseFile: 'CSV 파일 선택',
+  created: '신규',
+  updated: '수정',
+  unchanged: '변경 없음',
+  errors: '오류',
+  newDepartments: '새 부서',
+  row: '{{row}}행',
+  ignoredColumns: '가져오지 않는 열: {{columns}}',
+  errorsSkipped: '오류가 있는 행은 건너뜁니다. 수정한 뒤 파일을 다시 가져올 수 있습니다.',
+  noChanges: '이 파일로 변경되는 내용이 없습니다.',
+  invitationNotice: '신규 구성원에게 초대 메일이 발송됩니다.',
+  submit_other: '{{count}}명 가져오기',
+  finished: '가져오기를 마쳤습니다. 신규 {{created}}명, 수정 {{updated}}명.',
+  duplicate_email: '앞의 행에 같은 이메일 주소가 다른 내용으로 있습니다.',
+  member_deactivated: '비활성화된 구성원입니다. 먼저 구성원 메뉴에서 다시 활성화하세요.',
+  too_many_cells: '머리글보다 칸이 많습니다. 쉼표가 들어간 값은 큰따옴표로 묶으세요.',
+  duplicate_column: '같은 의미의 열이 두 개 있습니다. 하나를 삭제하거나 이름을 바꾸세요.',
+  unclosed_quote: '이 행의 따옴표가 닫히지 않아 파일을 읽을 수 없습니다.',
+  invalid_character: '칸에 줄 바꿈이나 보이지 않는 문자가 있습니다. 삭제하세요.',
+};

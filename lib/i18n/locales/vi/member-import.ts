@@ -1,0 +1,27 @@
+export const memberImport = {
+  title: 'Nhập thành viên',
+  introduction:
+    'Thêm hoặc cập nhật nhiều người từ bảng tính lưu dạng CSV. Bạn được xem trước khi có thay đổi.',
+  columns:
+    'Cột email và name là bắt buộc. title, department (ví dụ Kinh doanh/Hà Nội), phone và time zone (ví dụ Asia/Ho_Chi_Minh) là tùy chọn. Ô trống giữ nguyên giá trị hiện tại.',
+  downloadTemplate: 'Tải tệp mẫu',
+  chooseFile: 'Chọn tệp CSV',
+  created: 'Mới',
+  updated: 'Cập nhật',
+  unchanged: 'Không đổi',
+  errors: 'Lỗi',
+  newDepartments: 'Phòng ban mới',
+  row: 'Hàng {{row}}',
+  ignoredColumns: 'Các cột không được nhập: {{columns}}',
+  errorsSkipped: 'Các hàng có lỗi sẽ bị bỏ qua. Bạn có thể sửa rồi nhập lại tệp.',
+  noChanges: 'Tệp này không tạo ra thay đổi nào.',
+  invitationNotice: 'Mỗi thành viên mới sẽ nhận được email mời.',
+  submit_other: 'Nhập {{count}} thành viên',
+  finished: 'Đã nhập xong. Mới: {{created}}, cập nhật: {{updated}}.',
+  duplicate_email: 'Một hàng phía trên có cùng email nhưng thông tin khác.',
+  member_deactivated: 'Thành viên này đã bị vô hiệu hóa. Hãy kích hoạt lại trong mục Thành viên trước.',
+  too_many_cells: 'Hàng này có nhiều ô hơn hàng tiêu đề. Hãy đặt giá trị có dấu phẩy trong ngoặc kép.',
+  duplicate_column: 'Có hai cột cùng ý nghĩa. Hãy xóa hoặc đổi tên một cột.',
+  unclosed_quote: 'Dấu ngoặc kép ở hàng này chưa được đóng nên không đọc được tệp.',
+  invalid_character: 'Ô này có dấu xuống dòng hoặc ký tự ẩn. Hãy xóa đi.',
+};
