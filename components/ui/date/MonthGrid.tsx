@@ -1,8 +1,9 @@
+import { mapValues, merge } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { listDates } from '@/contract/calendar-dates';
-import { DayCell } from './DayCell';
+import { DayCell, type DayHighlight } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
 const MONDAY = 1;
@@ -15,25 +16,41 @@ export interface CalendarProps {
   rangeEnd?: string | null;
   minDate?: string;
   maxDate?: string;
+  /** A date in the month to show first when there is no `value`. */
+  initialDate?: string;
+  highlightByDate?: Record<string, DayHighlight>;
   onChange: (date: string) => void;
+  /** Receives a date in the month that became visible. */
+  onMonthChange?: (date: string) => void;
 }
 
-export function MonthGrid({ value, rangeEnd, minDate, maxDate, onChange }: CalendarProps): ReactNode {
+export function MonthGrid({
+  value,
+  rangeEnd,
+  minDate,
+  maxDate,
+  initialDate,
+  highlightByDate = {},
+  onChange,
+  onMonthChange,
+}: CalendarProps): ReactNode {
   const selectedDates = value ? listDates(value, rangeEnd ?? value) : [];
-  const markedDates = Object.fromEntries(
+  const selectionMarks = Object.fromEntries(
     selectedDates.map((date) => [date, { marked: true, selected: date === value || date === rangeEnd }]),
   );
+  const highlightMarks = mapValues(highlightByDate, (highlight) => ({ highlight }));
   return (
     <Calendar
-      current={value || minDate}
+      current={value || initialDate || minDate}
       minDate={minDate}
       maxDate={maxDate}
-      markedDates={markedDates}
+      markedDates={merge(selectionMarks, highlightMarks)}
       firstDay={MONDAY}
       hideExtraDays
       customHeader={MonthHeader}
       dayComponent={DayCell}
       onDayPress={(day) => onChange(day.dateString)}
+      onMonthChange={(month) => onMonthChange?.(month.dateString)}
       theme={THEME}
       style={styles.calendar}
     />
