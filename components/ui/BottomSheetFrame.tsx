@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 import { Backdrop } from './Backdrop';
@@ -53,6 +53,9 @@ export function BottomSheetFrame({
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          // A detached sheet has no clipping container, which a browser would scroll to reach the focused control.
+          detached={Platform.OS === 'web'}
+          enableOverDrag={false}
           animationConfigs={ANIMATION}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

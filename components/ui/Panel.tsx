@@ -48,8 +48,10 @@ export function Panel({
   ...props
 }: PanelProps): ReactNode {
   const { colors } = useTheme();
+  // Unflattened, the inline `padding` would override a style sheet's `paddingLeft` on the web.
+  const panelStyle = StyleSheet.flatten([getPanelStyle(colors), { borderRadius: radius, padding }, style]);
   return (
-    <View {...props} style={[getPanelStyle(colors), { borderRadius: radius, padding }, style]}>
+    <View {...props} style={panelStyle}>
       <Sheen radius={radius - 1} />
       {children}
     </View>
