@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChatServicesProvider } from '@/components/chat/ChatServicesProvider';
+import { FileViewer } from '@/components/files/viewer/FileViewer';
+import { PermissionPrompt } from '@/components/permissions/PermissionPrompt';
 import { OverlayProvider } from '@/components/ui';
 import { useDirectoryQuery } from '@/lib/hooks/query/members';
 
@@ -15,6 +17,8 @@ export function SignedInProviders({ children }: { children: ReactNode }): ReactN
       <OverlayProvider>
         <DirectorySync />
         {children}
+        <FileViewer />
+        <PermissionPrompt />
       </OverlayProvider>
     </ChatServicesProvider>
   );

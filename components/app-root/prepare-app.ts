@@ -4,6 +4,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import { connectivityStore } from '@/api/http/connectivity-store';
 import { session } from '@/api/session';
+import { startFileCleanup } from '@/lib/files/session-cleanup';
 import { resetDirectory } from '@/lib/hooks/query/members';
 import { applyPreferredLanguage } from '@/lib/i18n/language-preference';
 import { queryClient } from '@/lib/query';
@@ -56,6 +57,7 @@ export async function prepareApp(): Promise<void> {
   watchPendingSignOuts();
   watchSession();
   watchMutations();
+  startFileCleanup();
   await session.restoreSession();
   await refreshLanguage();
 }

@@ -7,6 +7,7 @@ import { useAppServices } from '@/lib/app-services';
 import { ChatServicesContext } from '@/lib/hooks/chat';
 import { useCurrentMember, useMemberStorage } from '@/lib/hooks/useSession';
 import { createChatServices } from '@/services/chat/chat-services';
+import { attachmentUploader } from '@/services/files/attachment-uploader';
 import { combineSubscriptions } from '@/services/socket';
 import { connectToApp } from './connect-to-app';
 
@@ -25,6 +26,7 @@ export function ChatServicesProvider({ children }: { children: ReactNode }): Rea
       callEndpoint,
       runExclusive,
       generateId: randomUUID,
+      uploader: attachmentUploader,
     });
   }, [memberId, storage, createSocket]);
 

@@ -3,6 +3,7 @@ import { receiveMultipartFile } from '../../http/multipart-file';
 import { defineRoute, type Route } from '../../http/route';
 import { sendFile, sendPreview } from './downloads';
 import { getReadableFile } from './file-access';
+import { listRoomFiles } from './room-files.service';
 import { createFile, createFileTooLargeError } from './uploads.service';
 
 /** Room for the boundaries, part headers and `name` field around the file. */
@@ -22,4 +23,7 @@ export const fileRoutes: Route[] = [
   defineRoute(fileEndpoints.downloadPreview, async ({ actor, params, ...exchange }) => {
     await sendPreview(exchange, await getReadableFile(exchange.context.db, actor, params.id));
   }),
+  defineRoute(fileEndpoints.listRoomFiles, async ({ context, actor, params, query }) => ({
+    items: await listRoomFiles(context.db, actor.memberId, params.id, query.before),
+  })),
 ];

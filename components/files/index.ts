@@ -1,0 +1,9 @@
+export { AttachButton } from './AttachButton';
+export { formatFileDetails } from './file-description';
+export { FileAttachment } from './FileAttachment';
+export { FileCard } from './FileCard';
+export { FileDropZone } from './FileDropZone';
+export { FileImage } from './FileImage';
+export { FileThumbnail } from './FileThumbnail';
+export { UploadTray } from './UploadTray';
+export { openFile } from './viewer/open-file';

@@ -1,0 +1,4 @@
+export { saveTextFile } from '@/services/files/export-file';
+export * from './pick-files';
+export { type FileSource, useFileSource } from './useFileSource';
+export { type TrayItem, type Uploads, useUploads } from './useUploads';
