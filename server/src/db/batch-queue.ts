@@ -1,3 +1,5 @@
+import { ApiError } from '../errors/api-error';
+
 /** Returns one result per item, in order. An `Error` in the list rejects only that item. */
 export type BatchHandler<Item, Result> = (items: Item[]) => Promise<(Result | Error)[]>;
 
@@ -48,4 +50,21 @@ export function createBatchQueue<Item, Result>(
       }),
     waitUntilIdle: async () => activeRun,
   };
+}
+
+/** Applies `items` in order, with a refusal as that item's result. `applyItem` must refuse before it writes. */
+export async function applyItems<Item, Result>(
+  items: Item[],
+  applyItem: (item: Item) => Promise<Result>,
+): Promise<(Result | ApiError)[]> {
+  const results: (Result | ApiError)[] = [];
+  for (const item of items) {
+    try {
+      results.push(await applyItem(item));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      results.push(error);
+    }
+  }
+  return results;
 }

@@ -1,13 +1,5 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import {
-  canDeleteMessage,
-  canEditMessage,
-  MAX_EMOJIS_PER_MESSAGE,
-  MAX_PINS_PER_ROOM,
-  type Message,
-  type Reaction,
-} from '@/contract/messages';
-import { type PatchEvent, patchEvents } from '@/contract/sync';
+import { canDeleteMessage, canEditMessage, MAX_PINS_PER_ROOM, type Message } from '@/contract/messages';
 import type { ServerContext } from '../../context';
 import { ApiError, createFieldError } from '../../errors/api-error';
 import { detachFiles } from '../files/attachments.service';
@@ -23,15 +15,13 @@ async function changeMessage(
   memberId: string,
   messageId: string,
   operation: (writer: RoomWriter, message: Message) => Promise<Message>,
-  event?: PatchEvent,
 ): Promise<Message> {
   const { roomId } = await getReadableMessage(context.db, memberId, messageId);
-  async function runOperation(writer: RoomWriter): Promise<Message> {
+  return changeRoom(context, roomId, async (writer) => {
     const message = await getReadableMessage(writer.tx, memberId, messageId);
     writer.assertNotArchived();
     return operation(writer, message);
-  }
-  return changeRoom(context, roomId, runOperation, event);
+  });
 }
 
 export function editMessage(
@@ -95,34 +85,4 @@ export function pinMessage(
     }
     return writer.updateMessage(messageId, { pinnedAt: writer.timestamp });
   });
-}
-
-/** Sets who reacted with `emoji`, keeping the order of first use. */
-function replaceReaction(reactions: Reaction[], { emoji, memberIds }: Reaction): Reaction[] {
-  const index = reactions.findIndex((reaction) => reaction.emoji === emoji);
-  if (index === -1) return [...reactions, { emoji, memberIds }];
-  return memberIds.length === 0 ? reactions.toSpliced(index, 1) : reactions.with(index, { emoji, memberIds });
-}
-
-export function toggleReaction(
-  context: ServerContext,
-  memberId: string,
-  { messageId, emoji, on }: { messageId: string; emoji: string; on: boolean },
-): Promise<Message> {
-  async function applyToggle(writer: RoomWriter, message: Message): Promise<Message> {
-    assertNotDeleted(message);
-    const previousIds = message.reactions.find((reaction) => reaction.emoji === emoji)?.memberIds ?? [];
-    if (previousIds.includes(memberId) === on) return message;
-
-    const memberIds = on ? [...previousIds, memberId] : previousIds.filter((id) => id !== memberId);
-    const reactions = replaceReaction(message.reactions, { emoji, memberIds });
-    if (reactions.length > MAX_EMOJIS_PER_MESSAGE) {
-      throw new ApiError(
-        'reaction_limit_reached',
-        `A message holds at most ${MAX_EMOJIS_PER_MESSAGE} distinct emojis.`,
-      );
-    }
-    return writer.updateMessage(messageId, { reactions });
-  }
-  return changeMessage(context, memberId, messageId, applyToggle, patchEvents.reactionToggle);
 }

@@ -1,6 +1,6 @@
 import { sendMessageEvent, toggleReactionEvent } from '@/contract/messages';
 import { defineSocketHandler, type SocketHandler } from '../../realtime/socket-handler';
-import { toggleReaction } from './message-changes.service';
+import { getReactionQueue } from './reactions.service';
 import { sendMessage } from './sending.service';
 
 export const messageSocketHandlers: SocketHandler[] = [
@@ -8,7 +8,7 @@ export const messageSocketHandlers: SocketHandler[] = [
     message: await sendMessage(context, actor.memberId, payload),
   })),
   defineSocketHandler(toggleReactionEvent, async ({ context, actor, payload }) => {
-    await toggleReaction(context, actor.memberId, payload);
+    await getReactionQueue(context).enqueueItem({ ...payload, memberId: actor.memberId });
     return {};
   }),
 ];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@/contract/messages';
 import { patchEvents } from '@/contract/sync';
 import { definePerServer, type ServerContext } from '../../context';
-import { createBatchQueue } from '../../db/batch-queue';
+import { applyItems, createBatchQueue } from '../../db/batch-queue';
 import { runTransaction, type Transaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { createDeactivatedError } from '../auth/authentication.service';
@@ -63,17 +63,7 @@ async function applySends(
   );
   const clientIds = sends.map(({ clientId }) => clientId);
   const checks = await readSendChecks(tx, clientIds, [...authorIds, ...directMemberIds]);
-
-  const results: (Message | ApiError)[] = [];
-  for (const send of sends) {
-    try {
-      results.push(await applySend(getWriter(writers, send.roomId), checks, send));
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      results.push(error);
-    }
-  }
-  return results;
+  return applyItems(sends, (send) => applySend(getWriter(writers, send.roomId), checks, send));
 }
 
 function commitSends(context: ServerContext, sends: Send[]): Promise<(Message | ApiError)[]> {
