@@ -1,0 +1,1 @@
+export { RoomDetailsScreen as default } from '@/features/chats';

@@ -1,0 +1,1 @@
+export { NewDirectChatScreen as default } from '@/features/chats';

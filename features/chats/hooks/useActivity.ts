@@ -1,0 +1,47 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { listActivity } from '@/api/messages/messages.api';
+import { isMemberMentioned } from '@/contract/mentions';
+import type { ActivityItem } from '@/contract/messages';
+import { membershipChangedEvent, patchEvents } from '@/contract/sync';
+import { chatKeys, createPagedList, type PagedList, useChatServices } from '@/lib/hooks/chat';
+import { useCurrentMember } from '@/lib/hooks/useSession';
+import { combineSubscriptions } from '@/services/socket';
+
+const REFETCH_THROTTLE_MS = 2000;
+
+/** The member's mentions and thread replies, kept current while the screen has focus. */
+export function useActivity(): PagedList<ActivityItem> {
+  const { socket } = useChatServices();
+  const memberId = useCurrentMember().id;
+  const query = useInfiniteQuery({
+    queryKey: chatKeys.activity,
+    queryFn: ({ pageParam }) => listActivity(pageParam),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    // A kept page could show the text of a message that was deleted since.
+    gcTime: 0,
+  });
+  const { refetch } = query;
+
+  useFocusEffect(
+    useCallback(() => {
+      const scheduleRefetch = throttle(() => void refetch(), REFETCH_THROTTLE_MS);
+      scheduleRefetch();
+      return combineSubscriptions(
+        scheduleRefetch.cancel,
+        socket.subscribeToEvent(membershipChangedEvent, scheduleRefetch),
+        socket.subscribeToEvent(patchEvents.roomChanged, scheduleRefetch),
+        socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
+          if (messages.some((message) => message.parentId || isMemberMentioned(message, memberId)))
+            scheduleRefetch();
+        }),
+      );
+    }, [socket, memberId, refetch]),
+  );
+
+  return createPagedList(query);
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui';
+import type { RoomFilter } from '@/lib/chat';
+import { AfterFirstSync } from '../components/AfterFirstSync';
+
+function FilterEmptyState({ filter }: { filter: RoomFilter }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`chats.emptyTitles.${filter}`);
+  if (filter === 'unread' || filter === 'archived') return <EmptyState icon="checkmark-done" title={title} />;
+  if (filter === 'channels') {
+    const action = { label: t('chats.browse.title'), onPress: () => router.navigate('/chats/browse') };
+    return <EmptyState icon="hash" title={title} action={action} />;
+  }
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={title}
+      message={t('chats.emptyMessage')}
+      action={{ label: t('chats.startChat'), onPress: () => router.navigate('/chats/new-direct') }}
+    />
+  );
+}
+
+export function EmptyRoomList({ filter }: { filter: RoomFilter }): ReactNode {
+  return (
+    <AfterFirstSync>
+      <FilterEmptyState filter={filter} />
+    </AfterFirstSync>
+  );
+}

@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+import type { RoomFilter } from '@/lib/chat';
+
+type ChatListState = { filter: RoomFilter; scrollOffset: number };
+
+/** On PC the Chats tab and the room routes each mount the list, which must look like one. */
+export const useChatListStore = create<ChatListState>(() => ({ filter: 'all', scrollOffset: 0 }));
