@@ -16,8 +16,8 @@ export type RoomSummary = RoomBadge & {
   lastActivityAt: string;
 };
 
-export function getRoomCursor({ lastSeq, rev, membership }: RoomState): RoomCursor {
-  return { seq: lastSeq, rev, membershipRev: membership.membershipRev };
+export function getRoomCursor({ lastSeq, rev, membershipRev }: RoomState): RoomCursor {
+  return { seq: lastSeq, rev, membershipRev };
 }
 
 export function findMessage(state: RoomState, messageId: string): Message | undefined {

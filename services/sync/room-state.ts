@@ -14,6 +14,8 @@ export type RoomState = {
   /** The cursor: every change up to this revision is applied. */
   rev: number;
   lastSeq: number;
+  /** The cursor of the private state: every thread marker up to this revision is applied. */
+  membershipRev: number;
   /** The revision at which rows were last dropped. Every row that changed after it is in `messages`. */
   baseRev: number;
   /** Current members by id. Empty in a large room. */

@@ -1,6 +1,7 @@
 import { mapValues, noop, throttle } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import { changedEvent } from '@/contract/realtime';
+import type { EventPayload } from '@/contract/socket-event';
 import { membershipChangedEvent, patchEvents, type RoomPatch, SYNC_TOPIC, syncEvent } from '@/contract/sync';
 import {
   combineSubscriptions,
@@ -10,12 +11,18 @@ import {
 } from '@/services/socket';
 import { coalesceCalls } from './coalesce-calls';
 import { compactRoom } from './compact-room';
-import { mergeMembership, mergeThreadReads } from './merge-rows';
 import { createReadMarkers, type ReadMarkers } from './read-markers';
 import type { RoomCache } from './room-cache';
 import { getRoomCursor } from './room-selectors';
 import type { RoomState } from './room-state';
-import { applyAcknowledgement, applyPatch, applySyncResponse, hasRevisionGap } from './sync-reducer';
+import {
+  applyAcknowledgement,
+  applyMembership,
+  applyPatch,
+  applySyncResponse,
+  hasRevisionGap,
+  isMentionCountAffected,
+} from './sync-reducer';
 import { createSyncStore, type SyncStore, updateRoomState } from './sync-store';
 
 const CACHE_SAVE_INTERVAL_MS = 1000;
@@ -79,8 +86,20 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
   }
 
   function handlePatch(patch: RoomPatch): void {
-    if (hasRevisionGap(store.getState().rooms[patch.roomId], patch)) void syncRooms();
+    const current = store.getState().rooms[patch.roomId];
+    if (!current || hasRevisionGap(current, patch) || isMentionCountAffected(current, patch))
+      void syncRooms();
     else updateRoomState(store, patch.roomId, (state) => limitIdleRoom(applyPatch(state, patch)));
+  }
+
+  function handleMembershipChange({
+    membership,
+    threadReads,
+  }: EventPayload<typeof membershipChangedEvent>): void {
+    const current = store.getState().rooms[membership.roomId];
+    if (!current || membership.membershipRev > current.membershipRev + 1) void syncRooms();
+    else
+      updateRoomState(store, membership.roomId, (state) => applyMembership(state, membership, threadReads));
   }
 
   function startEngine(): Unsubscribe {
@@ -92,11 +111,7 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
       socket.subscribeToEvent(changedEvent, ({ topic }) => {
         if (topic === SYNC_TOPIC) void syncRooms();
       }),
-      socket.subscribeToEvent(membershipChangedEvent, ({ membership, threadReads }) => {
-        updateRoomState(store, membership.roomId, (state) =>
-          mergeThreadReads(mergeMembership(state, membership), threadReads),
-        );
-      }),
+      socket.subscribeToEvent(membershipChangedEvent, handleMembershipChange),
     );
   }
 

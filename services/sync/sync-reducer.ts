@@ -1,5 +1,6 @@
 import { groupBy, keyBy, omit, sortBy } from 'es-toolkit';
-import type { HistoryPage, Message } from '@/contract/messages';
+import { isMemberMentioned } from '@/contract/mentions';
+import type { HistoryPage, Message, ThreadRead } from '@/contract/messages';
 import type { Membership } from '@/contract/rooms';
 import type { RoomPatch, SyncResponse } from '@/contract/sync';
 import {
@@ -9,12 +10,27 @@ import {
   mergeRoomMembers,
   mergeThreadReads,
 } from './merge-rows';
+import { findMessage } from './room-selectors';
 import { MAIN_TIMELINE_ID, type RoomState, type RoomStates } from './room-state';
 import { addRange, getPageRange, type PageAnchor } from './seq-ranges';
 
 /** Whether the device missed an earlier change, and must sync instead of applying `patch`. */
-export function hasRevisionGap(state: RoomState | undefined, patch: RoomPatch): boolean {
-  return !state || patch.fromRev > state.rev;
+export function hasRevisionGap(state: RoomState, patch: RoomPatch): boolean {
+  return patch.fromRev > state.rev;
+}
+
+/** Whether `patch` may add or remove a mention that the server already counted. Only a sync recounts it. */
+export function isMentionCountAffected(state: RoomState, patch: RoomPatch): boolean {
+  const { memberId, lastReadSeq, countedSeq, mentionCount } = state.membership;
+  return patch.messages
+    .filter(({ parentId, seq }) => parentId === null && lastReadSeq < seq && seq <= countedSeq)
+    .some((message) => {
+      const previous = findMessage(state, message.id);
+      const isMentioned = isMemberMentioned(message, memberId);
+      return previous
+        ? isMemberMentioned(previous, memberId) !== isMentioned
+        : isMentioned || mentionCount > 0;
+    });
 }
 
 /** Returns `state` itself for a patch that is already applied or that follows a gap. */
@@ -22,6 +38,16 @@ export function applyPatch(state: RoomState, patch: RoomPatch): RoomState {
   if (patch.toRev <= state.rev || hasRevisionGap(state, patch)) return state;
   const advanced = { ...state, rev: patch.toRev, lastSeq: patch.lastSeq, room: patch.room ?? state.room };
   return mergeMessages(mergeRoomMembers(advanced, patch.members), patch.messages);
+}
+
+/** `threadReads` must hold every marker that moved between the state's `membershipRev` and the row's. */
+export function applyMembership(
+  state: RoomState,
+  membership: Membership,
+  threadReads: ThreadRead[],
+): RoomState {
+  const membershipRev = Math.max(state.membershipRev, membership.membershipRev);
+  return mergeThreadReads(mergeMembership({ ...state, membershipRev }, membership), threadReads);
 }
 
 function createRoomState(patch: RoomPatch, membership: Membership | undefined): RoomState {
@@ -33,6 +59,7 @@ function createRoomState(patch: RoomPatch, membership: Membership | undefined): 
     rev: toRev,
     baseRev: toRev,
     lastSeq,
+    membershipRev: membership.membershipRev,
     members: sortBy(members, ['memberId']),
     messages,
     loadedRanges: { [MAIN_TIMELINE_ID]: [getPageRange({}, { messages, ...reset, hasNewer: false })] },
@@ -43,7 +70,7 @@ function createRoomState(patch: RoomPatch, membership: Membership | undefined): 
 
 function applyReset(previous: RoomState | undefined, fresh: RoomState): RoomState {
   // A cursor ahead of the server means that the database was restored, which invalidates all local state.
-  if (!previous || previous.rev > fresh.rev) return fresh;
+  if (!previous || previous.rev > fresh.rev || previous.membershipRev > fresh.membershipRev) return fresh;
   const { membership, readSeqs, unsentReadSeqs } = previous;
   const withMarkers = mergeMembership({ ...fresh, membership, readSeqs, unsentReadSeqs }, fresh.membership);
   // A send's acknowledgement can overtake the response of a sync that read the database before that send.
@@ -64,8 +91,8 @@ export function applySyncResponse(rooms: RoomStates, response: SyncResponse): Ro
     if (patch?.reset) state = applyReset(state, createRoomState(patch, membership));
     if (!state) continue;
     if (patch) state = applyPatch(state, patch);
-    if (membership) state = mergeMembership(state, membership);
-    syncedRooms[roomId] = mergeThreadReads(state, threadReadsByRoomId[roomId] ?? []);
+    if (membership) state = applyMembership(state, membership, threadReadsByRoomId[roomId] ?? []);
+    syncedRooms[roomId] = state;
   }
   return syncedRooms;
 }
