@@ -1,7 +1,9 @@
+import { useTotalUnreadCount } from '@/lib/hooks/chat';
 import type { Destination } from './destination';
 
 /** The tab bar, the More screen and the PC sidebar all show this list, in this order. */
 export const DESTINATIONS: Destination[] = [
+  { name: 'chats', icon: 'chatbubbles', section: 'tabs', useBadgeCount: useTotalUnreadCount },
   { name: 'systems', icon: 'apps', section: 'tools' },
   { name: 'settings', icon: 'settings', section: 'workspace' },
   { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },

@@ -15,8 +15,8 @@ export function useLeaveRoom(room: Room): () => Promise<void> {
   const { mutateAsync: removeMember } = useRemoveRoomMember(room.id);
 
   function closeRoom(): void {
-    const params: { roomId?: string } | undefined = navigation.getCurrentRoute()?.params;
-    if (params?.roomId === room.id) router.dismissTo('/chats');
+    const route = navigation.getCurrentRoute() as { params?: { roomId?: string } } | undefined;
+    if (route?.params?.roomId === room.id) router.dismissTo('/chats');
   }
 
   return async () => {
