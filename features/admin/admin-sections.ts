@@ -10,6 +10,8 @@ interface AdminSection {
 
 /** The console's menu, in order. */
 export const ADMIN_SECTIONS = [
+  { name: 'members', titleKey: 'admin.members', icon: 'people-outline' },
+  { name: 'import', titleKey: 'memberImport.title', icon: 'cloud-upload-outline' },
   { name: 'departments', titleKey: 'admin.departments', icon: 'git-network-outline' },
   { name: 'links', titleKey: 'admin.systemLinks', icon: 'apps-outline' },
   { name: 'workspace', titleKey: 'admin.workspaceSettings', icon: 'business-outline' },

@@ -4,6 +4,7 @@ import type { Destination } from './destination';
 /** The tab bar, the More screen and the PC sidebar all show this list, in this order. */
 export const DESTINATIONS: Destination[] = [
   { name: 'chats', icon: 'chatbubbles', section: 'tabs', useBadgeCount: useTotalUnreadCount },
+  { name: 'org', icon: 'git-network', section: 'tabs' },
   { name: 'systems', icon: 'apps', section: 'tools' },
   { name: 'settings', icon: 'settings', section: 'workspace' },
   { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },

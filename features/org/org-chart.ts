@@ -10,7 +10,7 @@ export type OrgChart = {
   memberCountByDepartmentId: Map<string | null, number>;
 };
 
-export type DepartmentRow = {
+export type OrgDepartmentRow = {
   type: 'department';
   key: string;
   depth: number;
@@ -18,8 +18,8 @@ export type DepartmentRow = {
   memberCount: number;
   isExpanded: boolean;
 };
-export type MemberRow = { type: 'member'; key: string; depth: number; memberId: string; isHead: boolean };
-export type OrgRow = DepartmentRow | MemberRow;
+type OrgMemberRow = { type: 'member'; key: string; depth: number; memberId: string; isHead: boolean };
+export type OrgRow = OrgDepartmentRow | OrgMemberRow;
 
 /** Keeps the order of `members`. A member of a department that has not loaded yet goes to the top level. */
 export function buildOrgChart(
@@ -48,7 +48,7 @@ export function getMemberCount(chart: OrgChart, departmentId: string | null): nu
 }
 
 /** A head also appears in their own department, so the key includes the department. */
-export function createMemberRow(memberId: string, depth = 0, department?: Department): MemberRow {
+function createMemberRow(memberId: string, depth = 0, department?: Department): OrgMemberRow {
   const key = `${department?.id ?? 'workspace'}:${memberId}`;
   return { type: 'member', key, depth, memberId, isHead: memberId === department?.headId };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Text } from '@/components/ui';
+import { MemberAvatar } from '@/components/members';
+import { Text } from '@/components/ui';
 import { useWorkspace } from '@/lib/hooks/query/workspace';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 
@@ -10,7 +11,7 @@ export function AccountSummary({ hasLabels = true }: { hasLabels?: boolean }): R
   const { data: workspace } = useWorkspace();
   return (
     <>
-      <Avatar name={member.name} colorKey={member.id} size={40} />
+      <MemberAvatar memberId={member.id} size={40} />
       {hasLabels && (
         <View style={styles.labels}>
           <Text variant="label" numberOfLines={1}>

@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { LocalFile } from '@/api/files/local-file';
 import { updateMember } from '@/api/members/directory.api';
+import { setOwnPhoto } from '@/api/members/photo.api';
 import type { Member, MemberUpdate } from '@/contract/members';
 import { useMemberStorage } from '@/lib/hooks/useSession';
 import { directoryStore, type MembersById, mergeMembers, syncDirectory } from './directory-store';
@@ -22,6 +24,15 @@ export function useMembersById(): MembersById {
   return useStore(directoryStore, (state) => state.membersById);
 }
 
+/** The directory in the form that `QueryState` takes. Offline, the query fails while the stored copy has data. */
+export function useDirectory(): Pick<UseQueryResult, 'error' | 'refetch'> & {
+  data: MembersById | undefined;
+} {
+  const { error, refetch } = useDirectoryQuery();
+  const data = useStore(directoryStore, (state) => (state.rev > 0 ? state.membersById : undefined));
+  return { data, error, refetch };
+}
+
 export function useMember(memberId: string | null | undefined): Member | undefined {
   return useStore(directoryStore, (state) => (memberId ? state.membersById.get(memberId) : undefined));
 }
@@ -37,4 +48,8 @@ export function useUpdateMember(): UseMutationResult<Member, Error, { id: string
     mutationFn: ({ id, update }) => updateMember(id, update),
     onSuccess: (member) => mergeMembers([member]),
   });
+}
+
+export function useSetOwnPhoto(): UseMutationResult<Member, Error, LocalFile | null> {
+  return useMutation({ mutationFn: setOwnPhoto, onSuccess: (member) => mergeMembers([member]) });
 }

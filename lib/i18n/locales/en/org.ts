@@ -22,4 +22,5 @@ export const org = {
   workEnd: 'Work ends',
   role_member: 'Member',
   role_admin: 'Admin',
+  personName: 'Name',
 };

@@ -23,4 +23,5 @@ export const org = {
   workEnd: 'Hora de salida',
   role_member: 'Miembro',
   role_admin: 'Admin',
+  personName: 'Nombre',
 };

@@ -21,4 +21,5 @@ export const org = {
   workEnd: 'Selesai kerja',
   role_member: 'Anggota',
   role_admin: 'Admin',
+  personName: 'Nama',
 };

@@ -21,4 +21,5 @@ export const org = {
   workEnd: '終業',
   role_member: 'メンバー',
   role_admin: '管理者',
+  personName: '氏名',
 };

@@ -21,4 +21,5 @@ export const org = {
   workEnd: '근무 종료',
   role_member: '구성원',
   role_admin: '관리자',
+  personName: '이름',
 };

@@ -21,4 +21,5 @@ export const org = {
   workEnd: 'เลิกงาน',
   role_member: 'สมาชิก',
   role_admin: 'ผู้ดูแล',
+  personName: 'ชื่อ',
 };

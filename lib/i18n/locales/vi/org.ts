@@ -21,4 +21,5 @@ export const org = {
   workEnd: 'Giờ kết thúc',
   role_member: 'Thành viên',
   role_admin: 'Quản trị viên',
+  personName: 'Họ tên',
 };

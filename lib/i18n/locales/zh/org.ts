@@ -21,4 +21,5 @@ export const org = {
   workEnd: '下班时间',
   role_member: '成员',
   role_admin: '管理员',
+  personName: '姓名',
 };

@@ -1,0 +1,41 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberAvatar } from '@/components/members';
+import { ListRow, StatusChip } from '@/components/ui';
+import { useMember } from '@/lib/hooks/query/members';
+import { getRowIndent } from '../row-indent';
+
+export interface MemberSelection {
+  selectedMemberId?: string;
+  onSelectMember: (memberId: string) => void;
+}
+
+interface MemberRowProps extends MemberSelection {
+  memberId: string;
+  depth?: number;
+  isHead?: boolean;
+}
+
+export function MemberRow({
+  memberId,
+  depth = 0,
+  isHead = false,
+  selectedMemberId,
+  onSelectMember,
+}: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const member = useMember(memberId);
+  if (!member) return null;
+  return (
+    <ListRow
+      leading={<MemberAvatar memberId={memberId} size={40} hasPresence />}
+      title={member.name}
+      subtitle={compact([isHead && t('org.head'), member.title]).join(' · ')}
+      trailing={member.status === 'invited' && <StatusChip label={t('org.invited')} />}
+      isSelected={memberId === selectedMemberId}
+      onPress={() => onSelectMember(memberId)}
+      style={{ marginLeft: getRowIndent(depth) }}
+    />
+  );
+}

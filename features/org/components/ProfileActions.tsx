@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type IconName, IconTile, Text, Touchable } from '@/components/ui';
+import type { Member } from '@/contract/members';
+import { useOpenDirectChat } from '@/lib/hooks/chat';
+import { radii, spacing } from '@/theme';
+import { useContactActions } from '../hooks/useContactActions';
+
+interface ActionButtonProps {
+  icon: IconName;
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function ActionButton({ icon, label, ...props }: ActionButtonProps): ReactNode {
+  return (
+    <Touchable {...props} style={styles.button}>
+      <IconTile icon={icon} size={48} />
+      <Text variant="caption" weight="semibold" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ProfileActions({ member, isOwn }: { member: Member; isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { openDirectChat, isPending } = useOpenDirectChat();
+  const { startPhoneCall, saveToContacts } = useContactActions(member);
+  const { phone } = member;
+
+  return (
+    <View style={styles.actions}>
+      <ActionButton
+        icon="chatbubble-outline"
+        label={t('org.chat')}
+        disabled={isPending}
+        onPress={() => openDirectChat(member.id)}
+      />
+      {!isOwn && phone !== null && (
+        <ActionButton
+          icon="keypad-outline"
+          label={t('org.phoneCall')}
+          onPress={() => startPhoneCall(phone)}
+        />
+      )}
+      {!isOwn && (
+        <ActionButton icon="person-add-outline" label={t('org.saveContact')} onPress={saveToContacts} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', justifyContent: 'center', alignSelf: 'stretch' },
+  button: {
+    flex: 1,
+    maxWidth: 104,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.bubble,
+  },
+});

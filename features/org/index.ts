@@ -1,0 +1,3 @@
+export { EditMemberSheet } from './components/EditMemberSheet';
+export { OrgChartScreen } from './screens/OrgChartScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { phoneSchema } from '@/contract/fields';
+import { memberUpdateSchema } from '@/contract/members';
+
+export const memberFormSchema = memberUpdateSchema
+  .pick({ name: true, title: true, departmentId: true, timeZone: true, workHours: true })
+  .required()
+  .extend({
+    phone: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(phoneSchema.nullable()),
+  });
+
+export type MemberFormInput = z.input<typeof memberFormSchema>;
+export type MemberFormOutput = z.output<typeof memberFormSchema>;
