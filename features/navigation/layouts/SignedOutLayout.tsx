@@ -11,7 +11,7 @@ function ReturnRedirect(): ReactNode {
   const { next } = useGlobalSearchParams();
   // The search parameters change as the redirect proceeds.
   const [path] = useState(typeof next === 'string' && APP_PATH_PATTERN.test(next) ? next : HOME_PATH);
-  return <Redirect href={path} withAnchor />;
+  return <Redirect href={path} />;
 }
 
 export function SignedOutLayout(): ReactNode {

@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import '@/lib/validation-setup';
+import { productionServices } from '@/components/app-root/production-services';
+import { startApp } from '@/components/app-root/start-app';
+import { routeContext } from './app/route-context';
+import { TestLoginPanel } from './app/TestLoginPanel';
+
+startApp(routeContext, { ...productionServices, SignInFooter: TestLoginPanel });
