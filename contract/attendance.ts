@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getWeekRange } from './calendar-dates';
 import { defineEndpoint } from './endpoint';
 import {
   createLineSchema,
@@ -112,6 +113,10 @@ export const teamWeekSchema = z.object({
   policy: attendancePolicySchema,
 });
 export type TeamWeek = z.infer<typeof teamWeekSchema>;
+
+export function getTeamExportFileName(weekDate: string): string {
+  return `attendance-${getWeekRange(weekDate).startDate}.csv`;
+}
 
 /** `week` is any date of the week. It defaults to today. */
 const weekQuerySchema = z.object({ week: attendanceDateSchema.optional() });

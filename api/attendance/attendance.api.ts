@@ -40,6 +40,12 @@ export function getTeamWeek(week: string): Promise<TeamWeek> {
   return callEndpoint(attendanceEndpoints.getTeamWeek, { query: { week } });
 }
 
+/** Returns the CSV with the byte-order mark that Excel needs, which text decoding may have removed. */
+export async function exportTeamWeek(week: string): Promise<string> {
+  const csv = String(await callEndpoint(attendanceEndpoints.exportTeamWeek, { query: { week } }));
+  return csv.replace(/^\uFEFF?/, '\uFEFF');
+}
+
 export async function getPolicy(): Promise<AttendancePolicy> {
   const { policy } = await callEndpoint(attendanceEndpoints.getPolicy);
   return policy;

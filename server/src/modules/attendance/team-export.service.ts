@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
 import { keyBy, round } from 'es-toolkit';
+import { getTeamExportFileName } from '@/contract/attendance';
 import { getLimitLevel } from '@/contract/attendance-hours';
 import type { Actor, ServerContext } from '../../context';
 import { departments, members } from '../members/members.tables';
@@ -54,5 +55,5 @@ export async function exportTeamWeek(
       row.missingClockOutCount,
     ]);
   }
-  return { fileName: `attendance-${range.startDate}.csv`, csv: stringify(csvRows, SPREADSHEET_OPTIONS) };
+  return { fileName: getTeamExportFileName(range.startDate), csv: stringify(csvRows, SPREADSHEET_OPTIONS) };
 }

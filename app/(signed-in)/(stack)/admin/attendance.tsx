@@ -1,0 +1,1 @@
+export { AttendancePolicyScreen as default } from '@/features/attendance';

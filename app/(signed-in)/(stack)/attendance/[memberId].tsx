@@ -1,0 +1,1 @@
+export { MemberAttendanceScreen as default } from '@/features/attendance';

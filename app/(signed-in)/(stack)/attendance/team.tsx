@@ -1,0 +1,1 @@
+export { TeamAttendanceScreen as default } from '@/features/attendance';

@@ -1,0 +1,1 @@
+export { VacationsScreen as default } from '@/features/attendance';

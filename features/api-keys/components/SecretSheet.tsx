@@ -1,0 +1,38 @@
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { MONOSPACE_FONT_FAMILY, radii, spacing, useTheme } from '@/theme';
+
+export function SecretSheet({ secret, onClose }: { secret: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isCopied, setIsCopied] = useState(false);
+
+  async function copySecret(): Promise<void> {
+    setIsCopied(await setStringAsync(secret));
+  }
+
+  return (
+    <Sheet
+      title={t('apiKeys.secretTitle')}
+      footer={<Button label={t('common.done')} variant="secondary" onPress={onClose} />}
+      onClose={onClose}
+    >
+      <Banner tone="warning" icon="eye-off-outline" message={t('apiKeys.secretWarning')} />
+      <Text selectable variant="small" style={[styles.secret, { backgroundColor: colors.hover }]}>
+        {secret}
+      </Text>
+      <Button
+        label={t(isCopied ? 'common.copied' : 'common.copy')}
+        icon={isCopied ? 'checkmark' : 'copy-outline'}
+        onPress={copySecret}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  secret: { padding: spacing.md, borderRadius: radii.md, fontFamily: MONOSPACE_FONT_FAMILY },
+});

@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, QueryState, SearchField } from '@/components/ui';
+import { useTeamWeek } from '@/lib/hooks/query/attendance';
+import { spacing } from '@/theme';
+import { useExportTeamWeek } from '../hooks/useExportTeamWeek';
+import { useWeekParam } from '../hooks/useWeekParam';
+import type { TeamFilter } from '../team-filters';
+import { TeamList } from './TeamList';
+import { WeekNavigator } from './WeekNavigator';
+
+export function TeamWeekView({ todayDate }: { todayDate: string }): ReactNode {
+  const { t } = useTranslation();
+  const { weekDate, setWeekDate } = useWeekParam(todayDate);
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<TeamFilter>('all');
+  const teamQuery = useTeamWeek(weekDate);
+  const exportTeamWeek = useExportTeamWeek();
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <WeekNavigator weekDate={weekDate} todayDate={todayDate} onChange={setWeekDate} />
+        <View style={styles.searchRow}>
+          <SearchField value={searchText} onChangeText={setSearchText} style={styles.search} />
+          <Button
+            label="CSV"
+            aria-label={t('attendance.exportCsv')}
+            icon="download-outline"
+            variant="secondary"
+            disabled={!teamQuery.data}
+            isLoading={exportTeamWeek.isPending}
+            onPress={() => exportTeamWeek.mutate(weekDate)}
+          />
+        </View>
+      </View>
+      <QueryState query={teamQuery}>
+        {(team) => (
+          <TeamList
+            team={team}
+            weekDate={weekDate}
+            searchText={searchText}
+            filter={filter}
+            onFilterChange={setFilter}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
+});
