@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { exportTeamWeek } from '@/api/attendance/attendance.api';
 import { getTeamExportFileName } from '@/contract/attendance';
-import { saveTextFile } from '@/services/files/export-file';
+import { saveTextFile } from '@/lib/files';
 
 async function saveTeamWeek(weekDate: string): Promise<void> {
   await saveTextFile(getTeamExportFileName(weekDate), 'text/csv', await exportTeamWeek(weekDate));

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { createApiKey, listApiKeys, revokeApiKey } from '@/api/api-keys/api-keys.api';
 import { API_KEYS_TOPIC, type ApiKey, type NewApiKey } from '@/contract/api-keys';
 import { invalidateTopic } from '@/lib/query';
+import { useTopicMutation } from '../useTopicMutation';
 import { apiKeyKeys } from './keys';
 
 /** Using a key sends no `changed` event, so each mount refetches its time of last use. */
@@ -19,5 +20,5 @@ export function useCreateApiKey(): UseMutationResult<string, Error, NewApiKey> {
 }
 
 export function useRevokeApiKey(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: revokeApiKey, onSuccess: () => invalidateTopic(API_KEYS_TOPIC) });
+  return useTopicMutation(API_KEYS_TOPIC, revokeApiKey);
 }

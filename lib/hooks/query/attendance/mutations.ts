@@ -18,18 +18,13 @@ import {
 import type { NewVacation } from '@/contract/vacations';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { invalidateTopic, queryClient } from '@/lib/query';
+import { useTopicMutation } from '../useTopicMutation';
 import { attendanceKeys } from './keys';
 
 /** A stored record, or only the member and date of a shift to add. */
 export type EditableShift = Pick<AttendanceRecord, 'memberId' | 'date'> & Partial<AttendanceRecord>;
 
 type AttendanceMutation<Variables> = UseMutationResult<void, Error, Variables>;
-
-function useAttendanceMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<void>,
-): AttendanceMutation<Variables> {
-  return useMutation({ mutationFn, onSuccess: () => invalidateTopic(ATTENDANCE_TOPIC) });
-}
 
 export function useClockAction(): UseMutationResult<AttendanceToday, Error, ClockAction> {
   const memberId = useCurrentMember().id;
@@ -42,23 +37,23 @@ export function useClockAction(): UseMutationResult<AttendanceToday, Error, Cloc
 }
 
 export function useSaveShift({ id, memberId, date }: EditableShift): AttendanceMutation<ShiftCorrection> {
-  return useAttendanceMutation((correction) =>
+  return useTopicMutation(ATTENDANCE_TOPIC, (correction) =>
     id ? correctShift(id, correction) : addShift(memberId, date, correction),
   );
 }
 
 export function useDeleteShift(): AttendanceMutation<string> {
-  return useAttendanceMutation(deleteShift);
+  return useTopicMutation(ATTENDANCE_TOPIC, deleteShift);
 }
 
 export function useCreateVacation(): AttendanceMutation<NewVacation> {
-  return useAttendanceMutation(createVacation);
+  return useTopicMutation(ATTENDANCE_TOPIC, createVacation);
 }
 
 export function useCancelVacation(): AttendanceMutation<string> {
-  return useAttendanceMutation(cancelVacation);
+  return useTopicMutation(ATTENDANCE_TOPIC, cancelVacation);
 }
 
 export function useUpdateAttendancePolicy(): AttendanceMutation<AttendancePolicy> {
-  return useAttendanceMutation(updatePolicy);
+  return useTopicMutation(ATTENDANCE_TOPIC, updatePolicy);
 }
