@@ -1,2 +1,1 @@
 export { RoomScreen } from './screens/RoomScreen';
-export { ThreadScreen } from './screens/ThreadScreen';

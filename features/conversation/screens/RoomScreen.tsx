@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { Panes } from '@/components/layout';
+import { goBack, Panes } from '@/components/layout';
 import { getRoomPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
 import { useIsWide } from '@/theme';
@@ -15,6 +15,7 @@ const SIDE_PANE_MIN_WINDOW_WIDTH = 1280;
 
 type RoomParams = { roomId: string; message?: string; thread?: string; details?: string };
 
+/** A room. Its `thread` opens beside it where both fit, and otherwise as a screen of its own. */
 export function RoomScreen(): ReactNode {
   const { roomId, message: messageId, thread, details } = useLocalSearchParams<RoomParams>();
   const hasSidePane = useIsWide(SIDE_PANE_MIN_WINDOW_WIDTH);
@@ -32,12 +33,12 @@ export function RoomScreen(): ReactNode {
   }
 
   function closeSidePane(): void {
-    if (parentId || details) setSidePane({});
+    if (hasSidePane && (parentId || details)) setSidePane({});
   }
 
   const openThread = useLatestCallback((id: string) => {
     if (hasSidePane) setSidePane({ thread: id });
-    else router.push(`${getRoomPath(roomId)}/threads/${id}`);
+    else router.push(`${getRoomPath(roomId)}?thread=${id}`);
   });
 
   function toggleDetails(): void {
@@ -54,7 +55,7 @@ export function RoomScreen(): ReactNode {
       parentId={parentId}
       linkedMessageId={linkedParentId ? messageId : undefined}
       isSidePane={hasSidePane}
-      onClose={closeSidePane}
+      onClose={hasSidePane ? closeSidePane : () => goBack(getRoomPath(roomId))}
     />
   ) : null;
   const roomPane = (

@@ -14,8 +14,12 @@ export type Block = { type: 'paragraph' | 'codeBlock'; spans: Span[] };
 const CODE_BLOCK_PATTERN = /\n?```([\s\S]+?)```\n?/;
 const CODE_BLOCK_PADDING_PATTERN = /^\n|\n$/g;
 const CODE_OR_BOLD_PATTERN = /(`[^`\n]+`|\*\*(?![\s*])(?:(?!\*\*).)+(?<!\s)\*\*)/;
-/** CJK text has no space after a link, so its punctuation ends the link. */
-const CJK_PUNCTUATION_PATTERN = /([、。「」『』【】（），！？]+)/;
+/**
+ * CJK and Thai text puts no space around a link. These characters delimit one instead: CJK punctuation, a
+ * letter before the scheme, and a letter after an ASCII host name.
+ */
+const LINK_DELIMITER_PATTERN =
+  /[、。「」『』【】（），！？]|[\u0E00-\uD7A3](?=https?:)|(?<=\/\/[\w.:-]{1,253}\w)[\u0E00-\uD7A3]/g;
 
 // Without a scheme only `www.` starts a link, because `main.py` and `README.md` are valid host names too.
 const linkify = new LinkifyIt({ fuzzyLink: true }).add('ftp:', null).add('//', null);
@@ -47,7 +51,9 @@ function parseCode(code: string): Span[] {
 }
 
 function findLinks(text: string): Match[] {
-  return (linkify.match(text) ?? []).filter(({ schema, raw }) => schema !== '' || raw.startsWith('www.'));
+  // Each delimiter becomes one space, so the offsets stay valid for `text`.
+  const matches = linkify.match(text.replace(LINK_DELIMITER_PATTERN, ' ')) ?? [];
+  return matches.filter(({ schema, raw }) => schema !== '' || raw.startsWith('www.'));
 }
 
 function parseLinks(text: string): Span[] {
@@ -63,9 +69,7 @@ function parseLinks(text: string): Span[] {
 }
 
 function parseMentions(text: string): Span[] {
-  return splitText<Span>(text, MENTION_TOKEN_PATTERN, createMentionSpan, (rest) =>
-    splitText(rest, CJK_PUNCTUATION_PATTERN, createTextSpan, parseLinks),
-  );
+  return splitText(text, MENTION_TOKEN_PATTERN, createMentionSpan, parseLinks);
 }
 
 function parseCodeOrBold(markup: string): Span {

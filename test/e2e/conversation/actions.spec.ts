@@ -1,0 +1,43 @@
+import { createChatGroup } from '../../support/chat';
+import { expect, test } from '../support';
+import { chooseMessageAction, getComposer, getMessageRow } from './room-page';
+
+test('each message action changes the message', async ({ server, openPage }) => {
+  const { alice, carol, room } = await createChatGroup(server);
+  const directRoom = await alice.createRoom('direct', [carol]);
+  await alice.sendMessage(room.id, 'Price list');
+  const page = await openPage(alice, `/chats/${room.id}`);
+  const row = getMessageRow(page, 'Price list');
+
+  await test.step('react from the picker', async () => {
+    await row.hover();
+    await row.getByRole('button', { name: 'Add a reaction' }).click();
+    await page.getByRole('searchbox', { name: 'Search emoji' }).fill('rocket');
+    await page.getByRole('button', { name: 'rocket', exact: true }).click();
+    await expect(row.getByRole('button', { name: '🚀 1', pressed: true })).toBeVisible();
+  });
+  await test.step('edit', async () => {
+    await chooseMessageAction(page, 'Price list', 'Edit');
+    await expect(getComposer(page, 'Edit message')).toBeFocused();
+    await page.keyboard.type(' v2\n');
+    await expect(row).toContainText(/Price list v2.*Edited/);
+  });
+  await test.step('pin', async () => {
+    await chooseMessageAction(page, 'Price list', 'Pin');
+    await expect(row).toContainText('Pinned');
+  });
+  await test.step('forward', async () => {
+    await chooseMessageAction(page, 'Price list', 'Forward');
+    await page.getByRole('button', { name: 'Send: Carol Nguyen' }).click();
+    await expect(page.getByRole('dialog').getByText('Sent')).toBeVisible();
+    await page.keyboard.press('Escape');
+    expect(await carol.listMessages(directRoom.id)).toMatchObject([
+      { body: 'Price list v2', isForwarded: true },
+    ]);
+  });
+  await test.step('delete', async () => {
+    await chooseMessageAction(page, 'Price list', 'Delete');
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await expect(page.getByRole('article')).toContainText('Message deleted');
+  });
+});
