@@ -1,5 +1,12 @@
+import { chunk } from 'es-toolkit';
 import { callEndpoint, type RequestOptions } from '@/api/http';
-import { type Usage, usageEndpoints, type UsageFile, type UsageScope } from '@/contract/usage';
+import {
+  MAX_FILES_PER_REMOVAL,
+  type Usage,
+  usageEndpoints,
+  type UsageFile,
+  type UsageScope,
+} from '@/contract/usage';
 
 export async function getUsage(options?: RequestOptions): Promise<Usage> {
   const { usage } = await callEndpoint(usageEndpoints.getUsage, undefined, options);
@@ -13,6 +20,10 @@ export async function listUsageFiles(scope: UsageScope, afterFile?: UsageFile): 
 }
 
 export async function removeFiles(fileIds: string[]): Promise<number> {
-  const { removedCount } = await callEndpoint(usageEndpoints.removeFiles, { body: { fileIds } });
+  let removedCount = 0;
+  for (const batch of chunk(fileIds, MAX_FILES_PER_REMOVAL)) {
+    const response = await callEndpoint(usageEndpoints.removeFiles, { body: { fileIds: batch } });
+    removedCount += response.removedCount;
+  }
   return removedCount;
 }

@@ -66,6 +66,6 @@ export function UploadTray({
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  rowContent: { gap: spacing.sm, paddingBottom: spacing.sm },
   rowCard: { maxWidth: 260 },
 });

@@ -11,11 +11,10 @@ import { EmoticonLinkError, type SourceImage, type SourcePack } from './source-p
 
 const PARALLEL_UPLOAD_COUNT = 4;
 
-export type PackProgress = { doneCount: number; totalCount: number };
-
 export type PackUploader = {
   uploadBytes: (name: string, bytes: Uint8Array) => Promise<FileSummary>;
-  onProgress: (progress: PackProgress) => void;
+  /** `fraction` ranges from 0 to 1. */
+  onProgress: (fraction: number) => void;
 };
 
 export type UploadedPacks = { packs: NewEmoticonLink['packs']; imageCount: number; skippedCount: number };
@@ -48,7 +47,7 @@ export async function uploadPacks(sourcePacks: SourcePack[], uploader: PackUploa
     for (const batch of chunk(images, PARALLEL_UPLOAD_COUNT)) {
       fileIds.push(...compact(await Promise.all(batch.map((image) => uploadImage(image, uploader)))));
       doneCount += batch.length;
-      uploader.onProgress({ doneCount, totalCount });
+      uploader.onProgress(doneCount / totalCount);
     }
     if (fileIds.length > 0) packs.push({ name: normalizePackName(name), fileIds });
   }

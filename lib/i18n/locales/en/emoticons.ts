@@ -3,7 +3,7 @@ export const emoticons = {
   emoticon: 'Emoticon',
   linkedTitle: 'Linked emoticons',
   addPacks: 'Add your own packs',
-  myPacks: 'In your picker',
+  myPacks: 'Your packs',
   starterPack: 'Dangi the puppy',
   starterPackNote: 'Included with Madang',
   linkMatrix: 'Link a Matrix account',

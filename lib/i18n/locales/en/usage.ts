@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'Plan usage',
   plan_free: 'Free',
   plan_standard: 'Standard',
   plan_premium: 'Premium',

@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'Uso del plan',
   plan_free: 'Gratuito',
   plan_standard: 'Estándar',
   plan_premium: 'Premium',

@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'Penggunaan paket',
   plan_free: 'Gratis',
   plan_standard: 'Standar',
   plan_premium: 'Premium',

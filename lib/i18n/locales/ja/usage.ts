@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'プランの使用状況',
   plan_free: 'フリー',
   plan_standard: 'スタンダード',
   plan_premium: 'プレミアム',

@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'การใช้งานแพ็กเกจ',
   plan_free: 'ฟรี',
   plan_standard: 'มาตรฐาน',
   plan_premium: 'พรีเมียม',

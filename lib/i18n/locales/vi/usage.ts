@@ -1,5 +1,4 @@
 export const usage = {
-  title: 'Mức sử dụng gói',
   plan_free: 'Miễn phí',
   plan_standard: 'Tiêu chuẩn',
   plan_premium: 'Cao cấp',

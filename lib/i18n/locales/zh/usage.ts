@@ -1,5 +1,4 @@
 export const usage = {
-  title: '套餐用量',
   plan_free: '免费版',
   plan_standard: '标准版',
   plan_premium: '高级版',

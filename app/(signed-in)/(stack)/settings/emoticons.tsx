@@ -1,0 +1,1 @@
+export { LinkedEmoticonsScreen as default } from '@/features/emoticons';

@@ -1,0 +1,1 @@
+export { FreeSpaceScreen as default } from '@/features/usage';

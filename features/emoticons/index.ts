@@ -1,0 +1,3 @@
+export { Emoticon } from './components/Emoticon';
+export { EmoticonButton } from './components/EmoticonButton';
+export { LinkedEmoticonsScreen } from './screens/LinkedEmoticonsScreen';

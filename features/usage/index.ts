@@ -1,0 +1,2 @@
+export { FreeSpaceScreen } from './screens/FreeSpaceScreen';
+export { UsageScreen } from './screens/UsageScreen';

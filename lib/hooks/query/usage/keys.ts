@@ -1,0 +1,6 @@
+import { USAGE_TOPIC, type UsageScope } from '@/contract/usage';
+
+export const usageKeys = {
+  totals: [USAGE_TOPIC, 'totals'] as const,
+  files: (scope: UsageScope) => [USAGE_TOPIC, 'files', scope] as const,
+};
