@@ -1,6 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttachButton, UploadTray } from '@/components/files';
+import { EmoticonButton } from '@/features/emoticons';
+import { useStagedFiles } from '@/features/files';
 import { useChatServices, useRoomState } from '@/lib/hooks/chat';
 import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
@@ -14,6 +18,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const isWide = useIsWide();
   const channelName = useRoomState(roomId, ({ room }) => (room.type === 'channel' ? room.name : null));
   const timeline = { roomId, parentId };
+  const stagedFiles = useStagedFiles(timeline);
   const label = t(parentId ? 'conversation.reply' : 'conversation.message');
 
   function handleChange(body: string): void {
@@ -21,18 +26,34 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
     if (body) typing.reportTyping(timeline);
   }
 
+  // The text is its own message, so that cancelling an upload cannot discard it.
+  async function handleSubmit(body: string): Promise<void> {
+    if (body) await enqueueMessage({ ...timeline, body });
+    await stagedFiles.sendFiles();
+  }
+
   return (
-    <Composer
-      roomId={roomId}
-      label={label}
-      placeholder={
-        isWide && channelName && !parentId ? t('conversation.messageChannel', { name: channelName }) : label
-      }
-      initialBody={drafts.getDraft(timeline)}
-      autoFocus={HAS_MOUSE}
-      submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
-      onChange={handleChange}
-      onSubmit={(body) => enqueueMessage({ ...timeline, body })}
-    />
+    <>
+      <UploadTray items={stagedFiles.items} removeItem={stagedFiles.removeItem} isHorizontal />
+      <Composer
+        roomId={roomId}
+        label={label}
+        placeholder={
+          isWide && channelName && !parentId ? t('conversation.messageChannel', { name: channelName }) : label
+        }
+        initialBody={drafts.getDraft(timeline)}
+        autoFocus={HAS_MOUSE}
+        submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
+        hasAttachments={stagedFiles.items.length > 0}
+        leadingButton={<AttachButton onPick={stagedFiles.addFiles} />}
+        inputButton={
+          <EmoticonButton
+            onSelect={(emoticonRef) => enqueueMessage({ ...timeline, emoticonRef }).catch(noop)}
+          />
+        }
+        onChange={handleChange}
+        onSubmit={handleSubmit}
+      />
+    </>
   );
 }

@@ -19,6 +19,8 @@ export interface ComposerOptions {
   roomId: string;
   initialBody: string;
   autoFocus: boolean;
+  /** Allows submitting an empty text. */
+  hasAttachments?: boolean;
   onChange?: (body: string) => void;
   /** The text is cleared only after this resolves. The caller reports a rejection. */
   onSubmit: (body: string) => Promise<void>;
@@ -40,6 +42,7 @@ export function useComposer({
   roomId,
   initialBody,
   autoFocus,
+  hasAttachments = false,
   onChange,
   onSubmit,
   onEscape,
@@ -58,7 +61,7 @@ export function useComposer({
   const suggestions = useMentionSuggestions(roomId, query?.text);
   const body = serializeDraft(draft).trim();
   const excessLength = Math.max(0, body.length - MESSAGE_MAX_LENGTH);
-  const canSubmit = body !== '' && excessLength === 0;
+  const canSubmit = (body !== '' || hasAttachments) && excessLength === 0;
 
   function updateDraft(newDraft: MentionDraft): void {
     setDraft(newDraft);

@@ -1,7 +1,11 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FileAttachment } from '@/components/files';
 import { Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
+import { Emoticon } from '@/features/emoticons';
+import { PendingFileCard } from '@/features/files';
 import type { OutboxEntry } from '@/services/outbox';
 import { MessageText } from '../text/MessageText';
 import { Bubble } from './Bubble';
@@ -24,10 +28,23 @@ export function MessageContent({ message, isOwn }: { message: Message; isOwn: bo
       </Bubble>
     );
   }
-  return <TextBubble body={message.body} isOwn={isOwn} />;
+  return (
+    <>
+      {/* A long press opens the message menu. The handler keeps its release from also opening the file. */}
+      {message.kind === 'file' && <FileAttachment file={message.file} onLongPress={noop} />}
+      {message.emoticonRef !== null && <Emoticon emoticonRef={message.emoticonRef} />}
+      <TextBubble body={message.body} isOwn={isOwn} />
+    </>
+  );
 }
 
 /** The content of a message that is still in the outbox. */
 export function EntryContent({ entry }: { entry: OutboxEntry }): ReactNode {
-  return <TextBubble body={entry.body} isOwn />;
+  return (
+    <>
+      {entry.attachment && <PendingFileCard entry={entry} attachment={entry.attachment} />}
+      {entry.emoticonRef !== undefined && <Emoticon emoticonRef={entry.emoticonRef} />}
+      <TextBubble body={entry.body} isOwn />
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import { useToggleReaction } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/query/members';
 import { MessageOverlays } from '../actions/MessageOverlays';
 import { ComposerArea } from '../composer/ComposerArea';
+import { AttachmentDropZone } from '../composer/AttachmentDropZone';
 import { ConversationContext, type ConversationActions, type MessageOverlay } from '../conversation-context';
 import { hasReacted } from '../reactions/has-reacted';
 import { Timeline, type TimelineProps } from '../timeline/Timeline';
@@ -37,13 +38,20 @@ export function Conversation({
 
   return (
     <ConversationContext value={actions}>
-      <Timeline key={linkedMessageId} roomId={roomId} parentId={parentId} linkedMessageId={linkedMessageId} />
-      <ComposerArea
-        roomId={roomId}
-        parentId={parentId}
-        editedMessageId={editedMessageId}
-        onStopEditing={() => setEditedMessageId(null)}
-      />
+      <AttachmentDropZone roomId={roomId} parentId={parentId}>
+        <Timeline
+          key={linkedMessageId}
+          roomId={roomId}
+          parentId={parentId}
+          linkedMessageId={linkedMessageId}
+        />
+        <ComposerArea
+          roomId={roomId}
+          parentId={parentId}
+          editedMessageId={editedMessageId}
+          onStopEditing={() => setEditedMessageId(null)}
+        />
+      </AttachmentDropZone>
       {overlay && <MessageOverlays roomId={roomId} overlay={overlay} onClose={() => setOverlay(null)} />}
     </ConversationContext>
   );
