@@ -17,6 +17,7 @@ import {
   INITIAL_LOCAL_MEDIA,
   LocalMedia,
   type LocalMediaState,
+  type VideoFailureHandler,
 } from './local-media';
 import { TaskQueue } from './task-queue';
 
@@ -31,6 +32,7 @@ export type CallDependencies = {
   generateId: () => string;
   loadMedia: () => Promise<CallMedia>;
   onCallEnd: (reason: CallEndReason) => void;
+  onVideoFailure: VideoFailureHandler;
 };
 
 /** This device's part in one call, from capturing the microphone to the teardown. */
@@ -62,11 +64,11 @@ export class CallSession {
 
   /** A failed capture does not fail the join: the member takes part without that source. */
   async joinCall(): Promise<void> {
-    const { socket, loadMedia } = this.dependencies;
+    const { socket, loadMedia, onVideoFailure } = this.dependencies;
     this.store.setState({ joinedCall: this.state });
     const media = await loadMedia();
     if (this.isClosed) return;
-    this.localMedia = new LocalMedia(media, (state) => this.handleLocalMediaChange(state));
+    this.localMedia = new LocalMedia(media, (state) => this.handleLocalMediaChange(state), onVideoFailure);
     await this.localMedia.startSource('microphone');
     if (this.target.mode === 'video') await this.localMedia.startSource('camera');
     if (this.isClosed) return;

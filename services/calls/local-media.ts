@@ -7,15 +7,16 @@ import type { TrackSet } from './call-transport';
 export type LocalMediaState = {
   tracks: TrackSet;
   isMuted: boolean;
-  /** Why the last capture of a source failed. */
-  failures: Partial<Record<MediaSource, CaptureFailure>>;
+  /** Set while the member can only listen. */
+  microphoneFailure?: CaptureFailure;
   captureOptions: Partial<Record<MediaSource, CaptureOptions>>;
 };
+
+export type VideoFailureHandler = (source: 'camera' | 'screen', failure: CaptureFailure) => void;
 
 export const INITIAL_LOCAL_MEDIA: LocalMediaState = {
   tracks: {},
   isMuted: false,
-  failures: {},
   captureOptions: {},
 };
 
@@ -42,6 +43,7 @@ export class LocalMedia {
   constructor(
     private readonly media: CallMedia,
     private readonly onChange: (state: LocalMediaState) => void,
+    private readonly onVideoFailure: VideoFailureHandler,
   ) {}
 
   /** Stops the source first, because a phone cannot open two cameras at once. */
@@ -55,10 +57,10 @@ export class LocalMedia {
     } else if ('track' in result) {
       this.addTrack(source, result.track, options);
     } else {
-      this.setState({
-        failures: { ...this.state.failures, [source]: result.failure },
-        captureOptions: omit(this.state.captureOptions, [source]),
-      });
+      // The next attempt uses the default device.
+      this.setState({ captureOptions: omit(this.state.captureOptions, [source]) });
+      if (source === 'microphone') this.setState({ microphoneFailure: result.failure });
+      else this.onVideoFailure(source, result.failure);
     }
   }
 
@@ -79,10 +81,6 @@ export class LocalMedia {
     if (!microphone && !isMuted) await this.startSource('microphone');
   }
 
-  clearFailure(source: MediaSource): void {
-    this.setState({ failures: omit(this.state.failures, [source]) });
-  }
-
   close(): void {
     this.isClosed = true;
     MEDIA_SOURCES.forEach((source) => this.stopSource(source));
@@ -97,7 +95,7 @@ export class LocalMedia {
     };
     this.setState({
       tracks: { ...this.state.tracks, [source]: track },
-      failures: omit(this.state.failures, [source]),
+      ...(source === 'microphone' && { microphoneFailure: undefined }),
       captureOptions: { ...this.state.captureOptions, [source]: options },
     });
   }

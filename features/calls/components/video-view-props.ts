@@ -1,0 +1,5 @@
+export interface VideoViewProps {
+  track: MediaStreamTrack;
+  fit: 'cover' | 'contain';
+  isMirrored?: boolean;
+}

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { JoinedCall } from '@/services/calls/call-store';
+import { formatCallStatus, formatElapsedTime } from '../call-text';
+
+/** The call's status, preceded by its running duration once it is answered. */
+export function useCallStatus(joinedCall: JoinedCall): string {
+  // Subscribes to the language, which `formatCallStatus` reads.
+  useTranslation();
+  const [nowMs, setNowMs] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const status = formatCallStatus(joinedCall);
+  const answeredAt = joinedCall.call?.answeredAt;
+  if (!answeredAt) return status;
+  const elapsedSeconds = Math.max(0, Math.floor((nowMs - Date.parse(answeredAt)) / 1000));
+  return `${formatElapsedTime(elapsedSeconds)} · ${status}`;
+}
