@@ -1,9 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { findProgram, LOOPBACK_ADDRESS, type RunningProgram, startProgram } from './programs';
 
-/** From a range reserved for documentation, which no real host has. */
-export const NAMESPACE_ADDRESS = '198.51.100.1';
+/** A range reserved for documentation, which no real host has. */
+const SUBNET_PREFIX = '198.51.100';
 
 export type NetworkNamespace = Awaited<ReturnType<typeof createNetworkNamespace>>;
 
@@ -12,23 +13,20 @@ export type NetworkNamespace = Awaited<ReturnType<typeof createNetworkNamespace>
  * the veth pair stay inside the namespace, so that route leads nowhere. `cat` holds the namespace open
  * until its stdin closes, which also happens if this process dies.
  */
-function createSetupScript() {
-  const ip = findProgram('ip');
+function createSetupScript(ip: string) {
   return `
     ${ip} link add veth0 type veth peer name veth1
-    ${ip} address add ${NAMESPACE_ADDRESS}/24 dev veth0
     for name in lo veth0 veth1; do ${ip} link set "$name" up; done
-    ${ip} route add default dev veth0
     echo ready
     exec cat`;
 }
 
 /** Creates a network with no route to this machine or beyond. Single TCP ports cross over Unix sockets. */
 export async function createNetworkNamespace() {
-  const setupScript = createSetupScript();
+  const ip = findProgram('ip');
   const holder = await startProgram({
     name: 'unshare',
-    listArguments: () => ['--map-root-user', '--net', 'sh', '-ec', setupScript],
+    listArguments: () => ['--map-root-user', '--net', 'sh', '-ec', createSetupScript(ip)],
     readyPattern: /^ready$/m,
   });
   const commandPrefix = [
@@ -39,6 +37,18 @@ export async function createNetworkNamespace() {
     '--preserve-credentials',
   ];
   const programs: RunningProgram[] = [holder];
+  let addressCount = 0;
+
+  function runIpCommand(command: string) {
+    execFileSync(commandPrefix[0]!, [...commandPrefix.slice(1), ip, ...command.split(' ')]);
+  }
+
+  /** Each call assigns an address that the namespace has not had before. */
+  function assignAddress() {
+    addressCount += 1;
+    runIpCommand(`address add ${SUBNET_PREFIX}.${addressCount}/24 dev veth0`);
+    runIpCommand('route replace default dev veth0');
+  }
 
   async function startRelay(prefix: string[], from: string, to: string) {
     const listArguments = () => ['-d', '-d', `${from},fork,backlog=128`, to];
@@ -62,8 +72,11 @@ export async function createNetworkNamespace() {
     );
   }
 
+  assignAddress();
   return {
     commandPrefix,
+    assignAddress,
+    removeAddress: () => runIpCommand('-4 address flush dev veth0'),
     /** Makes a loopback port of this machine reachable from inside the namespace. */
     importPort: (port: number) => forwardPort(port, commandPrefix, []),
     /** Makes a loopback port of the namespace reachable from this machine. */
