@@ -1,3 +1,5 @@
+// Lets Expo load the TypeScript plugins.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.MADANG_APP_ID || 'app.madang.messenger';
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-localization',
+    './plugins/with-calls.ts',
     [
       'expo-font',
       {

@@ -1,9 +1,11 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { CallMedia } from '@/services/calls/call-media';
 import type { SocketClient, SocketSession } from '@/services/socket';
 
 /** What an entry point hands to `startApp`. */
 export interface AppServices {
   createSocket: (session: SocketSession) => SocketClient;
+  loadCallMedia: () => Promise<CallMedia>;
   /** Rendered below the e-mail form on the sign-in screen. */
   SignInFooter?: ComponentType<{ serverUrl: string }>;
 }

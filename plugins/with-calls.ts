@@ -11,7 +11,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 /** Everything that calls need in the native projects. */
-export const withCalls: ConfigPlugin = (config) =>
+const withCalls: ConfigPlugin = (config) =>
   withPlugins(config, [
     '@config-plugins/react-native-webrtc',
     withCallService,
@@ -20,3 +20,5 @@ export const withCalls: ConfigPlugin = (config) =>
     withBackgroundAudio,
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],
   ]);
+
+export default withCalls;

@@ -2,4 +2,7 @@ import type { AppServices } from '@/lib/app-services';
 import { createSocketIoClient } from '@/services/socket';
 
 /** The real services. The dev entry and the tests start from these and replace some. */
-export const productionServices: AppServices = { createSocket: createSocketIoClient };
+export const productionServices: AppServices = {
+  createSocket: createSocketIoClient,
+  loadCallMedia: async () => (await import('@/services/calls/webrtc')).webRtcMedia,
+};

@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
 import type { AppServices } from '@/lib/app-services';
+import { registerNotificationHandlers } from '@/services/notifications';
 import { prepareApp } from './prepare-app';
 import { RootProviders } from './RootProviders';
 
@@ -11,6 +12,7 @@ type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 /** Starts the app with the screens in `routeContext` and the given `services`. */
 export function startApp(routeContext: RouteContext, services: AppServices): void {
   void SplashScreen.preventAutoHideAsync();
+  registerNotificationHandlers();
   const preparation = prepareApp();
 
   function AppRoot(): ReactNode {

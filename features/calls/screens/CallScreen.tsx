@@ -11,6 +11,7 @@ import { CallNotices } from '../components/CallNotices';
 import { DeviceButton } from '../components/DeviceButton';
 import { ParticipantGrid } from '../components/ParticipantGrid';
 import { useCallState } from '../hooks/useCallController';
+import { useCallStatus } from '../hooks/useCallStatus';
 
 /** Back keeps the call running and shrinks it to the call bar. */
 function CallHeader({ joinedCall }: { joinedCall: JoinedCall }): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout';
 import { IconButton } from '@/components/ui';
+import { RoomCallButtons } from '@/features/calls';
 import { useMemberPresence, usePeerId, useRoom, useRoomTitle } from '@/lib/hooks/chat';
 import { useMember } from '@/lib/hooks/query/members';
 import { useIsWide } from '@/theme';
@@ -30,7 +31,12 @@ export function RoomHeader({ roomId, onOpenDetails }: RoomHeaderProps): ReactNod
       title={isWide && room.isPublic ? `# ${title}` : title}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       leading="backOnPhone"
-      actions={<IconButton icon="people-outline" label={t('conversation.details')} onPress={onOpenDetails} />}
+      actions={
+        <>
+          <RoomCallButtons roomId={roomId} />
+          <IconButton icon="people-outline" label={t('conversation.details')} onPress={onOpenDetails} />
+        </>
+      }
     />
   );
 }

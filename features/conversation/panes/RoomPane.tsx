@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout';
+import { RoomCallBanner } from '@/features/calls';
 import { Conversation } from './Conversation';
 import { RoomHeader } from './RoomHeader';
 
@@ -13,6 +14,7 @@ interface RoomPaneProps {
 export function RoomPane({ roomId, linkedMessageId, onOpenThread, onOpenDetails }: RoomPaneProps): ReactNode {
   return (
     <Screen width="full" header={<RoomHeader roomId={roomId} onOpenDetails={onOpenDetails} />}>
+      <RoomCallBanner roomId={roomId} />
       <Conversation roomId={roomId} linkedMessageId={linkedMessageId} onOpenThread={onOpenThread} />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useChatServices } from '@/lib/hooks/chat';
+import { useIsViewing } from '@/lib/hooks/useIsViewing';
 import type { TimelineRef } from '@/services/sync';
 import type { TimelineRow } from './timeline-rows';
-import { useIsViewing } from './useIsViewing';
 
 /** Returns a function that reports the rows on screen. They count as read once the member can see them. */
 export function useReadMarker(timeline: TimelineRef): (visibleRows: TimelineRow[]) => void {

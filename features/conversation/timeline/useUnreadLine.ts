@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useChatServices, useSyncStatus, type Timeline } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/query/members';
+import { useIsViewing } from '@/lib/hooks/useIsViewing';
 import { getTimelineId, type RoomState, type TimelineRef } from '@/services/sync';
-import { useIsViewing } from './useIsViewing';
 
 interface UnreadRange {
   fromSeq: number;

@@ -1,6 +1,7 @@
 import { type Href, Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
+import { CallsProvider } from '@/features/calls';
 import { useSession } from '@/lib/hooks/useSession';
 import { DrawerNavigator } from '../components/DrawerNavigator';
 
@@ -27,7 +28,9 @@ export function SignedInLayout(): ReactNode {
   if (memberId !== memberIdAtMount) return <SignInRedirect shouldReturn={hasExpired} />;
   return (
     <SignedInProviders>
-      <DrawerNavigator />
+      <CallsProvider>
+        <DrawerNavigator />
+      </CallsProvider>
     </SignedInProviders>
   );
 }

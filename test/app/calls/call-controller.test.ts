@@ -25,6 +25,7 @@ async function connectDevice(member: ChatMember) {
     generateId: randomUUID,
     loadMedia,
     onCallEnd: (reason) => endReasons.push(reason),
+    onVideoFailure: () => {},
   });
   onTestFinished(socket.closeConnection);
   onTestFinished(controller.startController());

@@ -3,6 +3,7 @@ export { apiKeys } from './api-keys';
 export { attendance } from './attendance';
 export { auditActions } from './audit-actions';
 export { auth } from './auth';
+export { calls } from './calls';
 export { chats } from './chats';
 export { common } from './common';
 export { conversation } from './conversation';
