@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LiveStatusChip } from '@/components/attendance/AttendanceStatusChip';
 import { MemberAvatar } from '@/components/members';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useMember } from '@/lib/hooks/query/members';
@@ -32,7 +33,13 @@ export function MemberRow({
       leading={<MemberAvatar memberId={memberId} size={40} hasPresence />}
       title={member.name}
       subtitle={compact([isHead && t('org.head'), member.title]).join(' · ')}
-      trailing={member.status === 'invited' && <StatusChip label={t('org.invited')} />}
+      trailing={
+        member.status === 'invited' ? (
+          <StatusChip label={t('org.invited')} />
+        ) : (
+          <LiveStatusChip memberId={memberId} />
+        )
+      }
       isSelected={memberId === selectedMemberId}
       onPress={() => onSelectMember(memberId)}
       style={{ marginLeft: getRowIndent(depth) }}

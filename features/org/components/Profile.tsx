@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ProfileAttendance } from '@/components/attendance/ProfileAttendance';
 import { MemberAvatar } from '@/components/members';
 import { Panel, StatusChip, Text } from '@/components/ui';
 import type { Member } from '@/contract/members';
@@ -35,6 +36,7 @@ export function Profile({ member }: { member: Member }): ReactNode {
         {member.status === 'invited' && <StatusChip label={t('org.invited')} />}
         {!isDeactivated && <ProfileActions member={member} isOwn={isOwn} />}
       </Panel>
+      {!isDeactivated && <ProfileAttendance memberId={member.id} />}
       {!isDeactivated && <ProfileDetails member={member} />}
     </>
   );
