@@ -6,6 +6,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'chats', icon: 'chatbubbles', section: 'tabs', useBadgeCount: useTotalUnreadCount },
   { name: 'org', icon: 'git-network', section: 'tabs' },
   { name: 'systems', icon: 'apps', section: 'tools' },
+  { name: 'usage', icon: 'pie-chart', section: 'workspace' },
   { name: 'settings', icon: 'settings', section: 'workspace' },
   { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },
 ];

@@ -2,16 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Panel, SelectSheet, SwitchRow } from '@/components/ui';
 import { NOTIFICATION_LEVELS } from '@/contract/rooms';
+import { RoomFilesSheet } from '@/features/files';
 import { useMembership, useUpdateMembership } from '@/lib/hooks/chat';
 import { spacing } from '@/theme';
 import { PinnedMessagesSheet } from './PinnedMessagesSheet';
 
-/** What every member has in every room: its pinned messages and their own preferences. */
+/** What every member has in every room: its pinned messages, its files and their own preferences. */
 export function RoomOptionsPanel({ roomId }: { roomId: string }): ReactNode {
   const { t } = useTranslation();
   const membership = useMembership(roomId);
   const { mutate: updateMembership } = useUpdateMembership(roomId);
-  const [openSheet, setOpenSheet] = useState<'pins' | 'notifications' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'pins' | 'files' | 'notifications' | null>(null);
   if (!membership) return null;
 
   return (
@@ -21,6 +22,12 @@ export function RoomOptionsPanel({ roomId }: { roomId: string }): ReactNode {
         title={t('chats.details.pins')}
         hasChevron
         onPress={() => setOpenSheet('pins')}
+      />
+      <ListRow
+        icon="documents-outline"
+        title={t('files.title')}
+        hasChevron
+        onPress={() => setOpenSheet('files')}
       />
       <ListRow
         icon={membership.muted ? 'notifications-off-outline' : 'notifications-outline'}
@@ -36,6 +43,7 @@ export function RoomOptionsPanel({ roomId }: { roomId: string }): ReactNode {
         onChange={(isFavorite) => updateMembership({ isFavorite })}
       />
       {openSheet === 'pins' && <PinnedMessagesSheet roomId={roomId} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'files' && <RoomFilesSheet roomId={roomId} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'notifications' && (
         <SelectSheet
           title={t('chats.details.notifications')}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '@/components/layout';
@@ -21,6 +22,12 @@ export function SettingsScreen(): ReactNode {
       <Panel padding={spacing.xs}>
         <LanguageRow />
         <AppearanceRow />
+        <ListRow
+          icon="happy-outline"
+          title={t('emoticons.linkedTitle')}
+          hasChevron
+          onPress={() => router.push('/settings/emoticons')}
+        />
       </Panel>
       <SectionTitle>{t('navigation.account')}</SectionTitle>
       <Panel padding={spacing.xs}>
