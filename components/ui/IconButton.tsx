@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, useTheme, type ColorName } from '@/theme';
+import { getTooltipProps } from './desktop-props';
 import { Icon, type IconName } from './Icon';
 import { getPanelStyle, Sheen } from './Panel';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -36,6 +37,7 @@ export function IconButton({
   const { icon: iconColor, fill } = VARIANTS[variant];
   return (
     <Touchable
+      {...getTooltipProps(label)}
       {...props}
       aria-label={label}
       isFilled={fill !== undefined}

@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useOverlayStack } from './overlay-stack';
 
 export interface OverlayProps {
   /** The accessible name. */
@@ -16,10 +17,17 @@ export interface OverlayProps {
  * It is a portal because iOS cannot present sibling `Modal`s, and a `Modal` would cover toasts.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  const id = useId();
+  const isTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
   const requestClose = useLatestCallback(onRequestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
+    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
+  }, [id]);
+
+  useEffect(() => {
     // Subscribing once keeps the handlers in opening order, and BackHandler calls the last one first.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
@@ -31,8 +39,11 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   return (
     <Portal>
       <View
+        // The portal host renders all overlays as one array.
+        key={id}
         role="dialog"
-        aria-modal
+        aria-modal={isTop}
+        aria-hidden={!isTop}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

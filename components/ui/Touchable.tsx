@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '@/theme';
+import { getKeyProps } from './desktop-props';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Set for a solid accent or danger background, which darkens on hover and press. */
@@ -32,6 +33,7 @@ export function Touchable({
 
   return (
     <Pressable
+      {...getKeyProps(role)}
       {...props}
       role={role}
       style={[{ outlineColor: colors.accentText }, style, props.disabled && styles.disabled]}

@@ -25,3 +25,6 @@ export function useConversationActions(): ConversationActions {
   if (!actions) throw new Error('useConversationActions requires a ConversationContext provider.');
   return actions;
 }
+
+/** Whether rows have room for shortcut buttons beside their bubbles. */
+export const IsWideTimelineContext = createContext(false);

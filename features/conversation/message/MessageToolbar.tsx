@@ -1,18 +1,17 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import type { Message } from '@/contract/messages';
-import { useIsWide } from '@/theme';
-import { useConversationActions } from '../conversation-context';
+import { IsWideTimelineContext, useConversationActions } from '../conversation-context';
 import { HAS_MOUSE } from '../pointer';
 
 const BUTTON_SIZE = 30;
 
-/** A thread or a narrow window has room only for the menu button. */
+/** A thread or a narrow pane has room only for the menu button. */
 function useHasShortcuts(): boolean {
   const { openThread } = useConversationActions();
-  return useIsWide() && openThread !== undefined;
+  return use(IsWideTimelineContext) && openThread !== undefined;
 }
 
 /** Reserves the toolbar's width, so that hovering never wraps a bubble. A touch screen has no toolbar. */

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { goBack, Panes } from '@/components/layout';
+import { RoomDetailsPane } from '@/features/chats';
 import { getRoomPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
 import { useIsWide } from '@/theme';
@@ -58,6 +59,7 @@ export function RoomScreen(): ReactNode {
       onClose={hasSidePane ? closeSidePane : () => goBack(getRoomPath(roomId))}
     />
   ) : null;
+  const detailsPane = details ? <RoomDetailsPane roomId={roomId} onClose={closeSidePane} /> : null;
   const roomPane = (
     <RoomPane
       roomId={roomId}
@@ -69,7 +71,9 @@ export function RoomScreen(): ReactNode {
 
   return (
     <RoomGuard key={roomId} roomId={roomId}>
-      <Panes aside={hasSidePane && threadPane}>{hasSidePane ? roomPane : (threadPane ?? roomPane)}</Panes>
+      <Panes aside={hasSidePane && (threadPane ?? detailsPane)}>
+        {hasSidePane ? roomPane : (threadPane ?? roomPane)}
+      </Panes>
     </RoomGuard>
   );
 }

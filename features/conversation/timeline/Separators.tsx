@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
+import { useNow } from '@/lib/hooks/useNow';
 import { formatRelativeDay } from '@/lib/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
@@ -19,8 +20,9 @@ export function PillSeparator({ label }: { label: string }): ReactNode {
 }
 
 export function DaySeparator({ date }: { date: string }): ReactNode {
-  // Subscribes to the language, which `formatRelativeDay` reads.
+  // Subscribes to the language and the clock, which `formatRelativeDay` reads.
   useTranslation();
+  useNow();
   return <PillSeparator label={formatRelativeDay(date)} />;
 }
 

@@ -1,7 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useMessage, useOutboxEntries, useTimeline } from '@/lib/hooks/chat';
 import type { OutboxEntry } from '@/services/outbox';
@@ -9,6 +8,7 @@ import type { TimelineAnchor } from '@/services/sync';
 import { JumpButton } from './JumpButton';
 import { MessageList } from './MessageList';
 import { UNREAD_LINE_KEY, type TimelineRow } from './timeline-rows';
+import { TimelineFrame } from './TimelineFrame';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
 import { useReadMarker } from './useReadMarker';
 import { useTimelineRows } from './useTimelineRows';
@@ -74,24 +74,18 @@ export const Timeline = memo(function Timeline({
     );
   });
 
-  if (rows.length === 0 && !(parent && timeline.status === 'ready')) {
-    return (
-      <TimelinePlaceholder
-        timeline={timeline}
-        onJumpToLatest={anchor.anchorMessageId ? jumpToLatest : undefined}
-      />
-    );
+  const anchorKey = anchor.anchorMessageId ?? anchor.anchorSeq;
+  // Unsent messages show even while the history is unavailable.
+  const hasContent =
+    timeline.status === 'ready' ? rows.length > 0 || parent : entries.length > 0 && !anchorKey;
+  if (!hasContent) {
+    return <TimelinePlaceholder timeline={timeline} onJumpToLatest={anchorKey ? jumpToLatest : undefined} />;
   }
   return (
-    <View
-      role="log"
-      aria-live="off"
-      aria-label={t(parentId ? 'conversation.thread' : 'conversation.messages')}
-      style={styles.timeline}
-    >
+    <TimelineFrame label={t(parentId ? 'conversation.thread' : 'conversation.messages')}>
       <MessageList
         // A list positions itself only when it mounts.
-        key={`${anchor.anchorMessageId ?? anchor.anchorSeq}:${timeline.status}`}
+        key={`${anchorKey}:${timeline.status}`}
         listRef={listRef}
         timeline={timeline}
         rows={rows}
@@ -108,8 +102,6 @@ export const Timeline = memo(function Timeline({
           onPress={() => setAnchor({ anchorSeq: unreadLine.fromSeq })}
         />
       )}
-    </View>
+    </TimelineFrame>
   );
 });
-
-const styles = StyleSheet.create({ timeline: { flex: 1 } });

@@ -1,0 +1,11 @@
+import type { Role, ViewProps } from 'react-native';
+
+// Key handling and tooltips exist only in the browser; see the `.web.ts` sibling.
+
+export function getKeyProps(_role: Role): ViewProps {
+  return {};
+}
+
+export function getTooltipProps(_label: string): ViewProps {
+  return {};
+}
