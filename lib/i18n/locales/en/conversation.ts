@@ -66,4 +66,5 @@ export const conversation = {
   emojiObjects: 'Objects',
   emojiSymbols: 'Symbols',
   emojiFlags: 'Flags',
+  noticesOnly: 'Only you can see these notices. The sender can’t receive replies.',
 };

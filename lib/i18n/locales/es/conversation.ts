@@ -69,4 +69,5 @@ export const conversation = {
   emojiObjects: 'Objetos',
   emojiSymbols: 'Símbolos',
   emojiFlags: 'Banderas',
+  noticesOnly: 'Solo tú ves estos avisos. El remitente no puede recibir respuestas.',
 };

@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: 'Benda',
   emojiSymbols: 'Simbol',
   emojiFlags: 'Bendera',
+  noticesOnly: 'Hanya Anda yang melihat pemberitahuan ini. Pengirim tidak dapat menerima balasan.',
 };

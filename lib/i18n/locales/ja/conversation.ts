@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: '物',
   emojiSymbols: '記号',
   emojiFlags: '旗',
+  noticesOnly: 'このお知らせはあなたにだけ表示されます。返信はできません。',
 };

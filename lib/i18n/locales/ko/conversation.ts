@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: '사물',
   emojiSymbols: '기호',
   emojiFlags: '깃발',
+  noticesOnly: '이 공지는 나에게만 보입니다. 답장은 보낼 수 없습니다.',
 };

@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: 'สิ่งของ',
   emojiSymbols: 'สัญลักษณ์',
   emojiFlags: 'ธง',
+  noticesOnly: 'มีเพียงคุณที่เห็นประกาศเหล่านี้ และไม่สามารถตอบกลับได้',
 };

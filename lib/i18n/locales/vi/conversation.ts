@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: 'Đồ vật',
   emojiSymbols: 'Ký hiệu',
   emojiFlags: 'Cờ',
+  noticesOnly: 'Chỉ bạn thấy các thông báo này. Người gửi không nhận được trả lời.',
 };

@@ -63,4 +63,5 @@ export const conversation = {
   emojiObjects: '物品',
   emojiSymbols: '符号',
   emojiFlags: '旗帜',
+  noticesOnly: '这些通知仅你可见，无法回复。',
 };
