@@ -2,12 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '@/components/ui';
-import {
-  openSystemSettings,
-  type PermissionName,
-  showPermissionPrompt,
-  useIsPermissionRefused,
-} from '@/lib/permissions';
+import { openPermissionSettings, type PermissionName, useIsPermissionRefused } from '@/lib/permissions';
 
 export interface PermissionNoticeProps {
   name: PermissionName;
@@ -20,17 +15,12 @@ export function PermissionNotice({ name, style }: PermissionNoticeProps): ReactN
   const isRefused = useIsPermissionRefused(name);
   if (!isRefused) return null;
 
-  function handleGrant(): void {
-    if (openSystemSettings) void openSystemSettings();
-    else showPermissionPrompt(name);
-  }
-
   return (
     <Banner
       tone="warning"
       icon="lock-closed-outline"
       message={t(`permissions.${name}`)}
-      action={{ label: t('common.grantInSettings'), onPress: handleGrant }}
+      action={{ label: t('common.grantInSettings'), onPress: () => openPermissionSettings(name) }}
       style={style}
     />
   );

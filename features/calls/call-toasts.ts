@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui';
 import { i18n } from '@/lib/i18n';
-import { showPermissionPrompt } from '@/lib/permissions';
+import { openPermissionSettings } from '@/lib/permissions';
 import type { CaptureFailure } from '@/services/calls/call-media';
 import type { CallEndReason } from '@/services/calls/call-session';
 
@@ -13,7 +13,10 @@ export function showVideoFailureToast(source: 'camera' | 'screen', failure: Capt
     showToast(i18n.t(`calls.${source}Unavailable`), { tone: 'danger' });
   } else if (source === 'camera') {
     // A refused screen capture needs no message: the member closed the system's picker.
-    const action = { label: i18n.t('common.grantInSettings'), onPress: () => showPermissionPrompt('camera') };
+    const action = {
+      label: i18n.t('common.grantInSettings'),
+      onPress: () => openPermissionSettings('camera'),
+    };
     showToast(i18n.t('calls.cameraRefused'), { action });
   }
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { PermissionName } from './permission-names';
-import { systemPermissions } from './system-permissions';
+import { openSystemSettings, systemPermissions } from './system-permissions';
 
 type PermissionState = {
   refusedNames: PermissionName[];
@@ -19,6 +19,12 @@ function recordResult(name: PermissionName, isGranted: boolean): void {
 
 export function showPermissionPrompt(name: PermissionName): void {
   usePermissionStore.setState({ promptedName: name });
+}
+
+/** Opens the system's settings, or in a browser the dialog that explains where they are. */
+export function openPermissionSettings(name: PermissionName): void {
+  if (openSystemSettings) void openSystemSettings();
+  else showPermissionPrompt(name);
 }
 
 export function closePermissionPrompt(): void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { showPermissionPrompt } from '@/lib/permissions';
+import { openPermissionSettings } from '@/lib/permissions';
 import type { JoinedCall } from '@/services/calls/call-store';
 
 function getLikelyCause({
@@ -18,7 +18,7 @@ export function CallNotices({ joinedCall }: { joinedCall: JoinedCall }): ReactNo
   const hasMediaFailure = Object.values(joinedCall.remoteMedia).some(({ status }) => status === 'failed');
   const grantAction = {
     label: t('common.grantInSettings'),
-    onPress: () => showPermissionPrompt('microphone'),
+    onPress: () => openPermissionSettings('microphone'),
   };
 
   return (

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type IconName, IconTile, Text, Touchable } from '@/components/ui';
 import type { Member } from '@/contract/members';
+import { useJoinCall } from '@/features/calls';
 import { useOpenDirectChat } from '@/lib/hooks/chat';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { radii, spacing } from '@/theme';
 import { useContactActions } from '../hooks/useContactActions';
 
@@ -25,6 +27,21 @@ function ActionButton({ icon, label, ...props }: ActionButtonProps): ReactNode {
   );
 }
 
+function VoiceCallButton({ memberId }: { memberId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const joinCall = useJoinCall();
+  const { openDirectChat, isPending } = useOpenDirectChat((roomId) => joinCall({ roomId, mode: 'voice' }));
+  return (
+    <ActionButton
+      icon="call-outline"
+      label={t('calls.voice')}
+      disabled={isPending || !isOnline}
+      onPress={() => openDirectChat(memberId)}
+    />
+  );
+}
+
 export function ProfileActions({ member, isOwn }: { member: Member; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
   const { openDirectChat, isPending } = useOpenDirectChat();
@@ -39,6 +56,7 @@ export function ProfileActions({ member, isOwn }: { member: Member; isOwn: boole
         disabled={isPending}
         onPress={() => openDirectChat(member.id)}
       />
+      {!isOwn && member.status === 'active' && <VoiceCallButton memberId={member.id} />}
       {!isOwn && phone !== null && (
         <ActionButton
           icon="keypad-outline"

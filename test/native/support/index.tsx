@@ -8,6 +8,7 @@ import { RootProviders } from '@/components/app-root/RootProviders';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
 import { authEndpoints } from '@/contract/auth';
 import type { Member } from '@/contract/members';
+import { CallsProvider } from '@/features/calls';
 import type { AppServices } from '@/lib/app-services';
 import { applyPreferredLanguage } from '@/lib/i18n/language-preference';
 import { queryClient } from '@/lib/query';
@@ -49,7 +50,12 @@ export function renderApp(path = '/', options: RenderOptions = {}) {
 
 /** Renders one screen or component inside the signed-in providers, with Jest's fake timers. */
 export function renderScreen(element: ReactElement, options: RenderOptions = {}) {
-  return renderRoutes({ index: () => <SignedInProviders>{element}</SignedInProviders> }, '/', options);
+  const IndexRoute = () => (
+    <SignedInProviders>
+      <CallsProvider>{element}</CallsProvider>
+    </SignedInProviders>
+  );
+  return renderRoutes({ index: IndexRoute }, '/', options);
 }
 
 afterEach(async () => {

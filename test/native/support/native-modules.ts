@@ -29,3 +29,11 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+
+// These two have no Jest implementation. Calls in tests use the loopback transport.
+jest.mock('react-native-incall-manager');
+jest.mock('react-native-webrtc', () => ({
+  RTCView: 'RTCView',
+  MediaStream: jest.fn(() => ({ toURL: () => 'stream', release() {} })),
+  permissions: { query: jest.fn(async () => 'granted'), request: jest.fn(async () => true) },
+}));
