@@ -8,7 +8,8 @@ import { performHandshake } from './handshake';
 import { addJitter } from './jitter';
 import type { ConnectionStatus, SocketClient } from './socket-client';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
+const INITIAL_ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
+const MAX_ACKNOWLEDGEMENT_TIMEOUT_MS = 60_000;
 const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
@@ -28,6 +29,8 @@ export function createSocketIoClient(session: SocketSession): SocketClient {
   /** Incremented on every close, which makes the outcome of an earlier attempt obsolete. */
   let currentAttemptId = 0;
   let failureCount = 0;
+  /** Doubled after each timeout, so that a large response on a slow link arrives on a later attempt. */
+  let acknowledgementTimeoutMs = INITIAL_ACKNOWLEDGEMENT_TIMEOUT_MS;
 
   function closeConnection(): void {
     currentAttemptId += 1;
@@ -81,10 +84,11 @@ export function createSocketIoClient(session: SocketSession): SocketClient {
     const sender = socket;
     if (!sender?.connected) throw new ApiError('network_error', { message: 'The socket is disconnected.' });
     const acknowledgement: unknown = await sender
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .timeout(acknowledgementTimeoutMs)
       .emitWithAck(event.name, payload)
       .catch(({ message }: Error) => {
         if (!sender.connected) throw new ApiError('network_error', { message });
+        acknowledgementTimeoutMs = Math.min(acknowledgementTimeoutMs * 2, MAX_ACKNOWLEDGEMENT_TIMEOUT_MS);
         // The connection is probably half-open, which the heartbeat would take much longer to detect.
         scheduleReconnect();
         throw new ApiError('timeout', { message });
