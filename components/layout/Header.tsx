@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import type { Href } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -71,6 +71,9 @@ export function Header({
           )}
         </View>
       </Panel>
+      {hasMenu && (
+        <IconButton icon="search" label={t('common.search')} onPress={() => router.push('/search')} />
+      )}
       {actions}
     </View>
   );

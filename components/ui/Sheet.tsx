@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BottomSheetFrame } from './BottomSheetFrame';
-import { confirmAction } from './confirm-action';
+import { confirmDiscard } from './confirm-discard';
 import { DialogFrame } from './DialogFrame';
 import { Overlay } from './Overlay';
 import type { SheetLayout } from './sheet-layout';
@@ -33,19 +32,11 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const isDesktop = useIsDesktop();
   if (!isOpen) return null;
 
   async function closeAfterConfirmation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('ui.discardTitle'),
-      message: t('ui.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('ui.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   const onRequestClose = hasUnsavedChanges ? closeAfterConfirmation : () => onClose();

@@ -9,6 +9,7 @@ import type { Destination } from '../destination';
 import { useDestinations } from '../hooks/useDestinations';
 import { AccountMenuButton } from './AccountMenuButton';
 import { SidebarItem } from './SidebarItem';
+import { SidebarSearch } from './SidebarSearch';
 
 export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
           style={styles.panel}
         >
           <AccountMenuButton hasLabels={hasLabels} />
+          <SidebarSearch hasLabel={hasLabels} />
           <ScrollView showsVerticalScrollIndicator={hasLabels}>
             {mainDestinations.map(renderItem)}
             <View style={styles.separator}>

@@ -1,7 +1,7 @@
 export { chatKeys } from './keys';
 export * from './message-hooks';
 export * from './message-mutations';
-export * from './paged-list';
+export * from '../query/paged-list';
 export * from './presence-hooks';
 export * from './receipt-hooks';
 export * from './room-hooks';

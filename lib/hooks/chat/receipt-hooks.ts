@@ -7,7 +7,7 @@ import { listUnreadMemberIds } from '@/contract/unread';
 import { type MembersById, useMembersById } from '@/lib/hooks/query/members';
 import type { RoomState } from '@/services/sync';
 import { chatKeys } from './keys';
-import { createPagedList, type PagedList } from './paged-list';
+import { createPagedList, type PagedList } from '../query/paged-list';
 import { useRoom, useRoomMemberIds, useRoomState } from './room-hooks';
 
 /** A large room sends no receipts. Its counts are polled, with one request for this many adjacent messages. */

@@ -1,5 +1,6 @@
 export { admin } from './admin';
 export { apiKeys } from './api-keys';
+export { assistant } from './assistant';
 export { attendance } from './attendance';
 export { auditActions } from './audit-actions';
 export { auth } from './auth';
@@ -18,7 +19,10 @@ export { navigation } from './navigation';
 export { org } from './org';
 export { permissions } from './permissions';
 export { rooms } from './rooms';
+export { search } from './search';
 export { settings } from './settings';
 export { systems } from './systems';
+export { todos } from './todos';
 export { ui } from './ui';
 export { usage } from './usage';
+export { workboard } from './workboard';

@@ -5,6 +5,7 @@ export type PagedList<Item> = {
   data: Item[] | undefined;
   error: Error | null;
   refetch: () => unknown;
+  hasMore: boolean;
   loadMore: () => void;
 };
 
@@ -14,6 +15,7 @@ export function createPagedList<Item>(query: UseInfiniteQueryResult<Item[]>): Pa
     data,
     error,
     refetch,
+    hasMore: hasNextPage,
     loadMore() {
       if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
     },

@@ -1,0 +1,1 @@
+export { WorkboardScreen as default } from '@/features/workboard';

@@ -1,0 +1,97 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '@/components/layout';
+import { confirmAction, IconButton, QueryState } from '@/components/ui';
+import { SubmitBar } from '@/components/ui/SubmitBar';
+import { type AssistantTurn, QUESTION_MAX_LENGTH } from '@/contract/assistant';
+import { useAskQuestion, useAssistantTurns, useClearAssistantHistory } from '@/lib/hooks/query/assistant';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { Suggestions } from '../components/Suggestions';
+import { TurnView, type TurnViewProps } from '../components/TurnView';
+
+type TurnRow = TurnViewProps & { id: string };
+
+function ClearHistoryButton(): ReactNode {
+  const { t } = useTranslation();
+  const clearing = useClearAssistantHistory();
+
+  async function handlePress(): Promise<void> {
+    const options = {
+      title: t('assistant.clearTitle'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (await confirmAction(options)) clearing.mutate();
+  }
+
+  return <IconButton icon="trash-outline" label={t('assistant.clear')} onPress={handlePress} />;
+}
+
+export function AssistantScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const listRef = useRef<LegendListRef>(null);
+  const history = useAssistantTurns();
+  const asking = useAskQuestion();
+  const canAsk = useIsOnline() && !asking.isPending;
+
+  function submitQuestion(question: string): void {
+    setText('');
+    asking.mutate(question, { onError: () => setText((current) => current || question) });
+    void listRef.current?.scrollToEnd();
+  }
+
+  function renderTurns(turns: AssistantTurn[]): ReactNode {
+    const rows: TurnRow[] = turns.map((turn) => ({
+      id: String(turn.id),
+      question: turn.question,
+      answer: turn,
+    }));
+    if (asking.isPending) rows.push({ id: 'pending', question: asking.variables });
+    if (rows.length === 0) return <Suggestions disabled={!canAsk} onSelect={submitQuestion} />;
+    return (
+      <LegendList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TurnView question={item.question} answer={item.answer} />}
+        onStartReached={history.loadMore}
+        keyboardShouldPersistTaps="handled"
+        recycleItems={false}
+        alignItemsAtEnd
+        initialScrollAtEnd
+        maintainScrollAtEnd
+        maintainVisibleContentPosition
+        style={{ flex: 1 }}
+      />
+    );
+  }
+
+  const actions = Boolean(history.data?.length) && <ClearHistoryButton />;
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('destinations.assistant')}
+          leading="backOnPhone"
+          backHref="/more"
+          actions={actions}
+        />
+      }
+      footer={
+        <SubmitBar
+          label={t('assistant.inputLabel')}
+          submitLabel={t('assistant.ask')}
+          value={text}
+          maxLength={QUESTION_MAX_LENGTH}
+          disabled={!canAsk}
+          onChangeText={setText}
+          onSubmit={() => submitQuestion(text)}
+        />
+      }
+    >
+      <QueryState query={history}>{renderTurns}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, FormTextField, Sheet, useFieldErrorText } from '@/components/ui';
+import { DateField } from '@/components/ui/date/DateField';
+import { TimeField } from '@/components/ui/date/TimeField';
+import type { TodoFields } from '@/contract/todos';
+import { convertToFields, convertToForm, todoFormSchema } from '../todo-form';
+
+export interface TodoSheetProps {
+  title: string;
+  initialFields: TodoFields;
+  isSaving: boolean;
+  onSave: (fields: TodoFields) => void;
+  onClose: () => void;
+}
+
+export function TodoSheet({ title, initialFields, isSaving, onSave, onClose }: TodoSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, resetField } = useForm({
+    resolver: zodResolver(todoFormSchema),
+    defaultValues: convertToForm(initialFields),
+  });
+  const { field: dueDate } = useController({ control, name: 'dueDate' });
+  const { field: dueTime } = useController({ control, name: 'dueTime' });
+  const dueTimeError = useFieldErrorText(formState.errors.dueTime);
+  const submitForm = handleSubmit((form) => {
+    if (!isSaving) onSave(convertToFields(form));
+  });
+
+  function clearDueDate(): void {
+    dueDate.onChange(null);
+    resetField('dueTime');
+  }
+
+  return (
+    <Sheet
+      title={title}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('todos.titleLabel')}
+        autoFocus={!initialFields.title}
+        onSubmitEditing={submitForm}
+      />
+      <DateField
+        label={t('todos.dueDate')}
+        placeholder={t('todos.noDueDate')}
+        value={dueDate.value}
+        onChange={dueDate.onChange}
+        onClear={clearDueDate}
+      />
+      {dueDate.value && (
+        <TimeField
+          label={t('todos.dueTime')}
+          value={dueTime.value}
+          error={dueTimeError}
+          onChange={dueTime.onChange}
+        />
+      )}
+    </Sheet>
+  );
+}

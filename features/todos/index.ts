@@ -1,0 +1,2 @@
+export { MessageTodoSheet } from './components/MessageTodoSheet';
+export { TodosScreen } from './screens/TodosScreen';

@@ -1,0 +1,3 @@
+export { EditPostScreen, NewPostScreen } from './screens/PostEditorScreens';
+export { PostScreen } from './screens/PostScreen';
+export { WorkboardScreen } from './screens/WorkboardScreen';

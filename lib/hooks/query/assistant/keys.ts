@@ -1,0 +1,3 @@
+import { ASSISTANT_TOPIC } from '@/contract/assistant';
+
+export const assistantKeys = { history: [ASSISTANT_TOPIC, 'history'] as const };

@@ -1,0 +1,15 @@
+export const assistant = {
+  empty: 'Ask about your work',
+  emptyHint: 'Answers come from the messages, posts and files that you can read, and name their sources.',
+  suggestExpenses: 'When are expense reports due?',
+  suggestVacation: 'How do I request a vacation?',
+  suggestWifi: 'What is the guest Wi-Fi password?',
+  inputLabel: 'Ask a question',
+  ask: 'Send question',
+  pending: 'Looking for sources…',
+  quoted: 'Quoted from your sources',
+  generated: 'Written by AI from your sources',
+  withdrawn: 'A source of this answer changed or is no longer available. Ask again for a current answer.',
+  clear: 'Clear history',
+  clearTitle: 'Delete all your questions and answers?',
+};

@@ -1,0 +1,15 @@
+export const assistant = {
+  empty: '仕事について質問しましょう',
+  emptyHint: 'あなたが閲覧できるメッセージ、投稿、ファイルから答えを探し、出典を示します。',
+  suggestExpenses: '経費精算の締め切りはいつですか？',
+  suggestVacation: '休暇はどう申請しますか？',
+  suggestWifi: 'ゲストWi-Fiのパスワードは何ですか？',
+  inputLabel: '質問を入力',
+  ask: '質問を送信',
+  pending: '出典を探しています…',
+  quoted: '出典からの引用',
+  generated: '出典をもとにAIが作成',
+  withdrawn: 'この回答の出典は変更されたか、閲覧できなくなりました。もう一度質問してください。',
+  clear: '履歴を消去',
+  clearTitle: 'すべての質問と回答を削除しますか？',
+};

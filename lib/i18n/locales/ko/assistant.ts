@@ -1,0 +1,15 @@
+export const assistant = {
+  empty: '업무에 관해 물어보세요',
+  emptyHint: '내가 볼 수 있는 메시지, 게시물, 파일에서 답을 찾고 출처를 함께 보여 줍니다.',
+  suggestExpenses: '경비 정산 마감은 언제인가요?',
+  suggestVacation: '휴가 신청은 어떻게 하나요?',
+  suggestWifi: '게스트 와이파이 비밀번호가 뭐예요?',
+  inputLabel: '질문 입력',
+  ask: '질문 보내기',
+  pending: '출처를 찾는 중…',
+  quoted: '출처에서 그대로 인용',
+  generated: '출처를 바탕으로 AI가 작성',
+  withdrawn: '이 답변의 출처가 바뀌었거나 더 이상 볼 수 없습니다. 다시 질문해 주세요.',
+  clear: '기록 지우기',
+  clearTitle: '모든 질문과 답변을 삭제할까요?',
+};

@@ -1,0 +1,15 @@
+export const assistant = {
+  empty: 'Hỏi về công việc của bạn',
+  emptyHint: 'Câu trả lời lấy từ tin nhắn, bài đăng và tệp mà bạn xem được, kèm theo nguồn.',
+  suggestExpenses: 'Hạn nộp báo cáo chi phí là khi nào?',
+  suggestVacation: 'Xin nghỉ phép như thế nào?',
+  suggestWifi: 'Mật khẩu Wi-Fi cho khách là gì?',
+  inputLabel: 'Đặt câu hỏi',
+  ask: 'Gửi câu hỏi',
+  pending: 'Đang tìm nguồn…',
+  quoted: 'Trích nguyên văn từ nguồn',
+  generated: 'Do AI viết dựa trên nguồn',
+  withdrawn: 'Một nguồn của câu trả lời này đã thay đổi hoặc không còn xem được. Hãy hỏi lại.',
+  clear: 'Xóa lịch sử',
+  clearTitle: 'Xóa tất cả câu hỏi và câu trả lời của bạn?',
+};

@@ -1,0 +1,15 @@
+export const assistant = {
+  empty: '问问工作上的事',
+  emptyHint: '回答来自你可查看的消息、帖子和文件，并会注明来源。',
+  suggestExpenses: '报销的截止日期是什么时候？',
+  suggestVacation: '如何申请休假？',
+  suggestWifi: '访客 Wi-Fi 的密码是什么？',
+  inputLabel: '输入问题',
+  ask: '发送问题',
+  pending: '正在查找来源…',
+  quoted: '摘自来源原文',
+  generated: '由 AI 根据来源撰写',
+  withdrawn: '该回答的来源已更改或无法查看。请重新提问。',
+  clear: '清除记录',
+  clearTitle: '删除你的所有提问和回答？',
+};

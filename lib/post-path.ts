@@ -1,0 +1,3 @@
+export function getPostPath(postId: string): `/workboard/${string}` {
+  return `/workboard/${postId}`;
+}
