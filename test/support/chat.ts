@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type MessageDraft, messageEndpoints, readRoomEvent, sendMessageEvent } from '@/contract/messages';
+import { presenceSnapshotEvent } from '@/contract/presence';
 import { type RoomCreation, roomEndpoints } from '@/contract/rooms';
 import { type RoomCursor, syncEvent, type SyncResponse } from '@/contract/sync';
 import { addMember, createAdmin, type TestAccount } from './accounts';
@@ -35,6 +36,9 @@ export async function connectChatMember(account: TestAccount) {
 
     removeRoomMember: (roomId: string, memberId: string) =>
       account.callEndpoint(roomEndpoints.removeRoomMember, { params: { id: roomId, memberId } }),
+
+    /** A socket delivers in order, so after one round trip every earlier event has arrived. */
+    waitForPendingEvents: () => client.emitEvent(presenceSnapshotEvent, { memberIds: [] }),
 
     readRoom: (roomId: string, seq: number) => client.emitEvent(readRoomEvent, { roomId, seq }),
 

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '../errors/api-error';
 
 /** Returns one result per item, in order. An `Error` in the list rejects only that item. */
@@ -38,7 +39,11 @@ export function createBatchQueue<Item, Result>(
   }
 
   async function drainEntries(): Promise<void> {
-    while (pendingEntries.length > 0) await runBatch(pendingEntries.splice(0, maxBatchSize));
+    while (pendingEntries.length > 0) {
+      // Lets the requests that are already in socket buffers join this batch.
+      await yieldToEventLoop();
+      await runBatch(pendingEntries.splice(0, maxBatchSize));
+    }
     activeRun = undefined;
   }
 

@@ -17,7 +17,12 @@ export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0
 export type Executor = Database | Transaction;
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  // With `pipeline`, the statements that a transaction issues without awaiting share one round trip.
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    pipeline: true,
+  });
   // An `error` event without a listener ends the process. The pool listens only on idle clients.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection removed'));
   pool.on('connect', (client) => {
@@ -25,6 +30,20 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
   });
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
+
+/** Returns a getter for a value that is built once per pooled connection, such as a prepared query. */
+export function definePerConnection<Value>(
+  createValue: (connection: NodePgDatabase) => Value,
+): (client: pg.PoolClient) => Value {
+  const valueByClient = new WeakMap<pg.PoolClient, Value>();
+  return (client) => {
+    if (!valueByClient.has(client)) valueByClient.set(client, createValue(drizzle(client, DRIZZLE_OPTIONS)));
+    return valueByClient.get(client) as Value;
+  };
+}
+
+/** A Drizzle instance caches its column names, so transactions reuse one. */
+const getConnection = definePerConnection((connection) => connection);
 
 /** Inside `operation`, query only through `tx`: waiting for a second connection can exhaust the pool. */
 export async function runTransaction<Result>(
@@ -34,7 +53,7 @@ export async function runTransaction<Result>(
   const callbacks: Parameters<Transaction['afterCommit']>[0][] = [];
   const afterCommit: Transaction['afterCommit'] = (callback) => callbacks.push(callback);
   const client = await db.$client.connect();
-  const result = await drizzle(client, DRIZZLE_OPTIONS)
+  const result = await getConnection(client)
     .transaction((tx) => operation(Object.assign(tx, { $client: client, afterCommit })))
     .finally(() => client.release());
   for (const callback of callbacks) await callback();

@@ -82,7 +82,7 @@ describe.each(['admin', 'removedMember', 'otherWorkspace'])(
 
 test('a member removed with an open socket gets one notice and nothing about the room', async () => {
   const { alice, bob, room } = await createChatGroup(server);
-  await bob.syncRooms();
+  await bob.waitForPendingEvents();
   bob.receivedEvents.length = 0;
   await alice.removeRoomMember(room.id, bob.id);
   await alice.emitEvent(sendTypingEvent, { roomId: room.id });

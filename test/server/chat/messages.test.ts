@@ -101,6 +101,7 @@ test('two encodings of one emoji share a reaction', async () => {
   const { alice, bob, message } = await createGroupWithMessage();
   await toggleReaction(alice, message.id, '\u2764');
   await toggleReaction(bob, message.id, '\u2764\uFE0F');
+  await bob.waitForPendingEvents();
   expect(bob.listPayloads(patchEvents.reactionToggle).at(-1).messages[0].reactions).toEqual([
     { emoji: '\u2764\uFE0F', memberIds: [alice.id, bob.id] },
   ]);

@@ -75,7 +75,7 @@ test('a mass reconnect is reported without listing the members', async () => {
 test('typing reaches only the other members of the room', async () => {
   const { alice, bob, carol, room } = await createChatGroup(server);
   await alice.emitEvent(sendTypingEvent, { roomId: room.id });
-  await Promise.all([bob.syncRooms(), carol.syncRooms()]);
+  await Promise.all([bob.waitForPendingEvents(), carol.waitForPendingEvents()]);
   expect([alice, bob, carol].map((member) => member.listPayloads(typingEvent))).toEqual([
     [],
     [{ roomId: room.id, parentId: null, memberId: alice.id }],

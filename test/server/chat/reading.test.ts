@@ -45,6 +45,7 @@ test('a deferred receipt is broadcast before the next message', async () => {
   const { alice, bob, room } = await createChatGroup(server);
   await bob.readRoom(room.id, (await alice.sendMessage(room.id, 'first')).seq);
   await alice.sendMessage(room.id, 'second');
+  await alice.waitForPendingEvents();
   const patchNames = alice.receivedEvents
     .filter(({ payload }) => payload.roomId === room.id)
     .map(({ name }) => name);

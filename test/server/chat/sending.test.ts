@@ -61,6 +61,7 @@ test('concurrent sends get consecutive seqs and keep each sender’s order', asy
 test('the patches of concurrent sends leave no gap', async () => {
   const { alice, room } = await createChatGroup(server);
   await Promise.all(range(40).map(() => alice.sendMessage(room.id, 'hello')));
+  await alice.waitForPendingEvents();
   const patches = alice.listPayloads(patchEvents.messageNew);
   expect(patches.slice(1).map(({ fromRev }) => fromRev)).toEqual(
     patches.slice(0, -1).map(({ toRev }) => toRev),

@@ -3,18 +3,18 @@ import type { Message } from '@/contract/messages';
 import { patchEvents } from '@/contract/sync';
 import { definePerServer, type ServerContext } from '../../context';
 import { applyItems, createBatchQueue } from '../../db/batch-queue';
-import { runTransaction, type Transaction } from '../../db/database';
+import { runTransaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { createDeactivatedError } from '../auth/authentication.service';
 import { attachMessageContent } from '../files/attachments.service';
-import { changeRooms, getWriter, type RoomWriters } from '../rooms/room-transaction';
+import { changeLockedRooms, getWriter, lockRooms } from '../rooms/room-transaction';
 import type { MessageFields, RoomWriter } from '../rooms/room-writer';
-import { getIdempotencyKey, readSendChecks, type SendChecks } from './send-checks';
+import { getIdempotencyKey, readSendChecks, type SendChecks, type SendIdentity } from './send-checks';
 import { getThreadParent, recordReply } from './threads';
 
 const MAX_SENDS_PER_COMMIT = 500;
 
-export type Send = MessageFields & Pick<Message, 'roomId' | 'clientId' | 'senderId' | 'kind'>;
+export type Send = MessageFields & SendIdentity & Pick<Message, 'kind'>;
 
 /** A system message reports what already happened, so its actor needs no access to the room. */
 function getAuthorId(send: Send): string | null {
@@ -52,25 +52,21 @@ async function applySend(writer: RoomWriter, checks: SendChecks, send: Send): Pr
   return message;
 }
 
-async function applySends(
-  tx: Transaction,
-  writers: RoomWriters,
-  sends: Send[],
-): Promise<(Message | ApiError)[]> {
-  const authorIds = sends.map(getAuthorId).filter((id) => id !== null);
-  const directMemberIds = [...writers.values()].flatMap(({ room, memberIds }) =>
-    room.type === 'direct' ? [...memberIds] : [],
-  );
-  const clientIds = sends.map(({ clientId }) => clientId);
-  const checks = await readSendChecks(tx, clientIds, [...authorIds, ...directMemberIds]);
-  return applyItems(sends, (send) => applySend(getWriter(writers, send.roomId), checks, send));
-}
-
 function commitSends(context: ServerContext, sends: Send[]): Promise<(Message | ApiError)[]> {
   const roomIds = sends.map(({ roomId }) => roomId);
-  return runTransaction(context.db, (tx) =>
-    changeRooms(context, tx, roomIds, (writers) => applySends(tx, writers, sends), patchEvents.messageNew),
-  );
+  return runTransaction(context.db, async (tx) => {
+    const [lockedRooms, checks] = await Promise.all([
+      lockRooms(context, tx, roomIds),
+      readSendChecks(tx, sends),
+    ]);
+    return changeLockedRooms(
+      context,
+      tx,
+      lockedRooms,
+      (writers) => applyItems(sends, (send) => applySend(getWriter(writers, send.roomId), checks, send)),
+      patchEvents.messageNew,
+    );
+  });
 }
 
 /** Sends from every room on this node share commits. */

@@ -1,19 +1,19 @@
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { snakeCase } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import type { RoomPatch } from '@/contract/sync';
-import { matchIds } from '../../db/arrays';
-import type { Transaction } from '../../db/database';
+import { definePerConnection, type Transaction } from '../../db/database';
 import { messageColumns } from '../messages/messages.tables';
 import { roomMemberColumns, roomMembers, type RoomRow, rooms } from './rooms.tables';
 
-// Every send runs these statements, so they are prepared once per connection.
+// Every send runs these statements, so they are prepared once per connection. `(select $1)` hides an array's
+// length from the planner, which otherwise plans each execution anew and doubles its cost.
 
 const LIST_MEMBER_IDS = {
   name: 'list_room_member_ids',
   text: `
     select room.id, (select string_agg(member_id::text, ',') from room_members where room_id = room.id and not has_left) as "memberIds"
-    from unnest($1::uuid[]) as room(id)`,
+    from unnest((select $1::uuid[])) as room(id)`,
 };
 
 const messageEntries = Object.entries(messageColumns);
@@ -28,19 +28,22 @@ const SAVE_ROOMS = {
     update rooms
     set rev = room.rev, published_rev = room."publishedRev", last_seq = room."lastSeq", last_message_at = room."lastMessageAt"
     from json_to_recordset($2) as room(id uuid, rev bigint, "publishedRev" bigint, "lastSeq" bigint, "lastMessageAt" timestamptz)
-    where rooms.id = room.id and rooms.id = any($3::uuid[])`,
+    where rooms.id = room.id and rooms.id = any((select $3::uuid[])::uuid[])`,
 };
+
+const getLockQuery = definePerConnection((connection) =>
+  connection
+    .select()
+    .from(rooms)
+    .where(sql`${rooms.id} = any((select ${sql.placeholder('roomIds')}::uuid[])::uuid[])`)
+    .orderBy(rooms.id)
+    .for('no key update')
+    .prepare('lock_rooms'),
+);
 
 /** Locks in id order, so that transactions over overlapping rooms cannot deadlock. */
 export function lockRoomRows(tx: Transaction, roomIds: string[]): Promise<RoomRow[]> {
-  return tx
-    .select(getTableColumns(rooms))
-    .from(rooms)
-    .where(matchIds(rooms.id, roomIds))
-    .orderBy(rooms.id)
-    .for('no key update')
-    .prepare('lock_rooms')
-    .execute();
+  return getLockQuery(tx.$client).execute({ roomIds });
 }
 
 /** Separate from the locking statement, whose snapshot predates the commit that it waited for. */

@@ -25,17 +25,30 @@ export function getWriter(writers: RoomWriters, roomId: string): RoomWriter {
   return writer;
 }
 
-async function lockRooms(context: ServerContext, tx: Transaction, roomIds: string[]): Promise<RoomWriter[]> {
-  const rows = await lockRoomRows(tx, roomIds);
-  const memberIdsByRoomId = await getMemberIdsByRoomId(tx, roomIds);
+/** PostgreSQL runs pipelined statements in order, so whatever is issued after this call runs under the locks. */
+export async function lockRooms(
+  context: ServerContext,
+  tx: Transaction,
+  roomIds: string[],
+): Promise<RoomWriter[]> {
+  const uniqueIds = uniq(roomIds);
+  const [rows, memberIdsByRoomId] = await Promise.all([
+    lockRoomRows(tx, uniqueIds),
+    getMemberIdsByRoomId(tx, uniqueIds),
+  ]);
   const timestamp = context.clock.now().toISOString();
   return rows.map((room) => new RoomWriter(tx, room, new Set(memberIdsByRoomId.get(room.id)), timestamp));
+}
+
+/** `nextTick` runs after the pending promise callbacks, so acknowledgements do not wait for a long fan-out. */
+function publishAfterCommit(tx: Transaction, publishPatches: () => void): void {
+  tx.afterCommit(() => process.nextTick(publishPatches));
 }
 
 /** Deferred receipts go out ahead of any other patch of the room, or devices would see a gap. */
 async function releaseReceipts(context: ServerContext, { tx, room, memberIds }: RoomWriter): Promise<void> {
   const patch = await readReceiptPatch(tx, room);
-  tx.afterCommit(() => emitEvent(context, 'member', [...memberIds], patchEvents.receiptRead, patch));
+  publishAfterCommit(tx, () => emitEvent(context, 'member', [...memberIds], patchEvents.receiptRead, patch));
 }
 
 function publishChanges(context: ServerContext, event: PatchEvent, changes: RoomChange[]): void {
@@ -47,18 +60,14 @@ function publishChanges(context: ServerContext, event: PatchEvent, changes: Room
   if (changes.length > 0) void publishDomainEvent(context, roomsChangedEvent, changes);
 }
 
-/**
- * The only write path for rooms: locks `roomIds`, runs `operation`, saves, and publishes after `tx` commits.
- * The lock makes revision order equal commit order on any number of nodes.
- */
-export async function changeRooms<Result>(
+/** Runs `operation`, saves what it changed, and publishes the patches after `tx` commits. */
+export async function changeLockedRooms<Result>(
   context: ServerContext,
   tx: Transaction,
-  roomIds: string[],
+  writers: RoomWriter[],
   operation: (writers: RoomWriters) => Promise<Result>,
   publication: Publication = patchEvents.roomChanged,
 ): Promise<Result> {
-  const writers = await lockRooms(context, tx, uniq(roomIds));
   const listUnpublished = (): RoomWriter[] => writers.filter(({ room }) => room.publishedRev < room.rev);
   if (publication !== 'deferred') {
     for (const writer of listUnpublished()) await releaseReceipts(context, writer);
@@ -70,12 +79,23 @@ export async function changeRooms<Result>(
   if (publication !== 'deferred') {
     for (const room of changedRooms) room.publishedRev = room.rev;
     const changes = writers.filter((writer) => writer.hasChanges()).map((writer) => writer.buildChange());
-    tx.afterCommit(() => publishChanges(context, publication, changes));
+    publishAfterCommit(tx, () => publishChanges(context, publication, changes));
   }
   const newMessages = writers.flatMap((writer) => writer.newMessages);
   await saveRooms(tx, changedRooms, newMessages);
   await insertMessageTargets(tx, newMessages);
   return result;
+}
+
+/** The write path for rooms. Their locks make revision order equal commit order on any number of nodes. */
+export async function changeRooms<Result>(
+  context: ServerContext,
+  tx: Transaction,
+  roomIds: string[],
+  operation: (writers: RoomWriters) => Promise<Result>,
+  publication?: Publication,
+): Promise<Result> {
+  return changeLockedRooms(context, tx, await lockRooms(context, tx, roomIds), operation, publication);
 }
 
 /** Changes one room in its own transaction. `operation` checks access, with `writer.assertMember` for a member. */
