@@ -4,7 +4,7 @@ import type { Message } from '@/contract/messages';
 
 /** The sheet or menu that is open for a message. It lives outside the list, whose rows unmount on scroll. */
 export interface MessageOverlay {
-  type: 'menu' | 'emojiPicker' | 'reactions' | 'unreadMembers' | 'forward';
+  type: 'menu' | 'emojiPicker' | 'reactions' | 'unreadMembers' | 'forward' | 'todo';
   messageId: string;
   anchor?: Anchor;
 }

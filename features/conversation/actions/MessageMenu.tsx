@@ -50,6 +50,11 @@ export function MessageMenu({ message, anchor, onReact, onClose }: MessageMenuPr
         icon: 'chatbubble-outline',
         onPress: () => openThread(messageId),
       },
+    {
+      label: t('conversation.makeTodo'),
+      icon: 'checkbox-outline',
+      onPress: () => openOverlay({ type: 'todo', messageId }),
+    },
     message.reactions.length > 0 && {
       label: t('conversation.whoReacted'),
       icon: 'people-outline',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MessageTodoSheet } from '@/features/todos';
 import { useMessage } from '@/lib/hooks/chat';
 import { useConversationActions, type MessageOverlay } from '../conversation-context';
 import { EmojiPickerSheet } from '../reactions/EmojiPickerSheet';
@@ -33,6 +34,8 @@ export function MessageOverlays({ roomId, overlay, onClose }: MessageOverlaysPro
       return <ReactionsSheet message={message} onClose={onClose} />;
     case 'unreadMembers':
       return <UnreadMembersSheet message={message} onClose={onClose} />;
+    case 'todo':
+      return <MessageTodoSheet message={message} onClose={onClose} />;
     case 'forward':
       return <ForwardSheet messageId={message.id} onClose={onClose} />;
   }

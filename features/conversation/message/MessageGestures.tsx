@@ -10,7 +10,9 @@ import { containsLink } from '../text/parse-body';
 import { ContextMenuArea } from './ContextMenuArea';
 
 const LONG_PRESS_MS = 400;
-const MAX_TAP_DISTANCE = 10;
+/** A single tap waits this long before it opens the menu. A click has no action of its own. */
+const DOUBLE_TAP_MAX_DELAY_MS = HAS_MOUSE ? 500 : 280;
+const MAX_TAP_DISTANCE = 32;
 
 interface MessageGesturesProps {
   message: Message;
@@ -18,7 +20,7 @@ interface MessageGesturesProps {
   children: ReactNode;
 }
 
-/** A long press or a right-click opens the menu. So does a tap on plain text, which needs no learning. */
+/** A double tap makes a to-do. A long press, a right-click or a single tap on plain text opens the menu. */
 export function MessageGestures({ message, style, children }: MessageGesturesProps): ReactNode {
   const { t } = useTranslation();
   const { openOverlay } = useConversationActions();
@@ -36,7 +38,13 @@ export function MessageGestures({ message, style, children }: MessageGesturesPro
       .enabled(!HAS_MOUSE && isPlainText)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(() => openOverlay({ type: 'menu', messageId }));
-    return Gesture.Race(longPress, tap);
+    const doubleTap = Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(() => openOverlay({ type: 'todo', messageId }));
+    return Gesture.Race(longPress, Gesture.Exclusive(doubleTap, tap));
   }, [messageId, isPlainText, openOverlay]);
 
   function openMenu(anchor?: Anchor): void {

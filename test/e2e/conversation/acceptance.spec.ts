@@ -27,6 +27,25 @@ for (const device of [PHONE, PC]) {
     await expect(unreadCount).toBeHidden();
   });
 
+  test(`acceptance check 3: a double tap makes a to-do that links to its message, at ${device.width} px`, async ({
+    server,
+    openPage,
+  }) => {
+    const { alice, bob, room } = await createChatGroup(server);
+    const message = await bob.sendMessage(room.id, 'Book the venue');
+    const page = await openPage(alice, `/chats/${room.id}`, device);
+
+    await getTimeline(page).getByText('Book the venue').dblclick();
+    await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await page.goto('/app/todos');
+    await expect(page.getByText('Book the venue')).toBeVisible();
+    await page.getByRole('button', { name: 'Open message' }).click();
+    await expect(page).toHaveURL(`/app/chats/${room.id}?message=${message.id}`);
+    await expect(getMessageRow(page, 'Book the venue')).toBeInViewport();
+  });
+
   test(`acceptance check 4: a reply is counted on its parent and absent from the room, at ${device.width} px`, async ({
     server,
     openPage,
