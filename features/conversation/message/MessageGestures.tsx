@@ -40,12 +40,14 @@ export function MessageGestures({ message, style, children }: MessageGesturesPro
       .onStart(() => openOverlay({ type: 'menu', messageId }));
     const doubleTap = Gesture.Tap()
       .runOnJS(true)
+      // The first tap on a file already opens it.
+      .enabled(kind !== 'file')
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(() => openOverlay({ type: 'todo', messageId }));
     return Gesture.Race(longPress, Gesture.Exclusive(doubleTap, tap));
-  }, [messageId, isPlainText, openOverlay]);
+  }, [messageId, kind, isPlainText, openOverlay]);
 
   function openMenu(anchor?: Anchor): void {
     openOverlay({ type: 'menu', messageId, anchor });

@@ -41,7 +41,7 @@ for (const device of [PHONE, PC]) {
 
     await page.goto('/app/todos');
     await expect(page.getByText('Book the venue')).toBeVisible();
-    await page.getByRole('button', { name: 'Open message' }).click();
+    await page.getByRole('button', { name: 'Go to message' }).click();
     await expect(page).toHaveURL(`/app/chats/${room.id}?message=${message.id}`);
     await expect(getMessageRow(page, 'Book the venue')).toBeInViewport();
   });
