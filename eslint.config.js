@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only the layers after it. */
 const APP_LAYERS = ['app', 'features', 'components', 'theme', 'lib', 'services', 'api', 'constants'];
-const PRODUCT_PATHS = [...APP_LAYERS, 'contract', 'server', 'plugins', 'index.ts'];
+const PRODUCT_PATHS = [...APP_LAYERS, 'contract', 'server', 'plugins', 'service-worker', 'index.ts'];
 
 const layerZones = [...APP_LAYERS.slice(1), 'contract'].map((layer, index) => ({
   target: layer,

@@ -5,4 +5,8 @@ import { startApp } from '@/components/app-root/start-app';
 import { routeContext } from './app/route-context';
 import { TestLoginPanel } from './app/TestLoginPanel';
 
-startApp(routeContext, { ...productionServices, SignInFooter: TestLoginPanel });
+startApp(routeContext, {
+  ...productionServices,
+  serviceWorkerUrl: '/dev/service-worker.js',
+  SignInFooter: TestLoginPanel,
+});

@@ -6,6 +6,8 @@ import type { SocketClient, SocketSession } from '@/services/socket';
 export interface AppServices {
   createSocket: (session: SocketSession) => SocketClient;
   loadCallMedia: () => Promise<CallMedia>;
+  /** The script that the web app registers as its service worker. */
+  serviceWorkerUrl: string;
   /** Rendered below the e-mail form on the sign-in screen. */
   SignInFooter?: ComponentType<{ serverUrl: string }>;
 }

@@ -3,6 +3,8 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
 
 const OUTPUT_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
@@ -17,6 +19,26 @@ function exportWebApp(): void {
   });
 }
 
+/** Bundles the service worker with the list of exported files that it precaches. */
+async function buildServiceWorker(): Promise<void> {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: OUTPUT_DIRECTORY,
+    globPatterns: ['**/*'],
+    // The default ignores `node_modules`, which is part of the path of the exported fonts.
+    globIgnores: ['metadata.json'],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+  });
+  if (warnings.length > 0) throw new Error(`The precache would be incomplete: ${warnings.join(' ')}`);
+  await build({
+    entryPoints: ['service-worker/index.ts'],
+    outfile: join(OUTPUT_DIRECTORY, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+    define: { 'self.__WB_MANIFEST': JSON.stringify(manifestEntries) },
+  });
+}
+
 /** Writes the `.br` and `.gz` copies that the server sends in place of `filePath`. */
 async function writeCompressedCopies(filePath: string): Promise<void> {
   const content = await readFile(filePath);
@@ -26,6 +48,7 @@ async function writeCompressedCopies(filePath: string): Promise<void> {
 
 async function buildWebApp(): Promise<void> {
   exportWebApp();
+  await buildServiceWorker();
   const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
   const compressibleNames = fileNames.filter((name) => COMPRESSIBLE_FILE_PATTERN.test(name));
   await Promise.all(compressibleNames.map((name) => writeCompressedCopies(join(OUTPUT_DIRECTORY, name))));

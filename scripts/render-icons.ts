@@ -10,13 +10,16 @@ const backgroundLayer = squareMark.replace('id="courtyard"', 'display="none"');
 const foregroundLayer = mark.replace('id="tile"', 'display="none"').replace('0 0 100 100', '-25 -25 150 150');
 
 const ICONS = [
-  { fileName: 'icon.png', svg: squareMark, sizePx: 1024 },
-  { fileName: 'adaptive-icon-background.png', svg: backgroundLayer, sizePx: 1024 },
-  { fileName: 'adaptive-icon-foreground.png', svg: foregroundLayer, sizePx: 1024 },
-  { fileName: 'splash-icon.png', svg: mark, sizePx: 512 },
-  { fileName: 'favicon.png', svg: mark, sizePx: 96 },
+  { filePath: 'assets/icon.png', svg: squareMark, sizePx: 1024 },
+  { filePath: 'assets/adaptive-icon-background.png', svg: backgroundLayer, sizePx: 1024 },
+  { filePath: 'assets/adaptive-icon-foreground.png', svg: foregroundLayer, sizePx: 1024 },
+  { filePath: 'assets/splash-icon.png', svg: mark, sizePx: 512 },
+  { filePath: 'assets/favicon.png', svg: mark, sizePx: 96 },
+  { filePath: 'public/icon-192.png', svg: mark, sizePx: 192 },
+  { filePath: 'public/icon-512.png', svg: mark, sizePx: 512 },
+  { filePath: 'public/icon-maskable.png', svg: squareMark, sizePx: 512 },
 ];
 
-for (const { fileName, svg, sizePx } of ICONS) {
-  void sharp(Buffer.from(svg)).resize(sizePx).png({ compressionLevel: 9 }).toFile(`assets/${fileName}`);
+for (const { filePath, svg, sizePx } of ICONS) {
+  void sharp(Buffer.from(svg)).resize(sizePx).png({ compressionLevel: 9 }).toFile(filePath);
 }

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 import { Background } from '@/components/layout';
+import { useAppServices } from '@/lib/app-services';
 import { useTheme } from '@/theme';
+import { UpdateBanner } from './UpdateBanner.web';
 
-/** Themes the browser's title bar, and the page while a route's bundle loads. */
+/** Offers updates, and themes the browser's title bar and the page behind a route that is loading. */
 export function PlatformProvider({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  const { serviceWorkerUrl } = useAppServices();
   return (
     <Background>
       <meta name="theme-color" content={colors.backgroundTop} />
+      {/* Browsers offer service workers only over HTTPS and on localhost. */}
+      {'serviceWorker' in navigator && <UpdateBanner scriptUrl={serviceWorkerUrl} />}
       {children}
     </Background>
   );

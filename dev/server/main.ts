@@ -7,6 +7,7 @@ import { startGateway } from './gateway';
 import { prepareDevDatabase } from './local-database';
 import { createMailSink } from './mail-sink';
 import { startMetro } from './metro';
+import { createServiceWorkerRouter } from './service-worker';
 import { createTokenIssuer } from './token-issuer';
 
 async function runDevServer(): Promise<void> {
@@ -38,7 +39,7 @@ async function runDevServer(): Promise<void> {
     port: Number(port),
     serverUrl: `http://127.0.0.1:${server.port}`,
     metroUrl,
-    devRouters: [mailSink.router, createTokenIssuer(server.context)],
+    devRouters: [mailSink.router, createTokenIssuer(server.context), createServiceWorkerRouter()],
   });
   console.log(`\nMadang is ready at ${config.PUBLIC_URL}\n`);
 }

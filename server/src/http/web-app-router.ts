@@ -14,6 +14,11 @@ function setCacheHeaders(response: ServerResponse, filePath: string): void {
 /** Serves the exported web app. A path without a file extension is a screen and gets `index.html`. */
 export function createWebAppRouter(): Router {
   const router = Router();
+  // The default scope, `/app/`, would leave `/` and `/app` unable to open offline.
+  router.get('/service-worker.js', (_request, response, next) => {
+    response.set('Service-Worker-Allowed', '/');
+    next();
+  });
   router.use(
     serveCompressedFiles(WEB_BUILD_DIRECTORY, {
       enableBrotli: true,
