@@ -3,11 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { listMembers } from '@/api/members/directory.api';
 import { session } from '@/api/session';
 import type { MemberStorage } from '@/api/storage/member-storage';
-import { readJson } from '@/api/storage/read-json';
 import type { Member } from '@/contract/members';
-import { decodeDirectory, type EncodedDirectory, encodeDirectory, hasAllColumns } from './directory-codec';
-
-const STORAGE_KEY = 'directory';
+import { loadDirectory, saveDirectory } from './directory-storage';
 
 export type MembersById = ReadonlyMap<string, Member>;
 
@@ -16,8 +13,6 @@ type DirectoryState = {
   /** The directory is complete up to this revision. Rows from a mutation's response never move it. */
   rev: number;
 };
-
-type StoredDirectory = { rev: number; columns: EncodedDirectory };
 
 /** Rows subscribe here instead of to a query, so a change renders only the rows whose member changed. */
 export const directoryStore = createStore<DirectoryState>(() => ({ membersById: new Map(), rev: 0 }));
@@ -43,17 +38,16 @@ function isCurrentSession(storage: MemberStorage): boolean {
 }
 
 async function restoreDirectory(storage: MemberStorage): Promise<void> {
-  const stored = await readJson<StoredDirectory>(storage.cache, STORAGE_KEY);
-  if (!stored || !hasAllColumns(stored.columns) || !isCurrentSession(storage)) return;
-  mergeMembers(decodeDirectory(stored.columns));
-  directoryStore.setState({ rev: stored.rev });
+  const snapshot = await loadDirectory(storage.cache);
+  if (!snapshot || !isCurrentSession(storage)) return;
+  mergeMembers(snapshot.members);
+  directoryStore.setState({ rev: snapshot.rev });
 }
 
-async function saveDirectory(storage: MemberStorage): Promise<void> {
+async function persistDirectory(storage: MemberStorage): Promise<void> {
   const { membersById, rev } = directoryStore.getState();
-  const stored: StoredDirectory = { rev, columns: encodeDirectory([...membersById.values()]) };
-  // With storage full, the older copy stays valid and the next start fetches the difference.
-  await storage.cache.setItem(STORAGE_KEY, JSON.stringify(stored)).catch(noop);
+  // With storage full, the next start fetches the whole directory again.
+  await saveDirectory(storage.cache, { rev, members: [...membersById.values()] }).catch(noop);
 }
 
 /** Loads the stored directory if memory has none, then fetches the changes. Returns the new revision. */
@@ -64,7 +58,7 @@ export async function syncDirectory(storage: MemberStorage, signal: AbortSignal)
   if (newestMember && isCurrentSession(storage)) {
     mergeMembers(changedMembers);
     directoryStore.setState({ rev: newestMember.rev });
-    await saveDirectory(storage);
+    await persistDirectory(storage);
   }
   return directoryStore.getState().rev;
 }
