@@ -10,4 +10,5 @@ export const permissions = {
   notifications: 'Madang needs notifications to alert you to messages and calls.',
   phone: 'Madang needs the phone permission to call a colleague’s number.',
   contacts: 'Madang needs access to your contacts to save a colleague there.',
+  savePhotos: 'Madang saves a photo or video to your library when you ask it to.',
 };

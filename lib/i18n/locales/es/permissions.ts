@@ -10,4 +10,5 @@ export const permissions = {
   notifications: 'Madang necesita las notificaciones para avisarte de mensajes y llamadas.',
   phone: 'Madang necesita el permiso de teléfono para llamar a un compañero.',
   contacts: 'Madang necesita acceder a tus contactos para guardar a un compañero.',
+  savePhotos: 'Madang guarda una foto o un vídeo en tu fototeca cuando se lo pides.',
 };

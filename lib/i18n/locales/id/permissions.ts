@@ -9,4 +9,5 @@ export const permissions = {
   notifications: 'Madang memerlukan izin notifikasi untuk memberi tahu pesan dan panggilan.',
   phone: 'Madang memerlukan izin telepon untuk menelepon rekan kerja.',
   contacts: 'Madang memerlukan akses ke kontak untuk menyimpan rekan kerja.',
+  savePhotos: 'Madang menyimpan foto atau video ke galeri saat Anda memintanya.',
 };

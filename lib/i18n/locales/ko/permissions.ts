@@ -9,4 +9,5 @@ export const permissions = {
   notifications: '메시지와 통화를 알려 드리려면 알림 권한이 필요합니다.',
   phone: '동료에게 전화를 걸려면 전화 권한이 필요합니다.',
   contacts: '동료를 연락처에 저장하려면 연락처 권한이 필요합니다.',
+  savePhotos: '선택한 사진이나 동영상을 보관함에 저장할 때 사용합니다.',
 };

@@ -9,4 +9,5 @@ export const permissions = {
   notifications: 'Madang cần quyền thông báo để báo tin nhắn và cuộc gọi.',
   phone: 'Madang cần quyền điện thoại để gọi cho đồng nghiệp.',
   contacts: 'Madang cần quyền truy cập danh bạ để lưu đồng nghiệp.',
+  savePhotos: 'Madang lưu ảnh hoặc video vào thư viện khi bạn yêu cầu.',
 };

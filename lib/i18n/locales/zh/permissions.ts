@@ -9,4 +9,5 @@ export const permissions = {
   notifications: '提醒消息和来电需要通知权限。',
   phone: '拨打同事的号码需要电话权限。',
   contacts: '将同事存入通讯录需要通讯录权限。',
+  savePhotos: '用于将你选择的照片或视频存入图库。',
 };
