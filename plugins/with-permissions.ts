@@ -26,7 +26,7 @@ function getUsageDescriptions(texts: typeof en): Record<string, string> {
 }
 
 /** Declares the optional permissions. iOS explains them with the app's own texts, in every language. */
-export const withPermissions: ConfigPlugin = (config) =>
+const withPermissions: ConfigPlugin = (config) =>
   AndroidConfig.Permissions.withPermissions(
     {
       ...config,
@@ -42,3 +42,5 @@ export const withPermissions: ConfigPlugin = (config) =>
     },
     ANDROID_PERMISSIONS,
   );
+
+export default withPermissions;

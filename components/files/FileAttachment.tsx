@@ -59,7 +59,7 @@ export function FileAttachment({ file, gallery, onLongPress }: FileAttachmentPro
       <FileImage
         fileId={file.id}
         variant={file.mime === 'image/gif' && file.sizeBytes <= MAX_INLINE_GIF_BYTES ? 'original' : 'preview'}
-        alt=""
+        accessibilityLabel=""
         fallback={<Icon name="image-outline" size={28} color="mutedText" />}
         style={StyleSheet.absoluteFill}
       />

@@ -18,13 +18,13 @@ export function FileThumbnail({ file, size = 40 }: FileThumbnailProps): ReactNod
   const icon = <IconTile icon={getFileIcon(file)} size={size} />;
   if ('id' in file) {
     return file.hasPreview ? (
-      <FileImage fileId={file.id} variant="preview" alt="" fallback={icon} style={style} />
+      <FileImage fileId={file.id} variant="preview" accessibilityLabel="" fallback={icon} style={style} />
     ) : (
       icon
     );
   }
   return file.uri && LOCALLY_DISPLAYABLE_MIME.test(file.mime) ? (
-    <Image source={file.uri} alt="" style={style} />
+    <Image source={file.uri} accessibilityLabel="" style={style} />
   ) : (
     icon
   );

@@ -32,7 +32,7 @@ export function ViewerContent({ file, onSwipe }: ViewerContentProps): ReactNode 
 
   const imageProps = {
     fileId: file.id,
-    alt: file.name,
+    accessibilityLabel: file.name,
     contentFit: 'scale-down',
     draggable: false,
     style: styles.media,

@@ -63,7 +63,7 @@ export function Zoomable({ onSwipe, children }: ZoomableProps): ReactNode {
         </View>
       </GestureDetector>
       <IconButton
-        icon="expand-outline"
+        icon="search-outline"
         label={t('files.zoom')}
         onPress={() => toggleZoom()}
         style={styles.button}

@@ -21,7 +21,11 @@ export function Emoticon({ emoticonRef = '', size = MESSAGE_SIZE }: EmoticonProp
   const fileId = getEmoticonFileId(emoticonRef);
 
   function renderImage(): ReactNode {
-    const imageProps = { alt: '', contentFit: 'contain', style: StyleSheet.absoluteFill } as const;
+    const imageProps = {
+      accessibilityLabel: '',
+      contentFit: 'contain',
+      style: StyleSheet.absoluteFill,
+    } as const;
     const placeholder = <Icon name="happy-outline" size={28} color="mutedText" />;
     if (starter) return <Image {...imageProps} source={starter.image} />;
     return fileId ? (

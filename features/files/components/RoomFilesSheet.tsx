@@ -8,7 +8,7 @@ import { IconButton, ListRow, QueryState, Sheet } from '@/components/ui';
 import type { RoomFile } from '@/contract/files';
 import { getMessagePath } from '@/lib/chat';
 import { getDisplayName, useMembersById } from '@/lib/hooks/query/members';
-import { formatDate, formatFileSize } from '@/lib/i18n';
+import { formatFileSize, formatListTimestamp } from '@/lib/i18n';
 import { useRoomFiles } from '../hooks/useRoomFiles';
 
 export function RoomFilesSheet({ roomId, onClose }: { roomId: string; onClose: () => void }): ReactNode {
@@ -29,7 +29,7 @@ export function RoomFilesSheet({ roomId, onClose }: { roomId: string; onClose: (
       subtitle={[
         formatFileSize(file.sizeBytes),
         getDisplayName(membersById.get(senderId ?? '')),
-        formatDate(createdAt),
+        formatListTimestamp(createdAt),
       ].join(' · ')}
       onPress={() => openFile(file, gallery)}
       actions={

@@ -4,7 +4,7 @@ import { FileThumbnail } from '@/components/files';
 import { CheckboxRow, IconTile } from '@/components/ui';
 import type { UsageFile } from '@/contract/usage';
 import { useDisplayName } from '@/lib/hooks/query/members';
-import { formatDate, formatFileSize } from '@/lib/i18n';
+import { formatFileSize, formatListTimestamp } from '@/lib/i18n';
 
 export interface UsageFileRowProps {
   file: UsageFile;
@@ -16,7 +16,11 @@ export interface UsageFileRowProps {
 export function UsageFileRow({ file, showsOwner, isSelected, onToggle }: UsageFileRowProps): ReactNode {
   const { t } = useTranslation();
   const ownerName = useDisplayName(file.ownerId);
-  const details = [formatFileSize(file.sizeBytes), showsOwner && ownerName, formatDate(file.createdAt)];
+  const details = [
+    formatFileSize(file.sizeBytes),
+    showsOwner && ownerName,
+    formatListTimestamp(file.createdAt),
+  ];
   return (
     <CheckboxRow
       leading={

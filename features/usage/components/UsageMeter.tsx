@@ -5,6 +5,7 @@ import { Meter, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
 const WARNING_RATIO = 0.9;
+const MIN_VISIBLE_RATIO = 0.02;
 
 export function getUsageTone(ratio: number): 'brand' | 'warning' | 'danger' {
   if (ratio >= 1) return 'danger';
@@ -21,7 +22,7 @@ export interface UsageMeterProps {
 
 export function UsageMeter({ label, note, used, limit, formatValue }: UsageMeterProps): ReactNode {
   const { t } = useTranslation();
-  const ratio = used >= limit ? 1 : used / limit;
+  const ratio = used === 0 ? 0 : Math.max(MIN_VISIBLE_RATIO, used / limit);
   return (
     <View style={styles.block}>
       <View style={styles.labels}>
