@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-localization',
     './plugins/with-calls.ts',
+    './plugins/with-permissions.ts',
     [
       'expo-font',
       {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { createLinkedEmoticonRef } from '@/contract/emoticons';
 import { createMentionToken } from '@/contract/mentions';
 import { messageEndpoints, readThreadEvent, toggleReactionEvent } from '@/contract/messages';
 import { type MembershipUpdate, roomEndpoints, type RoomUpdate } from '@/contract/rooms';
+import { usageEndpoints } from '@/contract/usage';
 import { MAX_PATCH_MESSAGE_COUNT } from '@/server/src/modules/sync/sync-plan';
 import { getRoomSummary } from '@/services/sync';
 import { deactivateMember } from '../../support/accounts';
@@ -15,6 +17,7 @@ import {
   loadMissingHistory,
   startChatDevice,
 } from '../../support/chat-device';
+import { uploadFile } from '../../support/files';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer({ RATE_LIMIT_SCALE: '100' });
@@ -27,10 +30,22 @@ async function createScenario() {
   const { alice, bob, room } = group;
   const first = await alice.sendMessage(room.id, 'first');
   const mention = await alice.sendMessage(room.id, createMentionToken(bob.id));
-  const last = await alice.sendMessage(room.id, 'last');
+  const last = await sendFile(alice, room.id, 'last');
   const reply = await alice.sendMessage(room.id, 'reply', { parentId: first.id });
   await setReaction(alice, first, true);
   return { ...group, first, mention, last, reply };
+}
+
+async function sendFile(member: ChatMember, roomId: string, body: string) {
+  return member.sendMessage(roomId, body, { fileId: (await uploadFile(member)).id });
+}
+
+/** A job updates the message after the request has returned. */
+async function removeFile({ alice, last }: Scenario) {
+  await alice.callEndpoint(usageEndpoints.removeFiles, { body: { fileIds: [last.fileId!] } });
+  await expect
+    .poll(() => alice.callEndpoint(messageEndpoints.getMessage, { params: { id: last.id } }))
+    .toMatchObject({ message: { file: null } });
 }
 
 function editMessage(member: ChatMember, { id }: { id: string }, body: string) {
@@ -68,6 +83,11 @@ const CHANGES: Record<string, (scenario: Scenario) => Promise<unknown>> = {
       params: first,
       body: { roomId: room.id, clientId: randomUUID() },
     }),
+  'a file': ({ alice, room }) => sendFile(alice, room.id, ''),
+  'a removed file': removeFile,
+  'a starter emoticon': ({ alice, room }) => alice.sendMessage(room.id, '', { emoticonRef: 'starter:hello' }),
+  'a linked emoticon': async ({ alice, room }) =>
+    alice.sendMessage(room.id, '', { emoticonRef: createLinkedEmoticonRef((await uploadFile(alice)).id) }),
   'an edit': ({ alice, first }) => editMessage(alice, first, 'edited'),
   'an edit that mentions me': ({ alice, bob, last }) => editMessage(alice, last, createMentionToken(bob.id)),
   'a deletion': ({ alice, last }) => deleteMessage(alice, last),

@@ -37,3 +37,4 @@ jest.mock('react-native-webrtc', () => ({
   MediaStream: jest.fn(() => ({ toURL: () => 'stream', release() {} })),
   permissions: { query: jest.fn(async () => 'granted'), request: jest.fn(async () => true) },
 }));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
