@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, Panel, QueryState } from '@/components/ui';
 import { useAttendanceToday } from '@/lib/hooks/query/attendance';
 import { spacing } from '@/theme';
-import { formatDateRange, formatVacation } from './attendance-text';
+import { formatDateRange, formatVacation, formatVacationKind } from './attendance-text';
 import { TodayHeading } from './TodayHeading';
 import { TodayHours } from './TodayHours';
 
@@ -25,8 +26,11 @@ export function ProfileAttendance({ memberId }: { memberId: string }): ReactNode
               <ListRow
                 key={vacation.id}
                 icon="sunny-outline"
-                title={formatVacation(vacation)}
-                subtitle={formatDateRange(vacation)}
+                title={formatVacation({ ...vacation, kind: null })}
+                subtitle={compact([
+                  formatDateRange(vacation),
+                  vacation.kind && formatVacationKind(vacation.kind),
+                ]).join('\n')}
               />
             ))}
             {today.canViewHistory && (

@@ -13,7 +13,9 @@ export const ADMIN_SECTIONS = [
   { name: 'members', titleKey: 'admin.members', icon: 'people-outline' },
   { name: 'import', titleKey: 'memberImport.title', icon: 'cloud-upload-outline' },
   { name: 'departments', titleKey: 'admin.departments', icon: 'git-network-outline' },
+  { name: 'attendance', titleKey: 'attendance.policy', icon: 'time-outline' },
   { name: 'links', titleKey: 'admin.systemLinks', icon: 'apps-outline' },
+  { name: 'api-keys', titleKey: 'apiKeys.title', icon: 'key-outline' },
   { name: 'workspace', titleKey: 'admin.workspaceSettings', icon: 'business-outline' },
   { name: 'audit-log', titleKey: 'admin.auditLog', icon: 'document-text-outline' },
 ] as const satisfies AdminSection[];

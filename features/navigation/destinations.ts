@@ -8,6 +8,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'org', icon: 'git-network', section: 'tabs' },
   { name: 'workboard', icon: 'newspaper', section: 'tabs' },
   { name: 'todos', icon: 'checkbox', section: 'tools', useBadgeCount: useOpenTodoCount },
+  { name: 'attendance', icon: 'time', section: 'tools' },
   { name: 'assistant', icon: 'sparkles', section: 'tools' },
   { name: 'systems', icon: 'apps', section: 'tools' },
   { name: 'usage', icon: 'pie-chart', section: 'workspace' },

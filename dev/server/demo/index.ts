@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '@/server/src/context';
 import { members } from '@/server/src/modules/members/members.tables';
+import { seedAttendance } from './attendance';
 import { seedChat } from './chat';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
+import { seedOpenApi } from './open-api';
 import { seedOrganization } from './organization';
 import { seedTodos } from './todos';
 import { seedWorkboard } from './workboard';
@@ -10,7 +12,14 @@ import { seedWorkboard } from './workboard';
 type SeedFunction = (context: ServerContext, company: DemoCompany) => Promise<void>;
 
 /** One per feature, in dependency order. */
-const SEED_FUNCTIONS: SeedFunction[] = [seedOrganization, seedChat, seedTodos, seedWorkboard];
+const SEED_FUNCTIONS: SeedFunction[] = [
+  seedOrganization,
+  seedAttendance,
+  seedOpenApi,
+  seedChat,
+  seedTodos,
+  seedWorkboard,
+];
 
 /** Creates the demo company unless the database already has it. */
 export async function seedDemoCompany(context: ServerContext): Promise<void> {

@@ -55,7 +55,7 @@ export function DayRow({ memberId, day, today, onEditShift }: DayRowProps): Reac
   const canCorrect = day.date <= today.date && day.records.every(({ source }) => source === 'app');
   const shiftActions = listShifts(day.records).map((shift): MenuAction => ({
     label: t('attendance.correctItem', { item: formatShift(shift, today.timeZone) }),
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     onPress: () => onEditShift(shift),
   }));
   const addAction: MenuAction = {
@@ -78,7 +78,8 @@ export function DayRow({ memberId, day, today, onEditShift }: DayRowProps): Reac
       <View style={styles.menu}>
         {canCorrect && (
           <MenuButton
-            icon="pencil-outline"
+            icon="create-outline"
+            variant="plain"
             label={t('attendance.correctItem', { item: dateText })}
             title={dateText}
             actions={[...shiftActions, addAction]}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SidebarClock } from '@/components/attendance/SidebarClock';
 import { Background } from '@/components/layout';
 import { Divider, Panel, SectionTitle } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -38,6 +39,7 @@ export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
             </View>
             {moreDestinations.map(renderItem)}
           </ScrollView>
+          <SidebarClock hasLabels={hasLabels} />
         </Panel>
       </SafeAreaView>
     </Background>
