@@ -68,7 +68,9 @@ export const downloadFile: ExportFile = async (file, options) => {
   });
   const localFile = await downloadTemporaryFile(file, options);
   try {
-    const target = directory.createFile(getDeviceFileName(file.name), file.mime);
+    // iOS refuses to create a file whose name is taken, and lists names in NFD.
+    const existingNames = new Directory(directory.uri).list().map(({ name }) => name.normalize('NFC'));
+    const target = directory.createFile(getDeviceFileName(file.name, existingNames), file.mime);
     copyInChunks(new File(localFile.uri), new File(target.uri));
   } finally {
     deleteTemporaryFile(localFile);
