@@ -4,6 +4,7 @@ import { members } from '@/server/src/modules/members/members.tables';
 import { seedAttendance } from './attendance';
 import { seedChat } from './chat';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
+import { seedFiles } from './files';
 import { seedOpenApi } from './open-api';
 import { seedOrganization } from './organization';
 import { seedTodos } from './todos';
@@ -17,6 +18,7 @@ const SEED_FUNCTIONS: SeedFunction[] = [
   seedAttendance,
   seedOpenApi,
   seedChat,
+  seedFiles,
   seedTodos,
   seedWorkboard,
 ];
