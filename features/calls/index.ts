@@ -2,4 +2,4 @@ export { CallsProvider } from './components/CallsProvider';
 export { RoomCallBanner } from './components/RoomCallBanner';
 export { RoomCallButtons } from './components/RoomCallButtons';
 export { useJoinCall } from './hooks/useJoinCall';
-export { CallScreen } from './screens/call-screen-loader';
+export { CallScreen } from './screens/LazyCallScreen';
