@@ -6,8 +6,9 @@ import { useRoomTitle } from '@/lib/hooks/chat';
 import type { JoinedCall } from '@/services/calls/call-store';
 import { radii, spacing, useTheme } from '@/theme';
 import { openCallScreen } from '../call-route';
-import { useCallController, useCallState } from '../hooks/useCallController';
+import { useCallState } from '../hooks/useCallController';
 import { useCallStatus } from '../hooks/useCallStatus';
+import { useLeaveControl } from '../hooks/useLeaveControl';
 import { useMuteControl } from '../hooks/useMuteControl';
 
 export const CALL_BAR_HEIGHT = 52;
@@ -42,16 +43,16 @@ function ReturnButton({ joinedCall }: { joinedCall: JoinedCall }): ReactNode {
 export function CallBar(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const controller = useCallController();
   const joinedCall = useCallState((state) => state.joinedCall);
-  const { icon, label, onPress } = useMuteControl();
+  const muteControl = useMuteControl();
+  const leaveControl = useLeaveControl();
   if (!joinedCall) return null;
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.accent }]}>
       <ReturnButton joinedCall={joinedCall} />
-      <IconButton icon={icon} label={label} variant="primary" onPress={onPress} />
-      <IconButton icon="close" label={t('calls.leave')} variant="danger" onPress={controller.leaveCall} />
+      <IconButton {...muteControl} variant="primary" />
+      <IconButton {...leaveControl} />
     </View>
   );
 }

@@ -8,12 +8,14 @@ import { CAN_SHARE_SCREEN, HAS_EARPIECE } from '@/services/calls/device/capabili
 import { getMediaState } from '@/services/calls/local-media';
 import { spacing } from '@/theme';
 import { useCallController } from '../hooks/useCallController';
+import { useLeaveControl } from '../hooks/useLeaveControl';
 import { useMuteControl } from '../hooks/useMuteControl';
 import { ControlButton } from './ControlButton';
 
 export function CallControls({ joinedCall }: { joinedCall: JoinedCall }): ReactNode {
   const { t } = useTranslation();
   const controller = useCallController();
+  const leaveControl = useLeaveControl();
   const muteControl = useMuteControl();
   const { call, localMedia, audioOutput } = joinedCall;
   const { isCameraOn, isSharingScreen } = getMediaState(localMedia);
@@ -59,7 +61,7 @@ export function CallControls({ joinedCall }: { joinedCall: JoinedCall }): ReactN
           onPress={() => toggleVideo('screen')}
         />
       )}
-      <ControlButton icon="close" label={t('calls.leave')} variant="danger" onPress={controller.leaveCall} />
+      <ControlButton {...leaveControl} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, type IconButtonProps, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
-export type ControlButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'variant' | 'onPress'>;
+export type ControlButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'variant' | 'onPress' | 'style'>;
 
 export function ControlButton(props: ControlButtonProps): ReactNode {
   return (
