@@ -9,15 +9,11 @@ const SHARED_TAB_TITLE = 'Shared slides';
 export const MEDIA_PERMISSIONS = ['microphone', 'camera'];
 export const MEDIA_TIMEOUT_MS = 60_000;
 
-/** Chromium with a generated camera and microphone. A low `frameRate` keeps encoding cheap. */
-export function createMediaLaunchOptions({
-  frameRate = 5,
-  executablePath = findChromium(),
-  usesLoopback = true,
-} = {}) {
+/** Chromium with a generated camera and microphone. The low frame rate keeps encoding cheap. */
+export function createMediaLaunchOptions({ executablePath = findChromium(), usesLoopback = true } = {}) {
   const args = [
     ...CHROMIUM_ARGUMENTS,
-    `--use-fake-device-for-media-stream=fps=${frameRate}`,
+    '--use-fake-device-for-media-stream=fps=5',
     `--auto-select-tab-capture-source-by-title=${SHARED_TAB_TITLE}`,
   ];
   if (usesLoopback) args.push('--allow-loopback-in-peer-connection');

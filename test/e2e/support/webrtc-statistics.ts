@@ -8,7 +8,7 @@ type StatisticsEntry = {
   /** Unique across the page's connections. */
   key: string;
   type: string;
-  kind?: 'audio' | 'video';
+  timestamp: number;
   framesDecoded?: number;
   frameWidth?: number;
   totalAudioEnergy?: number;
@@ -47,10 +47,10 @@ export async function sampleIncomingStreams(page: Page, durationMs = SAMPLE_DURA
   await sleep(durationMs);
   return (await readStatistics(page, 'inbound-rtp')).map((entry) => {
     const firstEntry = firstEntries.find(({ key }) => key === entry.key);
-    const getIncrease = (field: 'framesDecoded' | 'totalAudioEnergy' | 'packetsReceived') =>
+    const getIncrease = (field: 'timestamp' | 'framesDecoded' | 'totalAudioEnergy' | 'packetsReceived') =>
       (entry[field] ?? 0) - (firstEntry?.[field] ?? 0);
     return {
-      kind: entry.kind,
+      seconds: getIncrease('timestamp') / 1000,
       frameWidth: entry.frameWidth,
       frameCount: getIncrease('framesDecoded'),
       audioEnergy: getIncrease('totalAudioEnergy'),
