@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '@/server/src/context';
 import { members } from '@/server/src/modules/members/members.tables';
 import { seedAttendance } from './attendance';
+import { seedCalls } from './calls';
 import { seedChat } from './chat';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
 import { seedFiles } from './files';
@@ -21,6 +22,7 @@ const SEED_FUNCTIONS: SeedFunction[] = [
   seedFiles,
   seedTodos,
   seedWorkboard,
+  seedCalls,
 ];
 
 /** Creates the demo company unless the database already has it. */
