@@ -41,7 +41,6 @@ function ReturnButton({ joinedCall }: { joinedCall: JoinedCall }): ReactNode {
 }
 
 export function CallBar(): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const joinedCall = useCallState((state) => state.joinedCall);
   const muteControl = useMuteControl();
