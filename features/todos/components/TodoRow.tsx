@@ -69,6 +69,7 @@ export function TodoRow({ todo, onEdit }: TodoRowProps): ReactNode {
       )}
       <MenuButton
         label={t('todos.actions')}
+        variant="plain"
         actions={[
           { label: t('common.edit'), icon: 'create-outline', onPress: () => onEdit(todo) },
           { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: handleDelete },

@@ -29,6 +29,7 @@ export function PostMenu({ post: { id, title, pinned, authorId } }: { post: Post
   return (
     <MenuButton
       label={t('workboard.actions')}
+      variant="plain"
       actions={[
         isAuthor && {
           label: t('common.edit'),
