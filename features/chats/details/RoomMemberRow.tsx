@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberAvatar } from '@/components/members';
 import { confirmAction, ListRow, MenuButton, StatusChip } from '@/components/ui';
 import type { Member } from '@/contract/members';
 import type { Room } from '@/contract/rooms';
-import { useOpenDirectChat, useRemoveRoomMember, useUpdateRoom } from '@/lib/hooks/chat';
+import { useRemoveRoomMember, useUpdateRoom } from '@/lib/hooks/chat';
 import { getDisplayName, useCurrentMember } from '@/lib/hooks/query/members';
 
 export interface RoomMemberRowProps {
@@ -62,7 +63,6 @@ function ManageMemberButton({ room, member }: RoomMemberRowProps): ReactNode {
 export function RoomMemberRow({ room, member }: RoomMemberRowProps): ReactNode {
   const { t } = useTranslation();
   const currentMemberId = useCurrentMember().id;
-  const { openDirectChat } = useOpenDirectChat();
   const canManage = room.managerId === currentMemberId && member.id !== currentMemberId;
   return (
     <ListRow
@@ -73,7 +73,7 @@ export function RoomMemberRow({ room, member }: RoomMemberRowProps): ReactNode {
         member.id === room.managerId && <StatusChip label={t('chats.members.manager')} tone="accent" />
       }
       actions={canManage && <ManageMemberButton room={room} member={member} />}
-      onPress={() => openDirectChat(member.id)}
+      onPress={() => router.push(`/members/${member.id}`)}
     />
   );
 }

@@ -4,7 +4,7 @@ export const chats = {
     all: 'Semua',
     unread: 'Belum dibaca',
     channels: 'Kanal',
-    direct: 'Pribadi',
+    direct: 'DM',
     archived: 'Diarsipkan',
   },
   emptyTitles: {
