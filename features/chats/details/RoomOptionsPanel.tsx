@@ -32,7 +32,7 @@ export function RoomOptionsPanel({ roomId }: { roomId: string }): ReactNode {
       <ListRow
         icon={membership.muted ? 'notifications-off-outline' : 'notifications-outline'}
         title={t('chats.details.notifications')}
-        value={t(`chats.details.levels.${membership.notificationLevel}`)}
+        subtitle={t(`chats.details.levels.${membership.notificationLevel}`)}
         hasChevron
         onPress={() => setOpenSheet('notifications')}
       />
