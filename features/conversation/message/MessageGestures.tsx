@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Anchor } from '@/components/ui';
+import { ContextMenuArea } from '@/components/ui/ContextMenuArea';
 import type { Message } from '@/contract/messages';
 import { useConversationActions } from '../conversation-context';
 import { HAS_MOUSE } from '../pointer';
 import { containsLink } from '../text/parse-body';
-import { ContextMenuArea } from './ContextMenuArea';
 
 const LONG_PRESS_MS = 400;
 /** A single tap waits this long before it opens the menu. A click has no action of its own. */

@@ -25,7 +25,7 @@ function useLargeRoomUnreadCount({ roomId, seq }: Message): number | undefined {
   );
   return useQuery({
     queryKey: chatKeys.roomResource(roomId, 'unread-counts', { firstSeq, lastSeq }),
-    queryFn: () => listUnreadCounts(roomId, range(firstSeq, firstSeq + SEQS_PER_REQUEST)),
+    queryFn: () => listUnreadCounts(roomId, range(firstSeq, Math.max(lastSeq ?? seq, seq) + 1)),
     select: (counts) => counts.find((count) => count.seq === seq)?.unreadCount,
     enabled: lastSeq !== undefined,
     refetchInterval: POLL_INTERVAL_MS,

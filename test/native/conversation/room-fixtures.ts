@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@/contract/messages';
 import type { Membership, Room } from '@/contract/rooms';
 import type { SyncResponse } from '@/contract/sync';
+import { buildMessage } from '../../support/chat-fixtures';
 import { createMember, WORKSPACE_ID } from '../support/fixtures';
 
 const CREATED_AT = '2027-01-04T00:00:00.000Z';
@@ -27,31 +28,8 @@ const DIRECT_ROOM: Room = {
 };
 
 export function createMessage(seq: number, body: string, fields: Partial<Message> = {}): Message {
-  return {
-    id: randomUUID(),
-    clientId: randomUUID(),
-    roomId: ROOM_ID,
-    seq,
-    rev: seq,
-    senderId: BOB.id,
-    senderLabel: null,
-    parentId: null,
-    kind: 'text',
-    body,
-    fileId: null,
-    file: null,
-    emoticonRef: null,
-    systemEvent: null,
-    isForwarded: false,
-    reactions: [],
-    replyCount: 0,
-    lastReply: null,
-    pinnedAt: null,
-    editedAt: null,
-    deletedAt: null,
-    createdAt: CREATED_AT,
-    ...fields,
-  };
+  const ids = { id: randomUUID(), clientId: randomUUID(), roomId: ROOM_ID, senderId: BOB.id };
+  return buildMessage(seq, { ...ids, body, createdAt: CREATED_AT, ...fields });
 }
 
 /** Alice's first sync of one room, in which she and Bob have read all of `messages`. */
