@@ -2,6 +2,7 @@ import { and, desc, eq, lt, not, type SQLWrapper, sql } from 'drizzle-orm';
 import { isMemberMentioned } from '@/contract/mentions';
 import type { ActivityItem } from '@/contract/messages';
 import type { Database } from '../../db/database';
+import { splitPage } from '../../db/pages';
 import { matchMembership } from '../rooms/room-access';
 import { roomMembers } from '../rooms/rooms.tables';
 import { messageColumns, messages, messageTargets, threadReads } from './messages.tables';
@@ -53,13 +54,13 @@ export async function listActivity(
       sql`${messages.ordinal} = any(array(${selectNewestOrdinals(memberId, { before, limit: limit + 1 })}))`,
     )
     .orderBy(desc(messages.ordinal));
-  const page = rows.slice(0, limit);
+  const { page, nextCursor } = splitPage(rows, limit, ({ ordinal }) => ordinal);
   return {
     items: page.map(({ message, isUnread }) => ({
       reason: isMemberMentioned(message, memberId) ? 'mention' : 'reply',
       message,
       isUnread,
     })),
-    nextCursor: rows.length > page.length ? (page.at(-1)?.ordinal ?? null) : null,
+    nextCursor,
   };
 }

@@ -1,6 +1,7 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import { type ChannelListing, ROOM_LIST_PAGE_SIZE } from '@/contract/rooms';
 import type { Actor, ServerContext } from '../../context';
+import { splitPage } from '../../db/pages';
 import { matchMembership, serializeRoom } from './room-access';
 import { roomMembers, rooms } from './rooms.tables';
 
@@ -26,8 +27,10 @@ export async function listChannels(
     )
     .orderBy(sortName, rooms.id)
     .limit(ROOM_LIST_PAGE_SIZE + 1);
-  const channels = rows
-    .slice(0, ROOM_LIST_PAGE_SIZE)
-    .map(({ room, memberId }) => ({ ...serializeRoom(room), isMember: memberId !== null }));
-  return { channels, nextCursor: rows.length > channels.length ? (channels.at(-1)?.id ?? null) : null };
+  const { page, nextCursor } = splitPage(rows, ROOM_LIST_PAGE_SIZE, ({ room }) => room.id);
+  const channels = page.map(({ room, memberId }) => ({
+    ...serializeRoom(room),
+    isMember: memberId !== null,
+  }));
+  return { channels, nextCursor };
 }

@@ -5,6 +5,7 @@ import { MAX_LISTED_MEMBER_COUNT } from '@/contract/system-events';
 import type { Actor, ServerContext } from '../../context';
 import { matchIds } from '../../db/arrays';
 import type { Database } from '../../db/database';
+import { splitPage } from '../../db/pages';
 import { createFieldError, createNotFoundError } from '../../errors/api-error';
 import { members } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
@@ -146,6 +147,6 @@ export async function listRoomMembers(
     )
     .orderBy(roomMembers.memberId)
     .limit(ROOM_LIST_PAGE_SIZE + 1);
-  const page = rows.slice(0, ROOM_LIST_PAGE_SIZE);
-  return { members: page, nextCursor: rows.length > page.length ? (page.at(-1)?.memberId ?? null) : null };
+  const { page, nextCursor } = splitPage(rows, ROOM_LIST_PAGE_SIZE, ({ memberId }) => memberId);
+  return { members: page, nextCursor };
 }
