@@ -1,20 +1,17 @@
 import { and, count, eq, inArray, lt, not, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { bindCounters } from '../../db/arrays';
-import type { Database } from '../../db/database';
+import { type Database, runTransaction, type Transaction } from '../../db/database';
 import { members } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { getJoinedRoom } from '../rooms/room-access';
 import { roomMembers } from '../rooms/rooms.tables';
 
-/** The length of the contract's `listUnreadMemberIds` for each of `seqs`, without reading out the member rows. */
-export async function listUnreadCounts(
-  db: Database,
-  memberId: string,
-  roomId: string,
-  seqs: number[],
-): Promise<{ seq: number; unreadCount: number }[]> {
-  await getJoinedRoom(db, memberId, roomId);
+type UnreadCount = { seq: number; unreadCount: number };
+
+async function countUnreadMembers(tx: Transaction, roomId: string, seqs: number[]): Promise<UnreadCount[]> {
+  // One snapshot, or a sender whose marker moves between the two queries would be counted.
+  await tx.setTransaction({ isolationLevel: 'repeatable read', accessMode: 'read only' });
   const sortedSeqs = seqs.toSorted((left, right) => left - right);
   const isActiveMember = and(
     eq(roomMembers.roomId, roomId),
@@ -26,13 +23,13 @@ export async function listUnreadCounts(
   );
   const [buckets, unreadBySender] = await Promise.all([
     // Members, grouped by how many of `sortedSeqs` they have read.
-    db
+    tx
       .select({ readCount, memberCount: count() })
       .from(roomMembers)
       .innerJoin(members, eq(members.id, roomMembers.memberId))
       .where(isActiveMember)
       .groupBy(({ readCount: column }) => column),
-    db
+    tx
       .select({ seq: messages.seq })
       .from(messages)
       .innerJoin(roomMembers, eq(roomMembers.memberId, messages.senderId))
@@ -51,4 +48,15 @@ export async function listUnreadCounts(
     const senderCount = unreadBySender.filter((message) => message.seq === seq).length;
     return { seq, unreadCount: Math.max(memberCount - senderCount, 0) };
   });
+}
+
+/** The length of the contract's `listUnreadMemberIds` for each of `seqs`, without reading out the member rows. */
+export async function listUnreadCounts(
+  db: Database,
+  memberId: string,
+  roomId: string,
+  seqs: number[],
+): Promise<UnreadCount[]> {
+  await getJoinedRoom(db, memberId, roomId);
+  return runTransaction(db, (tx) => countUnreadMembers(tx, roomId, seqs));
 }
