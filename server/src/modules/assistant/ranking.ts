@@ -10,7 +10,7 @@ const REPETITION_BONUS = 0.15;
 /** The score at this rank estimates what an unrelated passage reaches by chance. */
 const BASELINE_RANK = 15;
 const BASELINE_SHARE = 0.75;
-const MIN_CONFIDENCE = 0.77;
+const MIN_CONFIDENCE = 0.78;
 /** A passage with this share of the question's weight is relevant even when many others have it too. */
 const SUFFICIENT_COVERAGE = 0.9;
 const MIN_SHARE_OF_BEST_SCORE = 0.65;
