@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsWide } from '@/theme';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 
 const MAX_MOUNTED_SCREEN_COUNT = 3;
 
@@ -19,7 +20,11 @@ export function StackLayout(): ReactNode {
   return (
     <Stack
       screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
-      screenLayout={({ route, children }) => <RecentScreen routeKey={route.key}>{children}</RecentScreen>}
+      screenLayout={({ route, children }) => (
+        <RecentScreen routeKey={route.key}>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </RecentScreen>
+      )}
     />
   );
 }
