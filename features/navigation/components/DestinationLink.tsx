@@ -2,13 +2,14 @@ import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/ui';
+import { getTooltipProps } from '@/components/ui/desktop-props';
 import { useTheme } from '@/theme';
 import type { Destination } from '../destination';
 
 export interface DestinationLinkProps {
   destination: Destination;
   isSelected: boolean;
-  /** The accessible name, for a link that shows no text. */
+  /** The accessible name and tooltip, for a link that shows no text. */
   label?: string;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -29,6 +30,7 @@ export function DestinationLink({
     <Link href={`/${destination.name}`} asChild>
       <Touchable
         {...(isSelected && selectionProps)}
+        {...(label ? getTooltipProps(label) : null)}
         aria-label={label}
         style={StyleSheet.flatten([style, isSelected && { backgroundColor: colors.selection }])}
       >

@@ -1,6 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/theme';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 
@@ -18,13 +19,17 @@ function RecentScreen({ routeKey, children }: { routeKey: string; children: Reac
 export function StackLayout(): ReactNode {
   const isWide = useIsWide();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
-      screenLayout={({ route, children }) => (
-        <RecentScreen routeKey={route.key}>
-          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-        </RecentScreen>
-      )}
-    />
+    <View role="main" style={styles.main}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+        screenLayout={({ route, children }) => (
+          <RecentScreen routeKey={route.key}>
+            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+          </RecentScreen>
+        )}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ main: { flex: 1 } });
