@@ -61,7 +61,8 @@ export function TodayCard(): ReactNode {
 const styles = StyleSheet.create({
   // The loaded height, so that the rows below do not move when the data arrives.
   card: { minHeight: 196, gap: spacing.md, justifyContent: 'space-between' },
-  week: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  total: { flex: 1, alignItems: 'flex-start' },
-  chart: { width: 140 },
+  // The chart moves below a total that is too long to share its row.
+  week: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
+  total: { minWidth: '50%', maxWidth: '100%', alignItems: 'flex-start' },
+  chart: { flexBasis: 140, flexGrow: 1 },
 });

@@ -18,7 +18,7 @@ test('a colleague sees clock actions live in the org chart', async ({ admin, ope
 
   await bobPage.getByRole('button', { name: 'Clock in' }).click();
   await expect(bobRow).toContainText('Working');
-  await bobPage.getByRole('link', { name: 'Attendance' }).click();
+  await bobPage.getByRole('button', { name: 'Attendance' }).click();
   await bobPage.getByRole('button', { name: 'Step away' }).click();
   await expect(bobRow).toContainText('Away');
   await bobPage.getByRole('button', { name: 'Clock out' }).click();

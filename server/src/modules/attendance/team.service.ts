@@ -1,5 +1,5 @@
-import { and, between, eq, exists, or, type SQL } from 'drizzle-orm';
-import { sum, sumBy } from 'es-toolkit';
+import { and, between, eq, exists, inArray, or, type SQL } from 'drizzle-orm';
+import { chunk, sum, sumBy } from 'es-toolkit';
 import type { AttendancePolicy, TeamMemberWeek, TeamWeek } from '@/contract/attendance';
 import { calculateWorkedMinutes, isClockOutMissing } from '@/contract/attendance-hours';
 import { listRecordsOnDate, listVacationHalves, type Timesheet } from '@/contract/attendance-status';
@@ -15,6 +15,9 @@ import { attendanceRecords } from './attendance.tables';
 import { getLiveStatuses } from './live-status.service';
 import { getPolicy } from './policy.service';
 import { loadTimesheets } from './timesheets.service';
+
+/** Bounds how long a large team's report blocks the event loop at a time. */
+const REPORT_BATCH_SIZE = 500;
 
 export type TeamReportRow = Omit<TeamMemberWeek, 'status'> & {
   timeZone: string;
@@ -72,13 +75,18 @@ export async function buildTeamReport(
   const range = getWeekRange(requestedDate ?? getLocalDate(now, timeZone));
   const dates = listDates(range.startDate, range.endDate);
   const policy = await getPolicy(db, actor.workspaceId);
-  const timesheets = await loadTimesheets(db, and(isInTeamOf(actor), isReportedIn(db, range)), range);
-  return {
-    range,
-    dates,
-    policy,
-    rows: timesheets.map((timesheet) => buildReportRow(timesheet, dates, policy, now)),
-  };
+  const teamMembers = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(isInTeamOf(actor), isReportedIn(db, range)));
+  const memberIds = teamMembers.map(({ id }) => id);
+
+  const rows: TeamReportRow[] = [];
+  for (const batchIds of chunk(memberIds, REPORT_BATCH_SIZE)) {
+    const timesheets = await loadTimesheets(db, inArray(members.id, batchIds), range);
+    rows.push(...timesheets.map((timesheet) => buildReportRow(timesheet, dates, policy, now)));
+  }
+  return { range, dates, policy, rows };
 }
 
 export async function getTeamWeek(
