@@ -1,8 +1,8 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Panes, Screen } from '@/components/layout';
 import { EmptyState } from '@/components/ui';
+import { StackLayout } from '@/features/navigation';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { useIsWide } from '@/theme';
 import { AdminMenu } from '../components/AdminMenu';
@@ -25,7 +25,7 @@ export function AdminLayout(): ReactNode {
   }
   return (
     <Panes list={isWide && <AdminMenu />}>
-      <Stack screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }} />
+      <StackLayout />
     </Panes>
   );
 }

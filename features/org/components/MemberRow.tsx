@@ -28,11 +28,13 @@ export function MemberRow({
   const { t } = useTranslation();
   const member = useMember(memberId);
   if (!member) return null;
+  // A title such as "Head of Sales" makes the label redundant.
+  const hasHeadLabel = isHead && !member.title.includes(t('org.head'));
   return (
     <ListRow
       leading={<MemberAvatar memberId={memberId} size={40} hasPresence />}
       title={member.name}
-      subtitle={compact([isHead && t('org.head'), member.title]).join(' · ')}
+      subtitle={compact([hasHeadLabel && t('org.head'), member.title]).join(' · ')}
       trailing={
         member.status === 'invited' ? (
           <StatusChip label={t('org.invited')} />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { Header, Screen } from '@/components/layout';
 import { PanelList } from '@/components/layout/PanelList';
 import { useMemberSearch } from '@/components/members';
@@ -25,10 +25,14 @@ function MemberMatches({ query, ...selection }: MemberSelection & { query: strin
   );
 }
 
-export function OrgChartPane(selection: MemberSelection): ReactNode {
+interface OrgChartPaneProps extends MemberSelection {
+  /** The department that the address names. */
+  departmentId: string | undefined;
+}
+
+export function OrgChartPane({ departmentId, ...selection }: OrgChartPaneProps): ReactNode {
   const { t } = useTranslation();
   const chartQuery = useOrgChart();
-  const { department: departmentId } = useLocalSearchParams<{ department?: string }>();
   const [query, setQuery] = useState('');
   const [previousDepartmentId, setPreviousDepartmentId] = useState(departmentId);
   if (departmentId !== previousDepartmentId) {

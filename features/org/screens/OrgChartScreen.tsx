@@ -1,27 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Panes } from '@/components/layout';
 import { useCurrentMember } from '@/lib/hooks/query/members';
 import { useIsWide } from '@/theme';
 import { OrgChartPane } from '../components/OrgChartPane';
 import { ProfilePane } from '../components/ProfilePane';
 
+/** The ids of the profile that PC shows and of the department to scroll to. */
+export type OrgParams = { member?: string; department?: string };
+
+/** The chart on a phone. On PC the layout shows the chart, and this screen the selected profile. */
 export function OrgChartScreen(): ReactNode {
   const isWide = useIsWide();
   const currentMember = useCurrentMember();
-  const { member: memberId = currentMember.id } = useLocalSearchParams<{ member?: string }>();
+  const { member = currentMember.id, department } = useLocalSearchParams<OrgParams>();
 
-  if (!isWide) return <OrgChartPane onSelectMember={(id) => router.push(`/members/${id}`)} />;
-  return (
-    <Panes
-      list={
-        <OrgChartPane
-          selectedMemberId={memberId}
-          onSelectMember={(id) => router.navigate(`/org?member=${id}`)}
-        />
-      }
-    >
-      <ProfilePane key={memberId} memberId={memberId} />
-    </Panes>
-  );
+  if (isWide) return <ProfilePane key={member} memberId={member} />;
+  return <OrgChartPane departmentId={department} onSelectMember={(id) => router.push(`/members/${id}`)} />;
 }

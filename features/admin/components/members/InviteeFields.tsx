@@ -28,7 +28,7 @@ export function InviteeFields({
   const error = useFieldErrorText(fieldState.error);
 
   function handleEmailChange(text: string): void {
-    // A text input has no paste event on a phone, but only a paste adds several characters with an "@".
+    // A text input has no paste event on a phone, so a change of several characters counts as one.
     const invitees = text.length - value.length > 1 ? parseInvitees(text) : [];
     if (invitees.length > 1) onPaste(invitees);
     else onChange(text);
@@ -64,7 +64,7 @@ export function InviteeFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   email: { flexGrow: 3, flexBasis: 200 },
   name: { flexGrow: 2, flexBasis: 130 },

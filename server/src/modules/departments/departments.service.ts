@@ -41,10 +41,11 @@ async function getAuditedFields(
   tree: DepartmentTree,
   { workspaceId, name, parentId, headId }: Department,
 ): Promise<AuditedFields> {
+  const head = headId === null ? null : await getMember(tx, workspaceId, headId);
   return {
     name,
     parentDepartment: parentId && formatDepartmentPath(tree, parentId),
-    head: headId && (await getMember(tx, workspaceId, headId)).email,
+    head: head && `${head.name} (${head.email})`,
   };
 }
 
