@@ -6,6 +6,7 @@ import { PermissionsAndroid } from 'react-native';
 import { systemLinkEndpoints } from '@/contract/system-links';
 import { ProfileActions } from '@/features/org/components/ProfileActions';
 import { SystemsScreen } from '@/features/systems';
+import { closePermissionPrompt } from '@/lib/permissions';
 import { createMember, renderScreen, stubEndpoint } from '../support';
 
 jest.mock('expo-contacts', () => ({
@@ -37,7 +38,10 @@ function setContactsPermissionResult(granted) {
     .mockResolvedValue({ granted } as Contacts.ContactsPermissionResponse);
 }
 
-beforeEach(() => jest.mocked(Contacts.presentFormAsync).mockClear());
+beforeEach(() => {
+  jest.mocked(Contacts.presentFormAsync).mockClear();
+  closePermissionPrompt();
+});
 
 test("Save contact opens the system's form with the member's details", async () => {
   setContactsPermissionResult(true);
