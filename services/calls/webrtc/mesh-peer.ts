@@ -28,7 +28,8 @@ export class MeshPeer {
 
   handleSignal(signal: PeerSignal): void {
     if (signal.type === 'offer' && !this.options.isOfferer && signal.attempt > this.getAttempt()) {
-      this.monitor.startAttempt();
+      // A running timeout is not restarted, or the peer's retries would postpone it forever.
+      if (this.monitor.status === 'connected') this.monitor.startAttempt();
       this.replaceConnection(signal.attempt);
     }
     if (signal.type === 'ready' || signal.attempt === this.getAttempt())
