@@ -9,6 +9,9 @@ import {
 } from '@/services/socket';
 import { type CallStore, mergeCall } from './call-store';
 
+/** Covers a server node that stopped between ending a call and publishing that. */
+const REFRESH_INTERVAL_MS = 60_000;
+
 async function refreshCalls(socket: SocketClient, store: CallStore): Promise<void> {
   const callsBeforeRequest = Object.values(store.getState().callsByRoomId);
   const { calls } = await socket.emitEvent(callEvents.listCalls, {});
@@ -26,7 +29,12 @@ export function trackCalls(socket: SocketClient, store: CallStore): Unsubscribe 
   // A failed request is repeated after the reconnect that follows it.
   const requestRefresh = (): void => void refreshCalls(socket, store).catch(noop);
   requestRefresh();
+  const timer = setInterval(() => {
+    if (Object.values(store.getState().callsByRoomId).some(({ state }) => state !== 'ended'))
+      requestRefresh();
+  }, REFRESH_INTERVAL_MS);
   return combineSubscriptions(
+    () => clearInterval(timer),
     socket.subscribeToEvent(callStateEvent, (call) => mergeCall(store, call)),
     socket.subscribeToEvent(changedEvent, ({ topic }) => {
       if (topic === CALLS_TOPIC) requestRefresh();

@@ -7,7 +7,7 @@ import notifee, {
   type NotificationAndroid,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { compact, escape, noop } from 'es-toolkit';
+import { compact, escape } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { DEFAULT_ACTION_ID, dispatchNotificationPress, type LocalNotification } from './local-notification';
 
@@ -15,6 +15,7 @@ import { DEFAULT_ACTION_ID, dispatchNotificationPress, type LocalNotification } 
 
 /** The id of the notification that the Android foreground service shows. */
 let serviceNotificationId: string | undefined;
+let finishServiceTask: (() => void) | undefined;
 
 async function handleEvent({ type, detail: { notification, pressAction } }: Event): Promise<void> {
   if ((type !== EventType.PRESS && type !== EventType.ACTION_PRESS) || !notification?.id) return;
@@ -29,8 +30,8 @@ async function handleEvent({ type, detail: { notification, pressAction } }: Even
 export function registerNotificationHandlers(): void {
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
-  // The service, and with it JavaScript's timers, runs until `cancelNotification` stops it.
-  notifee.registerForegroundService(() => new Promise(noop));
+  // While this task is pending, Android keeps JavaScript's timers running in the background.
+  notifee.registerForegroundService(() => new Promise((resolve) => (finishServiceTask = resolve)));
 }
 
 /** notifee renders titles and bodies as HTML on Android. */
@@ -105,6 +106,7 @@ export async function showNotification(notification: LocalNotification): Promise
 export async function cancelNotification(id: string): Promise<void> {
   if (id === serviceNotificationId) {
     serviceNotificationId = undefined;
+    finishServiceTask?.();
     await notifee.stopForegroundService();
   }
   await notifee.cancelNotification(id);

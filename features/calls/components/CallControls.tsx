@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
   },
 });

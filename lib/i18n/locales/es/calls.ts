@@ -1,8 +1,8 @@
 export const calls = {
   voice: 'Llamada de voz',
-  video: 'Videollamada',
+  video: 'Videorreunión',
   voiceIncoming: 'Llamada de voz entrante',
-  videoIncoming: 'Videollamada entrante',
+  videoIncoming: 'Videorreunión entrante',
   voiceInProgress: 'Llamada en curso',
   videoInProgress: 'Reunión en curso',
   participantCount_one: '{{count}} participante',
