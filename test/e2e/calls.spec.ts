@@ -8,6 +8,7 @@ import {
   pressButton,
   shareScreen,
 } from './support/calls';
+import { setVisibility } from './support/visibility';
 
 const DEVICE = { width: PHONE_WIDTH, permissions: MEDIA_PERMISSIONS };
 
@@ -60,4 +61,26 @@ test('a call continues in the call bar while the member uses another screen', as
   await expect(caller.getByRole('button', { name: 'Return to the call' })).toBeVisible();
   await expect(caller.getByRole('textbox')).toBeEditable();
   await Promise.all([caller, callee].map((page) => expectDecodingStreams(page, { audio: 1, video: 0 })));
+});
+
+test("a hidden tab shows the call's notification, whose End leaves the call", async ({ admin, openPage }) => {
+  const { roomPath } = await createCallRoom(admin, 'channel', []);
+  const permissions = [...MEDIA_PERMISSIONS, 'notifications'];
+  const page = await openPage(admin, roomPath, { ...DEVICE, permissions, serviceWorkers: 'allow' });
+  await joinCall(page, 'Voice call');
+  await page.evaluate('navigator.serviceWorker.ready');
+  const [worker] = page.context().serviceWorkers();
+  const listActionTitles = () =>
+    worker.evaluate(`registration.getNotifications().then((notifications) =>
+      notifications.flatMap(({ actions }) => actions.map(({ title }) => title)))`);
+
+  await setVisibility(page, 'hidden');
+  await expect.poll(listActionTitles).toEqual(['Return', 'End']);
+  await worker.evaluate(`registration.getNotifications().then(([notification]) => {
+    const event = new NotificationEvent('notificationclick', { notification, action: 'end' });
+    dispatchEvent(Object.assign(event, { waitUntil() {} }));
+  })`);
+
+  await expect(page.getByText(/call ended/i)).toBeVisible();
+  await expect.poll(listActionTitles).toEqual([]);
 });
