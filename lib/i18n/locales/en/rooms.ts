@@ -31,14 +31,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} started a voice call',
     call_joined: '{{actor}} joined the call',
-    call_declined: 'Voice call declined',
+    call_declined: '{{actor}} declined the call',
     call_missed: 'Missed voice call',
     call_ended: 'Voice call ended · {{duration}}',
   },
   video: {
     call_started: '{{actor}} started a video meeting',
     call_joined: '{{actor}} joined the meeting',
-    call_declined: 'Video meeting declined',
+    call_declined: '{{actor}} declined the meeting',
     call_missed: 'Missed video meeting',
     call_ended: 'Video meeting ended · {{duration}}',
   },

@@ -33,14 +33,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} inició una llamada de voz',
     call_joined: '{{actor}} se unió a la llamada',
-    call_declined: 'Llamada de voz rechazada',
+    call_declined: '{{actor}} rechazó la llamada',
     call_missed: 'Llamada de voz perdida',
     call_ended: 'Llamada de voz finalizada · {{duration}}',
   },
   video: {
     call_started: '{{actor}} inició una videorreunión',
     call_joined: '{{actor}} se unió a la reunión',
-    call_declined: 'Videorreunión rechazada',
+    call_declined: '{{actor}} rechazó la reunión',
     call_missed: 'Videorreunión perdida',
     call_ended: 'Videorreunión finalizada · {{duration}}',
   },

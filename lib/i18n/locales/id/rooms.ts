@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} memulai panggilan suara',
     call_joined: '{{actor}} bergabung ke panggilan',
-    call_declined: 'Panggilan suara ditolak',
+    call_declined: '{{actor}} menolak panggilan',
     call_missed: 'Panggilan suara tak terjawab',
     call_ended: 'Panggilan suara berakhir · {{duration}}',
   },
   video: {
     call_started: '{{actor}} memulai rapat video',
     call_joined: '{{actor}} bergabung ke rapat',
-    call_declined: 'Rapat video ditolak',
+    call_declined: '{{actor}} menolak rapat',
     call_missed: 'Rapat video terlewat',
     call_ended: 'Rapat video berakhir · {{duration}}',
   },

@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}}が音声通話を開始しました',
     call_joined: '{{actor}}が通話に参加しました',
-    call_declined: '音声通話は拒否されました',
+    call_declined: '{{actor}}が通話を辞退しました',
     call_missed: '不在着信（音声通話）',
     call_ended: '音声通話が終了しました · {{duration}}',
   },
   video: {
     call_started: '{{actor}}がビデオ会議を開始しました',
     call_joined: '{{actor}}が会議に参加しました',
-    call_declined: 'ビデオ会議は辞退されました',
+    call_declined: '{{actor}}が会議を辞退しました',
     call_missed: '不在着信（ビデオ会議）',
     call_ended: 'ビデオ会議が終了しました · {{duration}}',
   },

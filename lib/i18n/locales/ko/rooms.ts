@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}}님이 음성 통화를 시작했습니다',
     call_joined: '{{actor}}님이 통화에 참여했습니다',
-    call_declined: '음성 통화가 거절되었습니다',
+    call_declined: '{{actor}}님이 통화를 거절했습니다',
     call_missed: '부재중 음성 통화',
     call_ended: '음성 통화 종료 · {{duration}}',
   },
   video: {
     call_started: '{{actor}}님이 화상 회의를 시작했습니다',
     call_joined: '{{actor}}님이 회의에 참여했습니다',
-    call_declined: '화상 회의가 거절되었습니다',
+    call_declined: '{{actor}}님이 회의를 거절했습니다',
     call_missed: '부재중 화상 회의',
     call_ended: '화상 회의 종료 · {{duration}}',
   },

@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} เริ่มการโทรด้วยเสียง',
     call_joined: '{{actor}} เข้าร่วมการโทร',
-    call_declined: 'สายถูกปฏิเสธ',
+    call_declined: '{{actor}} ปฏิเสธสาย',
     call_missed: 'สายที่ไม่ได้รับ',
     call_ended: 'การโทรสิ้นสุดแล้ว · {{duration}}',
   },
   video: {
     call_started: '{{actor}} เริ่มการประชุมวิดีโอ',
     call_joined: '{{actor}} เข้าร่วมการประชุม',
-    call_declined: 'การประชุมวิดีโอถูกปฏิเสธ',
+    call_declined: '{{actor}} ปฏิเสธการประชุม',
     call_missed: 'การประชุมวิดีโอที่ไม่ได้รับ',
     call_ended: 'การประชุมวิดีโอสิ้นสุดแล้ว · {{duration}}',
   },

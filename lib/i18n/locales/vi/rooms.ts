@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} đã bắt đầu cuộc gọi thoại',
     call_joined: '{{actor}} đã tham gia cuộc gọi',
-    call_declined: 'Cuộc gọi thoại bị từ chối',
+    call_declined: '{{actor}} đã từ chối cuộc gọi',
     call_missed: 'Cuộc gọi thoại nhỡ',
     call_ended: 'Cuộc gọi thoại đã kết thúc · {{duration}}',
   },
   video: {
     call_started: '{{actor}} đã bắt đầu cuộc họp video',
     call_joined: '{{actor}} đã tham gia cuộc họp',
-    call_declined: 'Cuộc họp video bị từ chối',
+    call_declined: '{{actor}} đã từ chối cuộc họp',
     call_missed: 'Cuộc họp video bị lỡ',
     call_ended: 'Cuộc họp video đã kết thúc · {{duration}}',
   },

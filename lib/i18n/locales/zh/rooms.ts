@@ -29,14 +29,14 @@ export const rooms = {
   voice: {
     call_started: '{{actor}} 发起了语音通话',
     call_joined: '{{actor}} 加入了通话',
-    call_declined: '语音通话已拒绝',
+    call_declined: '{{actor}} 拒绝了通话',
     call_missed: '未接语音通话',
     call_ended: '语音通话已结束 · {{duration}}',
   },
   video: {
     call_started: '{{actor}} 发起了视频会议',
     call_joined: '{{actor}} 加入了会议',
-    call_declined: '视频会议已拒绝',
+    call_declined: '{{actor}} 拒绝了会议',
     call_missed: '未接视频会议',
     call_ended: '视频会议已结束 · {{duration}}',
   },
