@@ -22,7 +22,6 @@ async function forwardNotificationPress({ notification, action }: NotificationEv
 }
 
 self.addEventListener('notificationclick', (event) => {
-  const { ongoing } = event.notification.data as LocalNotification;
-  if (!ongoing) event.notification.close();
+  event.notification.close();
   event.waitUntil(forwardNotificationPress(event));
 });
