@@ -2,6 +2,7 @@ import type { Page, Route } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { type ChatMember, createChatGroup } from '../../support/chat';
 import { expect, test } from '../support';
+import { setVisibility } from '../support/visibility';
 import { getMessageRow, getTimeline, PHONE } from './room-page';
 
 const MAX_ROUNDING_ERROR_PX = 3;
@@ -90,18 +91,13 @@ test('a hidden tab reads nothing until it is shown', async ({ server, openPage }
   const getReadSeq = async () => (await bob.syncRooms()).memberships[0]!.lastReadSeq;
   const seen = await alice.sendMessage(room.id, 'Seen');
   const page = await openPage(bob, `/chats/${room.id}`);
-  const setVisibility = (visibilityState: string) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
   await expect.poll(getReadSeq).toBe(seen.seq);
 
-  await setVisibility('hidden');
+  await setVisibility(page, 'hidden');
   const missed = await alice.sendMessage(room.id, 'Missed');
   await getMessageRow(page, 'Missed').hover();
   expect(await getReadSeq()).toBe(seen.seq);
 
-  await setVisibility('visible');
+  await setVisibility(page, 'visible');
   await expect.poll(getReadSeq).toBe(missed.seq);
 });

@@ -16,7 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-// jest-expo's versions of these two return `undefined` from every call.
+// jest-expo's versions of these return `undefined` from every call.
 jest.mock('expo-secure-store', () => {
   const storage = jest.requireActual('../../fakes/memory-device-storage').createMemoryDeviceStorage();
   return {
@@ -25,6 +25,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: storage.removeItem,
   };
 });
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
