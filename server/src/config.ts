@@ -7,7 +7,10 @@ import { StartupError } from './startup-error';
 
 const listSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
 
-const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressRangeSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected comma-separated IP addresses or CIDR ranges',
+);
 
 const trustProxySchema = z.union(
   [
@@ -35,6 +38,7 @@ const settingsSchema = z.object({
   TRUST_PROXY: trustProxySchema.default(0),
   DEFAULT_PLAN: planSchema.default('standard'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  OUTBOUND_ALLOW: listSchema.pipe(z.array(addressRangeSchema)).default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TURN_URLS: listSchema
     .pipe(
