@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Message } from '@/contract/messages';
 import { useCurrentMember } from '@/lib/hooks/query/members';
-import { useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import { MessageContent } from './MessageContent';
 import { MessageFooter } from './MessageFooter';
 import { MessageGestures } from './MessageGestures';
@@ -35,7 +35,11 @@ export const MessageRow = memo(function MessageRow({
       style={[
         rowStyles.row,
         startsGroup && rowStyles.groupStart,
-        isHighlighted && { backgroundColor: colors.selection },
+        isHighlighted && {
+          backgroundColor: colors.selection,
+          paddingVertical: spacing.md,
+          marginTop: spacing.xs,
+        },
       ]}
     >
       {!isOwn && <View style={rowStyles.avatar}>{startsGroup && <SenderAvatar message={message} />}</View>}

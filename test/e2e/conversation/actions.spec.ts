@@ -1,6 +1,6 @@
 import { createChatGroup } from '../../support/chat';
 import { expect, test } from '../support';
-import { chooseMessageAction, getComposer, getMessageRow } from './room-page';
+import { chooseMessageAction, getComposer, getMessageRow, PHONE } from './room-page';
 
 test('each message action changes the message', async ({ server, openPage }) => {
   const { alice, carol, room } = await createChatGroup(server);
@@ -40,4 +40,23 @@ test('each message action changes the message', async ({ server, openPage }) => 
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expect(page.getByRole('article')).toContainText('Message deleted');
   });
+});
+
+test('releasing a long press chooses nothing from the menu that it opened', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  await alice.sendMessage(room.id, 'Price list');
+  const page = await openPage(alice, `/chats/${room.id}`, PHONE);
+  const session = await page.context().newCDPSession(page);
+  const text = page.getByText('Price list');
+  const reactionButton = page.getByRole('button', { name: '👍' });
+  await text.hover();
+  const { x, y } = (await text.boundingBox())!;
+
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  await expect(reactionButton).toBeInViewport();
+  await expect(page.getByRole('menuitem', { name: 'Delete' })).toBeInViewport();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await reactionButton.tap();
+
+  await expect(getMessageRow(page, 'Price list')).toContainText('👍 1');
 });
