@@ -30,6 +30,7 @@ export function useFileExport(file: FileSummary): FileExport {
       if (!hasErrorCode(error, 'cancelled')) showToast(translateError(error), { tone: 'danger' });
       return false;
     } finally {
+      controllerRef.current = null;
       setProgress(null);
     }
   }
