@@ -1,3 +1,4 @@
+import { findFocusedRoute, useNavigationState } from '@react-navigation/native';
 import { type Href, Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
@@ -5,11 +6,18 @@ import { CallsProvider } from '@/features/calls';
 import { useSession } from '@/lib/hooks/useSession';
 import { DrawerNavigator } from '../components/DrawerNavigator';
 
-function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }): ReactNode {
+function useRequestedPath(): string {
+  // While a layout's bundle loads, the router reports `/`. The route that a link created keeps its path.
+  const linkedPath = useNavigationState((state) => findFocusedRoute(state)?.path);
   // The global href starts with the web app's base path, so only its query is used.
   const [, query] = useUnstableGlobalHref().split('?');
   const pathname = usePathname();
-  const next = query ? `${pathname}?${query}` : pathname;
+  if (pathname === '/' && linkedPath) return linkedPath;
+  return query ? `${pathname}?${query}` : pathname;
+}
+
+function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }): ReactNode {
+  const next = useRequestedPath();
   // The current address changes as the redirect proceeds.
   const [href] = useState<Href>({
     pathname: '/sign-in',
