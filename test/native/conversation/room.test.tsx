@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, TextInput } from 'react-native';
 import { memberEndpoints } from '@/contract/members';
 import { type Message, sendMessageEvent, toggleReactionEvent } from '@/contract/messages';
 import { typingEvent } from '@/contract/presence';
@@ -11,7 +11,8 @@ import { createFakeSocket } from '../../fakes/fake-socket';
 import { renderScreen, stubEndpoint } from '../support';
 import { ALICE, BOB, createMessage, createSyncResponse, ROOM_ID } from './room-fixtures';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// React Native's Jest mock of TextInput lacks this method.
+Object.assign(TextInput.prototype, { setSelection: jest.fn() });
 
 // Jest computes no layout, so a virtualised list would render no rows.
 jest.mock('@legendapp/list/react-native', () => ({
