@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertSchema } from './alerts';
 import { emojiSchema } from './emoji';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
@@ -48,6 +49,8 @@ export const messageSchema = z.object({
   file: fileSummarySchema.nullable(),
   emoticonRef: z.string().nullable(),
   systemEvent: systemEventSchema.nullable(),
+  /** On a calendar's or drive's message. `body` repeats it in the workspace's language and time zone. */
+  alert: alertSchema.nullable(),
   isForwarded: z.boolean(),
   /** In order of first use. */
   reactions: z.array(reactionSchema),

@@ -1,3 +1,4 @@
+export { MessageLinkRow } from './components/MessageLinkRow';
 export { RoomDetailsPane } from './details/RoomDetailsPane';
 export { ChatPanes } from './list/ChatPanes';
 export { ActivityScreen } from './screens/ActivityScreen';

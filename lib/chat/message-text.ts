@@ -1,8 +1,9 @@
+import { formatAlertBody, formatAlertPreview } from '@/contract/alert-text';
 import { EVERYONE, formatMentions } from '@/contract/mentions';
 import type { Message } from '@/contract/messages';
 import type { MembersById } from '@/lib/hooks/query/members';
 import { getDisplayName } from '@/lib/hooks/query/members/display-name';
-import { formatDuration, i18n } from '@/lib/i18n';
+import { formatDuration, getLanguage, i18n } from '@/lib/i18n';
 import { formatMemberNames } from './member-names';
 
 /** A code block, inline code or bold text. Group 2 is the content. */
@@ -61,6 +62,11 @@ export function formatMessageBody(body: string, membersById: MembersById): strin
   );
 }
 
+/** The whole text of a message as its reader sees it, for copying. */
+export function formatMessageText({ alert, body }: Message, membersById: MembersById): string {
+  return alert ? formatAlertBody(alert, { language: getLanguage() }) : formatMessageBody(body, membersById);
+}
+
 /** `body` as one line, without markup. */
 export function formatBodyPreview(body: string, membersById: MembersById): string {
   return formatMessageBody(body.replace(MARKUP_PATTERN, '$2'), membersById).replace(/\s+/g, ' ').trim();
@@ -70,6 +76,7 @@ export function formatBodyPreview(body: string, membersById: MembersById): strin
 export function formatMessagePreview(message: Message, membersById: MembersById): string {
   if (message.deletedAt) return i18n.t('rooms.preview.deleted');
   if (message.kind === 'system') return formatSystemMessage(message, membersById);
+  if (message.alert) return formatAlertPreview(message.alert, { language: getLanguage() });
   const text = formatBodyPreview(message.body, membersById);
   if (message.kind === 'emoticon') return text || i18n.t('rooms.preview.emoticon');
   if (message.kind === 'file') return text || (message.file?.name ?? i18n.t('rooms.preview.file'));

@@ -243,6 +243,7 @@ CREATE TABLE "messages" (
 	"file" jsonb,
 	"emoticon_ref" text,
 	"system_event" jsonb,
+	"alert" jsonb,
 	"is_forwarded" boolean DEFAULT false NOT NULL,
 	"reactions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"reply_count" integer DEFAULT 0 NOT NULL,
@@ -486,6 +487,7 @@ CREATE INDEX "messages_top_level_index" ON "messages" USING btree ("room_id","se
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("parent_id","seq") WHERE "messages"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","pinned_at") WHERE "messages"."pinned_at" is not null;--> statement-breakpoint
 CREATE INDEX "messages_room_file_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."file_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_integration_index" ON "messages" USING btree ("room_id","ordinal") WHERE "messages"."kind" = 'integration';--> statement-breakpoint
 CREATE INDEX "thread_reads_membership_index" ON "thread_reads" USING btree ("member_id","room_id","membership_rev");--> statement-breakpoint
 CREATE INDEX "post_comments_post_index" ON "post_comments" USING btree ("post_id","ordinal");--> statement-breakpoint
 CREATE INDEX "posts_feed_index" ON "posts" USING btree ("workspace_id","pinned","ordinal");--> statement-breakpoint

@@ -61,6 +61,7 @@ export function buildMessage(seq: number, overrides: Partial<Message> = {}): Mes
     file: null,
     emoticonRef: null,
     systemEvent: null,
+    alert: null,
     isForwarded: false,
     reactions: [],
     replyCount: 0,

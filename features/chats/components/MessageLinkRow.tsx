@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getAlertAppearance } from '@/components/chat/alert-appearance';
 import { MemberAvatar } from '@/components/members';
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import type { Message } from '@/contract/messages';
@@ -39,7 +40,7 @@ export function MessageLinkRow({
       {message.senderId ? (
         <MemberAvatar memberId={message.senderId} size={AVATAR_SIZE} />
       ) : (
-        <IconTile icon="extension-puzzle" size={AVATAR_SIZE} />
+        <IconTile {...getAlertAppearance(message.alert)} size={AVATAR_SIZE} />
       )}
       <View style={styles.texts}>
         <View style={styles.heading}>

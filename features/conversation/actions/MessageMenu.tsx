@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, confirmAction, showToast, type ActionMenuProps, type Anchor } from '@/components/ui';
 import { canDeleteMessage, canEditMessage, type Message } from '@/contract/messages';
-import { formatMessageBody, getMessagePath } from '@/lib/chat';
+import { formatMessageText, getMessagePath } from '@/lib/chat';
 import { useDeleteMessage, usePinMessage } from '@/lib/hooks/chat';
 import { useCurrentMember, useMembersById } from '@/lib/hooks/query/members';
 import { useConversationActions } from '../conversation-context';
@@ -63,7 +63,7 @@ export function MessageMenu({ message, anchor, onReact, onClose }: MessageMenuPr
     hasText && {
       label: t('conversation.copyText'),
       icon: 'copy-outline',
-      onPress: () => copyText(formatMessageBody(message.body, membersById)),
+      onPress: () => copyText(formatMessageText(message, membersById)),
     },
     {
       label: t('conversation.copyLink'),

@@ -8,6 +8,7 @@ import { Emoticon } from '@/features/emoticons';
 import { PendingFileCard } from '@/features/files';
 import type { OutboxEntry } from '@/services/outbox';
 import { MessageText } from '../text/MessageText';
+import { AlertBubble } from './AlertBubble';
 import { Bubble } from './Bubble';
 
 function TextBubble({ body, isOwn }: { body: string | undefined; isOwn: boolean }): ReactNode {
@@ -28,6 +29,7 @@ export function MessageContent({ message, isOwn }: { message: Message; isOwn: bo
       </Bubble>
     );
   }
+  if (message.alert) return <AlertBubble alert={message.alert} />;
   return (
     <>
       {/* A long press opens the message menu. The handler keeps its release from also opening the file. */}

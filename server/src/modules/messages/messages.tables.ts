@@ -44,6 +44,7 @@ export const messages = pgTable(
     file: jsonb().$type<Message['file']>(),
     emoticonRef: text(),
     systemEvent: jsonb().$type<Message['systemEvent']>(),
+    alert: jsonb().$type<Message['alert']>(),
     isForwarded: boolean().notNull().default(false),
     reactions: jsonb().$type<Message['reactions']>().notNull().default([]),
     replyCount: integer().notNull().default(0),
@@ -69,6 +70,9 @@ export const messages = pgTable(
     index('messages_room_file_index')
       .on(table.roomId, table.seq)
       .where(sql`${table.fileId} is not null`),
+    index('messages_integration_index')
+      .on(table.roomId, table.ordinal)
+      .where(sql`${table.kind} = 'integration'`),
     check(
       'messages_deleted_is_empty',
       sql`${table.deletedAt} is null or (${table.body} = '' and num_nonnulls(${table.fileId}, ${table.file}, ${table.emoticonRef}) = 0)`,

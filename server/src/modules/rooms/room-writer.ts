@@ -63,6 +63,7 @@ export class RoomWriter {
       file: null,
       emoticonRef: null,
       systemEvent: null,
+      alert: null,
       isForwarded: false,
       reactions: [],
       replyCount: 0,

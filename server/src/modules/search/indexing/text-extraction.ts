@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
 import { getFileExtension } from '@/contract/files';
+import { runChildProcess } from '../../../child-process';
 import { TEXT_EXTRACTOR_PATH } from '../../../paths';
 import type { FileRow } from '../../files/files.tables';
 
 const MAX_EXTRACTED_FILE_BYTES = 30 * 1024 ** 2;
-const MAX_OUTPUT_BYTES = 4 * 1024 ** 2;
-const MAX_HEAP_MEGABYTES = 512;
 const TIMEOUT_MS = 30_000;
 
 export type TextFormat = 'pdf' | 'docx' | 'text';
@@ -31,15 +29,5 @@ export function getTextFormat({ name, mime, sizeBytes }: FileRow): TextFormat | 
 
 /** Parses in a child process, so that no document can block or crash the server. `null` means that it failed. */
 export function extractText(format: TextFormat, content: Buffer): Promise<string | null> {
-  const args = [
-    ...process.execArgv,
-    `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
-    TEXT_EXTRACTOR_PATH,
-    format,
-  ];
-  const options = { timeout: TIMEOUT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES } as const;
-  return new Promise((resolve) => {
-    const child = execFile(process.execPath, args, options, (error, text) => resolve(error ? null : text));
-    child.stdin?.on('error', () => resolve(null)).end(content);
-  });
+  return runChildProcess([TEXT_EXTRACTOR_PATH, format], content, TIMEOUT_MS);
 }
