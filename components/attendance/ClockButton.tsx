@@ -6,10 +6,10 @@ import { useClockAction } from '@/lib/hooks/query/attendance';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 const ICON_BY_ACTION: Record<ClockAction, IconName> = {
-  in: 'play-outline',
-  out: 'stop-outline',
-  away: 'pause-outline',
-  back: 'play-outline',
+  in: 'play-circle-outline',
+  out: 'stop-circle-outline',
+  away: 'pause-circle-outline',
+  back: 'play-circle-outline',
 };
 
 export interface ClockButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
