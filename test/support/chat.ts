@@ -34,6 +34,15 @@ export async function connectChatMember(account: TestAccount) {
         .messages;
     },
 
+    async editMessage(id: string, body: string) {
+      return (await account.callEndpoint(messageEndpoints.editMessage, { params: { id }, body: { body } }))
+        .message;
+    },
+
+    async deleteMessage(id: string) {
+      return (await account.callEndpoint(messageEndpoints.deleteMessage, { params: { id } })).message;
+    },
+
     removeRoomMember: (roomId: string, memberId: string) =>
       account.callEndpoint(roomEndpoints.removeRoomMember, { params: { id: roomId, memberId } }),
 

@@ -1,6 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
 import { assistantEndpoints } from '@/contract/assistant';
-import { messageEndpoints } from '@/contract/messages';
 import { type PostContent, postEndpoints } from '@/contract/posts';
 import { searchEndpoints, type SearchRequest } from '@/contract/search';
 import type { TestAccount } from './accounts';
@@ -16,14 +15,6 @@ export function askQuestion(account: TestAccount, question: string) {
 export async function createPost(account: TestAccount, content: Partial<PostContent> = {}) {
   const body = { title: 'Office update', body: '', ...content };
   return (await account.callEndpoint(postEndpoints.createPost, { body })).post;
-}
-
-export function editMessage(account: TestAccount, id: string, body: string) {
-  return account.callEndpoint(messageEndpoints.editMessage, { params: { id }, body: { body } });
-}
-
-export function deleteMessage(account: TestAccount, id: string) {
-  return account.callEndpoint(messageEndpoints.deleteMessage, { params: { id } });
 }
 
 /** A one-page PDF. It has no cross-reference table, which readers rebuild. */

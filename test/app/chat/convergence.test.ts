@@ -48,14 +48,6 @@ async function removeFile({ alice, last }: Scenario) {
     .toMatchObject({ message: { file: null } });
 }
 
-function editMessage(member: ChatMember, { id }: { id: string }, body: string) {
-  return member.callEndpoint(messageEndpoints.editMessage, { params: { id }, body: { body } });
-}
-
-function deleteMessage(member: ChatMember, { id }: { id: string }) {
-  return member.callEndpoint(messageEndpoints.deleteMessage, { params: { id } });
-}
-
 function setReaction(member: ChatMember, { id }: { id: string }, on: boolean) {
   return member.emitEvent(toggleReactionEvent, { messageId: id, emoji: '👍', on });
 }
@@ -88,11 +80,12 @@ const CHANGES: Record<string, (scenario: Scenario) => Promise<unknown>> = {
   'a starter emoticon': ({ alice, room }) => alice.sendMessage(room.id, '', { emoticonRef: 'starter:hello' }),
   'a linked emoticon': async ({ alice, room }) =>
     alice.sendMessage(room.id, '', { emoticonRef: createLinkedEmoticonRef((await uploadFile(alice)).id) }),
-  'an edit': ({ alice, first }) => editMessage(alice, first, 'edited'),
-  'an edit that mentions me': ({ alice, bob, last }) => editMessage(alice, last, createMentionToken(bob.id)),
-  'a deletion': ({ alice, last }) => deleteMessage(alice, last),
-  'the deletion of a mention': ({ alice, mention }) => deleteMessage(alice, mention),
-  'the deletion of a reply': ({ alice, reply }) => deleteMessage(alice, reply),
+  'an edit': ({ alice, first }) => alice.editMessage(first.id, 'edited'),
+  'an edit that mentions me': ({ alice, bob, last }) =>
+    alice.editMessage(last.id, createMentionToken(bob.id)),
+  'a deletion': ({ alice, last }) => alice.deleteMessage(last.id),
+  'the deletion of a mention': ({ alice, mention }) => alice.deleteMessage(mention.id),
+  'the deletion of a reply': ({ alice, reply }) => alice.deleteMessage(reply.id),
   'a reaction': ({ alice, reply }) => setReaction(alice, reply, true),
   'a removed reaction': ({ alice, first }) => setReaction(alice, first, false),
   'a pin': ({ alice, first }) =>
@@ -141,8 +134,8 @@ test('a restarted app gets an edit, a deletion and a reaction made to its cached
   await closedApp.sync.saveCache();
   closedApp.stopServices();
 
-  await editMessage(alice, first, 'edited');
-  await deleteMessage(alice, mention);
+  await alice.editMessage(first.id, 'edited');
+  await alice.deleteMessage(mention.id);
   await setReaction(alice, last, true);
   const reopenedApp = await startChatDevice(bob, closedApp.deviceStorage);
 
@@ -157,7 +150,7 @@ test('a device too far behind for a patch converges through a reset', async () =
   const { alice, bob, room, first } = await createScenario();
   const device = await startChatDevice(bob);
   device.socket.closeConnection();
-  await deleteMessage(alice, first);
+  await alice.deleteMessage(first.id);
   await Promise.all(range(MAX_PATCH_MESSAGE_COUNT).map((index) => alice.sendMessage(room.id, `${index}`)));
 
   device.socket.openConnection();

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createMemberStorage } from '@/api/storage/member-storage';
 import { createMentionToken, EVERYONE } from '@/contract/mentions';
-import { type Message, messageEndpoints, readThreadEvent, toggleReactionEvent } from '@/contract/messages';
+import { type Message, readThreadEvent, toggleReactionEvent } from '@/contract/messages';
 import { roomEndpoints } from '@/contract/rooms';
 import { RESET_MESSAGE_COUNT, syncEvent } from '@/contract/sync';
 import { type CallEndpoint, createHistory, createRoomCache, createSyncEngine } from '@/services/sync';
@@ -96,9 +96,8 @@ const SERVER_ACTIONS: Record<string, (step: Step) => Promise<unknown>> = {
   send: ({ alice, message, flag }) => alice.sendMessage(message.roomId, getBody(flag)),
   reply: ({ alice, bob, message, flag }) =>
     (flag ? alice : bob).sendMessage(message.roomId, 'reply', { parentId: message.id }),
-  edit: ({ alice, message, flag }) =>
-    alice.callEndpoint(messageEndpoints.editMessage, { params: message, body: { body: getBody(flag) } }),
-  delete: ({ alice, message }) => alice.callEndpoint(messageEndpoints.deleteMessage, { params: message }),
+  edit: ({ alice, message, flag }) => alice.editMessage(message.id, getBody(flag)),
+  delete: ({ alice, message }) => alice.deleteMessage(message.id),
   react: ({ bob, message, flag }) =>
     bob.emitEvent(toggleReactionEvent, { messageId: message.id, emoji: '👍', on: flag }),
   read: ({ bob, message }) => bob.readRoom(message.roomId, message.seq),

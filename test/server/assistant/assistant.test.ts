@@ -3,7 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { assistantEndpoints } from '@/contract/assistant';
 import { startModelServer } from '@/test/fakes/model-server';
 import { createChatGroup } from '@/test/support/chat';
-import { askQuestion, createPost, editMessage } from '@/test/support/search';
+import { askQuestion, createPost } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 const server = setUpTestServer({ RATE_LIMIT_SCALE: '100' });
@@ -98,7 +98,7 @@ describe('history', () => {
     const { alice, room } = await createChatGroup(server);
     const { id } = await alice.sendMessage(room.id, 'The password is swordfish');
     await askQuestion(alice, 'password');
-    await editMessage(alice, id, 'Ask IT');
+    await alice.editMessage(id, 'Ask IT');
     expect(await listTurns(alice)).toMatchObject([{ kind: 'withdrawn', answer: '', citations: [] }]);
   });
 

@@ -18,8 +18,6 @@ async function callMessageEndpoint(caller, name, id, body?) {
   return (await caller.callEndpoint(messageEndpoints[name], { params: { id }, body })).message;
 }
 const getMessage = (caller, id) => callMessageEndpoint(caller, 'getMessage', id);
-const editMessage = (caller, id, body) => callMessageEndpoint(caller, 'editMessage', id, { body });
-const deleteMessage = (caller, id) => callMessageEndpoint(caller, 'deleteMessage', id);
 const pinMessage = (caller, id, isPinned = true) =>
   callMessageEndpoint(caller, 'pinMessage', id, { isPinned });
 const forwardMessage = (caller, id, roomId, clientId = randomUUID()) =>
@@ -36,7 +34,7 @@ async function createGroupWithMessage() {
 
 test('an edit reaches the room as room:changed', async () => {
   const { alice, bob, message } = await createGroupWithMessage();
-  await editMessage(alice, message.id, 'corrected');
+  await alice.editMessage(message.id, 'corrected');
   await expect
     .poll(() => bob.listPayloads(patchEvents.roomChanged).at(-1).messages)
     .toMatchObject([{ seq: message.seq, body: 'corrected', editedAt: expect.any(String) }]);
@@ -44,12 +42,12 @@ test('an edit reaches the room as room:changed', async () => {
 
 test('an edit cannot empty a text message', async () => {
   const { alice, message } = await createGroupWithMessage();
-  await expect(editMessage(alice, message.id, ' ')).rejects.toMatchObject({ fields: { body: 'required' } });
+  await expect(alice.editMessage(message.id, ' ')).rejects.toMatchObject({ fields: { body: 'required' } });
 });
 
 test.each([
-  ['edit', editMessage],
-  ['delete', deleteMessage],
+  ['edit', (caller, id, body) => caller.editMessage(id, body)],
+  ['delete', (caller, id) => caller.deleteMessage(id)],
 ])('only the sender may %s a message', async (_action, attemptChange) => {
   const { bob, message } = await createGroupWithMessage();
   await expect(attemptChange(bob, message.id, 'changed')).rejects.toMatchObject({ code: 'forbidden' });
@@ -58,7 +56,7 @@ test.each([
 test('the text of a deleted message is not served again', async () => {
   const { alice, bob, room, message } = await createGroupWithMessage();
   await pinMessage(bob, message.id);
-  await deleteMessage(alice, message.id);
+  await alice.deleteMessage(message.id);
   const responses = await Promise.all([
     bob.listMessages(room.id),
     bob.syncRooms(),
@@ -71,12 +69,12 @@ test('the text of a deleted message is not served again', async () => {
 
 test('a repeated delete changes nothing', async () => {
   const { alice, message } = await createGroupWithMessage();
-  const deleted = await deleteMessage(alice, message.id);
-  expect(await deleteMessage(alice, message.id)).toEqual(deleted);
+  const deleted = await alice.deleteMessage(message.id);
+  expect(await alice.deleteMessage(message.id)).toEqual(deleted);
 });
 
 const MESSAGE_ACTIONS = [
-  ['edited', ({ alice, message }) => editMessage(alice, message.id, 'changed')],
+  ['edited', ({ alice, message }) => alice.editMessage(message.id, 'changed')],
   ['pinned', ({ alice, message }) => pinMessage(alice, message.id)],
   ['reacted to', ({ alice, message }) => toggleReaction(alice, message.id, '👍')],
   ['forwarded to its room', ({ alice, message }) => forwardMessage(alice, message.id, message.roomId)],
@@ -84,7 +82,7 @@ const MESSAGE_ACTIONS = [
 
 test.each(MESSAGE_ACTIONS)('a deleted message cannot be %s', async (_action, attemptAction) => {
   const group = await createGroupWithMessage();
-  await deleteMessage(group.alice, group.message.id);
+  await group.alice.deleteMessage(group.message.id);
   await expect(attemptAction(group)).rejects.toMatchObject({ code: 'message_deleted' });
 });
 
@@ -164,7 +162,7 @@ test('a repeated forward stores one copy', async () => {
 test('a forward remains after the original is deleted', async () => {
   const { alice, bob, room, message } = await createGroupWithMessage();
   const copy = await forwardMessage(bob, message.id, room.id);
-  await deleteMessage(alice, message.id);
+  await alice.deleteMessage(message.id);
   expect(await getMessage(bob, copy.id)).toEqual(copy);
 });
 

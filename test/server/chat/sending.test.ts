@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { messageEndpoints } from '@/contract/messages';
 import { eventRejectedEvent } from '@/contract/realtime';
 import { patchEvents } from '@/contract/sync';
 import { postMessage } from '@/server/src/modules/messages/sending.service';
@@ -101,7 +100,7 @@ test('two members may use the same clientId', async () => {
 test('a retry of a deleted message does not restore its text', async () => {
   const { alice, room } = await createChatGroup(server);
   const { id, clientId } = await alice.sendMessage(room.id, 'secret');
-  await alice.callEndpoint(messageEndpoints.deleteMessage, { params: { id } });
+  await alice.deleteMessage(id);
   expect(await alice.sendMessage(room.id, 'secret', { clientId })).toMatchObject({ id, body: '' });
 });
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { messageEndpoints, toggleReactionEvent } from '@/contract/messages';
+import { toggleReactionEvent } from '@/contract/messages';
 import { RESET_MESSAGE_COUNT } from '@/contract/sync';
 import { MAX_PATCH_MESSAGE_COUNT } from '@/server/src/modules/sync/sync-plan';
 import { createChatGroup, getCursors } from '@/test/support/chat';
@@ -33,11 +33,8 @@ test('an edit, a deletion and a reaction on old messages arrive after time offli
     range(30).map(() => alice.sendMessage(room.id, 'old')),
   );
   const cursors = getCursors(await bob.syncRooms());
-  await alice.callEndpoint(messageEndpoints.editMessage, {
-    params: { id: edited.id },
-    body: { body: 'new' },
-  });
-  await alice.callEndpoint(messageEndpoints.deleteMessage, { params: { id: deleted.id } });
+  await alice.editMessage(edited.id, 'new');
+  await alice.deleteMessage(deleted.id);
   await alice.emitEvent(toggleReactionEvent, { messageId: reacted.id, emoji: '👍', on: true });
 
   expect((await bob.syncRooms(cursors)).patches[0].messages).toMatchObject([

@@ -113,12 +113,8 @@ test('a member who replied sees the later replies in their activity', async () =
 });
 
 test.each([
-  [
-    'is edited out',
-    ({ alice }, id) =>
-      alice.callEndpoint(messageEndpoints.editMessage, { params: { id }, body: { body: 'nobody' } }),
-  ],
-  ['is deleted', ({ alice }, id) => alice.callEndpoint(messageEndpoints.deleteMessage, { params: { id } })],
+  ['is edited out', ({ alice }, id) => alice.editMessage(id, 'nobody')],
+  ['is deleted', ({ alice }, id) => alice.deleteMessage(id)],
   ['is in a room that the member left', ({ bob, room }) => bob.removeRoomMember(room.id, bob.id)],
 ])('a mention that %s leaves the activity list', async (_description, applyChange) => {
   const group = await createChatGroup(server);

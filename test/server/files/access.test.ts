@@ -15,8 +15,7 @@ async function shareFileInGroup() {
   const group = await createChatGroup(server);
   const file = await uploadFile(group.alice);
   const message = await group.alice.sendMessage(group.room.id, '', { fileId: file.id });
-  const deleteMessage = () =>
-    group.alice.callEndpoint(messageEndpoints.deleteMessage, { params: { id: message.id } });
+  const deleteMessage = () => group.alice.deleteMessage(message.id);
   const getReadStatus = async (account: TestAccount) => (await downloadFile(account, file.id)).status;
   return { ...group, file, message, deleteMessage, getReadStatus };
 }

@@ -5,7 +5,7 @@ import { startModelServer } from '@/test/fakes/model-server';
 import { createAdmin } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { uploadFile } from '@/test/support/files';
-import { askQuestion, createPost, deleteMessage, searchWorkspace } from '@/test/support/search';
+import { askQuestion, createPost, searchWorkspace } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 const SECRET = 'Zephyr';
@@ -62,7 +62,7 @@ describe('no output contains the secret', () => {
   test('after the message was deleted', async () => {
     const { alice, bob, room, message } = await shareSecret();
     await askQuestion(bob, QUESTION);
-    await deleteMessage(alice, message.id);
+    await alice.deleteMessage(message.id);
     expect(String(await collectOutputs(bob, room.id))).not.toContain(SECRET);
   });
 

@@ -6,7 +6,7 @@ import { extractText } from '@/server/src/modules/search/indexing/text-extractio
 import { createAdmin, deactivateMember, inviteMember } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { uploadFile } from '@/test/support/files';
-import { createDocx, createPdf, createPost, editMessage, searchWorkspace } from '@/test/support/search';
+import { createDocx, createPdf, createPost, searchWorkspace } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 // The text extractor is a child process, and here it runs from TypeScript source.
@@ -29,7 +29,7 @@ describe('messages', () => {
     const { alice, room } = await createChatGroup(server);
     const { id } = await alice.sendMessage(room.id, 'draft');
     await searchBodies(alice, 'draft');
-    await editMessage(alice, id, 'final');
+    await alice.editMessage(id, 'final');
     expect([await searchBodies(alice, 'draft'), await searchBodies(alice, 'final')]).toEqual([[], ['final']]);
   });
 

@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 import { todoEndpoints } from '@/contract/todos';
 import { addMember, createAdmin } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
-import { deleteMessage } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 const server = setUpTestServer();
@@ -40,7 +39,7 @@ test('a to-do outlives its source message', async () => {
   const { alice, bob, room } = await createChatGroup(server);
   const { id: sourceMessageId } = await alice.sendMessage(room.id, 'Send the quote');
   await createTodo(bob, { title: 'Send the quote', sourceMessageId });
-  await deleteMessage(alice, sourceMessageId);
+  await alice.deleteMessage(sourceMessageId);
   expect(await listTodos(bob, 'open')).toMatchObject([{ title: 'Send the quote', sourceRoomId: room.id }]);
 });
 
