@@ -159,6 +159,13 @@ test('a repeated forward stores one copy', async () => {
   ]);
 });
 
+test('a forward that is retried after the original is deleted returns the stored copy', async () => {
+  const { alice, bob, room, message } = await createGroupWithMessage();
+  const copy = await forwardMessage(bob, message.id, room.id);
+  await alice.deleteMessage(message.id);
+  expect(await forwardMessage(bob, message.id, room.id, copy.clientId)).toEqual(copy);
+});
+
 test('a forward remains after the original is deleted', async () => {
   const { alice, bob, room, message } = await createGroupWithMessage();
   const copy = await forwardMessage(bob, message.id, room.id);

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import type { Message, MessageDraft } from '@/contract/messages';
 import type { SystemEvent } from '@/contract/system-events';
 import type { ServerContext } from '../../context';
+import type { Executor } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { assertNotDeleted, getReadableMessage } from './message-access';
+import { messages } from './messages.tables';
 import { getSendQueue } from './send-queue';
 
 /** A message that no member wrote. A repeated `clientId` in the room returns the stored message. */
@@ -11,6 +14,8 @@ export type ServerMessage = { roomId: string; clientId?: string } & (
   | { kind: 'system'; senderId: string | null; systemEvent: SystemEvent }
   | { kind: 'integration'; senderLabel: string; body: string }
 );
+
+type Destination = Pick<Message, 'roomId' | 'clientId'>;
 
 function getMessageKind({
   fileId,
@@ -45,13 +50,31 @@ export function postMessage(context: ServerContext, message: ServerMessage): Pro
   });
 }
 
+async function findSentMessageId(
+  executor: Executor,
+  senderId: string,
+  { roomId, clientId }: Destination,
+): Promise<string | undefined> {
+  const [message] = await executor
+    .select({ id: messages.id })
+    .from(messages)
+    .where(
+      and(eq(messages.clientId, clientId), eq(messages.roomId, roomId), eq(messages.senderId, senderId)),
+    );
+  return message?.id;
+}
+
 /** The copy is independent of the original, and names neither its room nor its sender. */
 export async function forwardMessage(
   context: ServerContext,
   senderId: string,
   messageId: string,
-  destination: Pick<Message, 'roomId' | 'clientId'>,
+  destination: Destination,
 ): Promise<Message> {
+  // A retry returns the stored copy, also when the original is no longer available.
+  const copyId = await findSentMessageId(context.db, senderId, destination);
+  if (copyId) return getReadableMessage(context.db, senderId, copyId);
+
   const original = await getReadableMessage(context.db, senderId, messageId);
   const { kind, body, fileId, emoticonRef } = original;
   assertNotDeleted(original);
