@@ -47,6 +47,11 @@ export const roomSchema = z.object({
 });
 export type Room = z.infer<typeof roomSchema>;
 
+/** Whether `room` holds an API key's notices to one member. No other room is both direct and named. */
+export function isNoticeRoom({ type, name }: Pick<Room, 'type' | 'name'>): boolean {
+  return type === 'direct' && name !== null;
+}
+
 /** The part of a membership that everyone in the room sees. */
 export const roomMemberSchema = z.object({
   roomId: idSchema,

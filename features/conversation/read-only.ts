@@ -1,3 +1,4 @@
+import { isNoticeRoom } from '@/contract/rooms';
 import { getPeerId } from '@/lib/chat';
 import { useRoomState } from '@/lib/hooks/chat';
 import { useMembersById, type MembersById } from '@/lib/hooks/query/members';
@@ -8,8 +9,7 @@ type ReadOnlyReason = 'archived' | 'noticesOnly' | 'peerLeft';
 /** Why nothing can be written to the room, or `undefined` if it is open. */
 export function getReadOnlyReason(state: RoomState, membersById: MembersById): ReadOnlyReason | undefined {
   if (state.room.archived) return 'archived';
-  // Only the room of an API key's notices to one member is both direct and named.
-  if (state.room.type === 'direct' && state.room.name) return 'noticesOnly';
+  if (isNoticeRoom(state.room)) return 'noticesOnly';
   const peerId = getPeerId(state);
   return peerId && membersById.get(peerId)?.status === 'deactivated' ? 'peerLeft' : undefined;
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { isNoticeRoom } from '@/contract/rooms';
 import { getPeerId, getRoomPath } from '@/lib/chat';
 import { useCreateRoom } from './room-mutations';
 import { useChatServices } from './useChatServices';
@@ -16,7 +17,7 @@ export function useOpenDirectChat(openRoom = navigateToRoom): DirectChatOpener {
 
   function openDirectChat(memberId: string): void {
     const existing = Object.values(sync.store.getState().rooms)
-      .filter(({ room }) => room.type === 'direct' && !room.name)
+      .filter(({ room }) => room.type === 'direct' && !isNoticeRoom(room))
       .find((state) => (getPeerId(state) ?? state.membership.memberId) === memberId);
     if (existing) openRoom(existing.room.id);
     else mutate({ type: 'direct', memberIds: [memberId] }, { onSuccess: ({ id }) => openRoom(id) });

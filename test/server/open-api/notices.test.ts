@@ -3,6 +3,7 @@ import { messageEndpoints } from '@/contract/messages';
 import { openApiEndpoints } from '@/contract/open-api';
 import { roomEndpoints } from '@/contract/rooms';
 import { addMember, createAdmin, deactivateMember } from '@/test/support/accounts';
+import { connectChatMember } from '@/test/support/chat';
 import { createApiKeyClient } from '@/test/support/open-api';
 import { setUpTestServer } from '@/test/support/test-server';
 
@@ -70,6 +71,12 @@ test('notices to one member share one room', async () => {
 test("a notice to one member is hidden from the key's creator", async () => {
   const { roomId } = await postNotice({ email: bob.member.email });
   await expect(listMessages(admin, roomId)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a member cannot post in their notice room', async () => {
+  const { roomId } = await postNotice({ memberId: bob.id });
+  const recipient = await connectChatMember(bob);
+  await expect(recipient.sendMessage(roomId, 'Thanks')).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('a notice to a deactivated member is refused', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@/contract/messages';
+import { isNoticeRoom } from '@/contract/rooms';
 import { patchEvents } from '@/contract/sync';
 import { definePerServer, type ServerContext } from '../../context';
 import { applyItems, createBatchQueue } from '../../db/batch-queue';
@@ -34,6 +35,7 @@ async function applySend(writer: RoomWriter, checks: SendChecks, send: Send): Pr
   if (authorId !== null) {
     writer.assertMember(authorId);
     if (checks.deactivatedIds.has(authorId)) throw createDeactivatedError();
+    if (isNoticeRoom(writer.room)) throw new ApiError('forbidden', 'A member cannot post in a notice room.');
   }
   const key = getIdempotencyKey(send);
   const storedMessage = checks.messageByKey.get(key);
