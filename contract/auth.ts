@@ -99,12 +99,22 @@ export const authEndpoints = {
     access: 'member',
     response: z.object({ workspaces: z.array(workspaceSummarySchema) }),
   }),
-  /** Opens a session in another workspace of the same e-mail address and ends the caller's session. */
+  /**
+   * Opens a session in another workspace of the same e-mail address.
+   * The caller's session stays valid until `endSession`, so a lost response signs nobody out.
+   */
   switchWorkspace: defineEndpoint({
     method: 'post',
     path: '/auth/switch',
     access: 'member',
     body: tokenTransportSchema.extend({ workspaceId: idSchema }),
     response: sessionGrantSchema,
+  }),
+  /** Ends the caller's session. Unlike `signOut`, it lets the device keep its outbox and drafts. */
+  endSession: defineEndpoint({
+    method: 'delete',
+    path: '/auth/session',
+    access: 'member',
+    response: emptySchema,
   }),
 };

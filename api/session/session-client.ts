@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError, hasErrorCode, isAuthenticationError } from '@/api/http/api-error';
 import { sendRequest } from '@/api/http/send-request';
@@ -154,6 +155,8 @@ export function createSessionClient(platform: SessionPlatform): SessionClient {
           target.serverUrl,
           await sendRequest(target, authEndpoints.switchWorkspace, { body }),
         );
+        // If this fails, the previous session expires unused, because its refresh token was replaced.
+        await sendRequest(target, authEndpoints.endSession).catch(noop);
       }),
     signOut: () =>
       runLocked(async () => {

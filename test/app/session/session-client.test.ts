@@ -24,6 +24,18 @@ function disconnectNetwork() {
   return () => spy.mockRestore();
 }
 
+/** Lets the server handle requests to `path`, and fails each of them when its response arrives. */
+function dropResponses(path: string) {
+  const { request } = http;
+  vi.spyOn(http, 'request').mockImplementation((options, ...args) => {
+    if (options.path !== path) return request(options, ...args);
+    const clientRequest = request(options, () =>
+      clientRequest.emit('error', new Error('The response is lost.')),
+    );
+    return clientRequest;
+  });
+}
+
 function refreshOnServer(refreshToken?: string) {
   return createApiClient(server.url).callEndpoint(authEndpoints.refreshSession, { body: { refreshToken } });
 }
@@ -145,6 +157,26 @@ describe('switching workspace', () => {
     await device.session.switchWorkspace(first.workspaceId);
 
     expect(await device.getState().storage!.durable.getItem('draft')).toBe('draft');
+  });
+
+  test('a lost response leaves the member signed in', async () => {
+    const { device, first, second } = await createTwoWorkspaces();
+    dropResponses(authEndpoints.switchWorkspace.path);
+
+    await expect(device.session.switchWorkspace(second.workspaceId)).rejects.toMatchObject({
+      code: 'network_error',
+    });
+
+    await expect(device.fetchWorkspace()).resolves.toMatchObject({ workspace: { id: first.workspaceId } });
+  });
+
+  test('the previous session ends', async () => {
+    const { device, second } = await createTwoWorkspaces();
+    const refreshToken = device.getRefreshToken();
+
+    await device.session.switchWorkspace(second.workspaceId);
+
+    await expect(refreshOnServer(refreshToken)).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
   test('a request from before the switch is not retried in the new workspace', async () => {

@@ -69,8 +69,11 @@ export const authRoutes: Route[] = [
     const transport = selectTokenTransport(routeRequest);
     const { email, language } = await getMember(context.db, actor.workspaceId, actor.memberId);
     const member = await admitMember(context, email, body.workspaceId, language);
-    const grant = await createSession(context, member, request.get('User-Agent'));
+    return transport.deliverGrant(await createSession(context, member, request.get('User-Agent')));
+  }),
+
+  defineRoute(authEndpoints.endSession, async ({ context, actor }) => {
     await deleteSession(context, actor.sessionId);
-    return transport.deliverGrant(grant);
+    return {};
   }),
 ];
