@@ -24,6 +24,12 @@ describe('token rotation', () => {
     await expect(getWorkspace(alice)).rejects.toMatchObject({ status: 401, code: 'token_expired' });
   });
 
+  test('refreshes within one second return distinct access tokens', async () => {
+    const alice = await createAdmin(server);
+    const tabs = await Promise.all([alice, alice, alice].map(refreshAccount));
+    expect(new Set(tabs.map(({ accessToken }) => accessToken)).size).toBe(3);
+  });
+
   test('a refresh token is stored hashed', async () => {
     const alice = await createAdmin(server);
     const rows = await server.getContext().db.select().from(refreshTokens);

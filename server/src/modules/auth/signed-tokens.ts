@@ -20,6 +20,7 @@ async function signToken(context: ServerContext, audience: Audience, claims: JWT
   return new SignJWT(claims)
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(audience)
+    .setJti(crypto.randomUUID())
     .setIssuedAt(issuedAtSeconds)
     .setExpirationTime(issuedAtSeconds + TTL_SECONDS_BY_AUDIENCE[audience])
     .sign(await getSigningKey(context));
