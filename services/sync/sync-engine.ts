@@ -60,7 +60,7 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
     while (hasMore) {
       const cursors = mapValues(store.getState().rooms, getRoomCursor);
       const response = await socket.emitEvent(syncEvent, { rooms: cursors });
-      store.setState(({ rooms }) => ({ rooms: applySyncResponse(rooms, response) }));
+      store.setState(({ rooms }) => ({ rooms: applySyncResponse(rooms, response, cursors) }));
       hasMore = response.more;
     }
   }

@@ -2,7 +2,7 @@ import { groupBy, keyBy, omit, sortBy } from 'es-toolkit';
 import { isMemberMentioned } from '@/contract/mentions';
 import type { HistoryPage, Message, ThreadRead } from '@/contract/messages';
 import type { Membership } from '@/contract/rooms';
-import type { RoomPatch, SyncResponse } from '@/contract/sync';
+import type { RoomCursor, RoomPatch, SyncResponse } from '@/contract/sync';
 import {
   advanceReadSeq,
   mergeMembership,
@@ -68,9 +68,15 @@ function createRoomState(patch: RoomPatch, membership: Membership | undefined): 
   };
 }
 
-function applyReset(previous: RoomState | undefined, fresh: RoomState): RoomState {
-  // A cursor ahead of the server means that the database was restored, which invalidates all local state.
-  if (!previous || previous.rev > fresh.rev || previous.membershipRev > fresh.membershipRev) return fresh;
+/** A cursor ahead of the server means that the database was restored, which invalidates all local state. */
+function isCursorAhead({ rev, membershipRev = 0 }: RoomCursor, fresh: RoomState): boolean {
+  return rev > fresh.rev || membershipRev > fresh.membershipRev;
+}
+
+function applyReset(previous: RoomState | undefined, fresh: RoomState, sentCursor?: RoomCursor): RoomState {
+  if (!previous || !sentCursor || isCursorAhead(sentCursor, fresh)) return fresh;
+  // Live patches passed the response's snapshot while it was in flight.
+  if (previous.rev > fresh.rev) return previous;
   const { membership, readSeqs, unsentReadSeqs } = previous;
   const withMarkers = mergeMembership({ ...fresh, membership, readSeqs, unsentReadSeqs }, fresh.membership);
   // A send's acknowledgement can overtake the response of a sync that read the database before that send.
@@ -78,8 +84,12 @@ function applyReset(previous: RoomState | undefined, fresh: RoomState): RoomStat
   return mergeMessages(withMarkers, acknowledgedMessages);
 }
 
-/** Rooms that `response` does not list are deleted. */
-export function applySyncResponse(rooms: RoomStates, response: SyncResponse): RoomStates {
+/** `sentCursors` are those of the request. Rooms that `response` does not list are deleted. */
+export function applySyncResponse(
+  rooms: RoomStates,
+  response: SyncResponse,
+  sentCursors: Record<string, RoomCursor> = {},
+): RoomStates {
   const patchByRoomId = keyBy(response.patches, ({ roomId }) => roomId);
   const membershipByRoomId = keyBy(response.memberships, ({ roomId }) => roomId);
   const threadReadsByRoomId = groupBy(response.threadReads, ({ roomId }) => roomId);
@@ -88,7 +98,7 @@ export function applySyncResponse(rooms: RoomStates, response: SyncResponse): Ro
     const patch = patchByRoomId[roomId];
     const membership = membershipByRoomId[roomId];
     let state = rooms[roomId];
-    if (patch?.reset) state = applyReset(state, createRoomState(patch, membership));
+    if (patch?.reset) state = applyReset(state, createRoomState(patch, membership), sentCursors[roomId]);
     if (!state) continue;
     if (patch) state = applyPatch(state, patch);
     if (membership) state = applyMembership(state, membership, threadReadsByRoomId[roomId] ?? []);

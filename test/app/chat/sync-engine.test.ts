@@ -105,6 +105,16 @@ describe('a sync', () => {
     expect(Object.keys(sync.store.getState().rooms)).toEqual(roomIds);
   });
 
+  test('keeps the messages that arrived after the snapshot of its reset', async () => {
+    const { socket, sync, getRoomState } = await startEngine();
+    socket.stubEvent(syncEvent, () => {
+      socket.deliverEvent(patchEvents.messageNew, buildPatch(buildMessages(4, 5)));
+      return buildResetResponse({ messages: buildMessages(1, 4) });
+    });
+    await sync.syncRooms();
+    expect(getRoomState().messages).toEqual(buildMessages(1, 5));
+  });
+
   test('adopts the state of a server that was restored from a backup', async () => {
     const { socket, sync, getRoomState } = await startEngine();
     socket.stubEvent(syncEvent, () => buildResetResponse({ messages: [buildMessage(1)] }));
