@@ -41,6 +41,22 @@ test.each([
   expect(parseCsv(text)).toEqual({ values: [EXPECTED_VALUES], errors: [] });
 });
 
+test.each([
+  ['Last Name,First Name', 'Smith,Jane', 'Jane Smith'],
+  ['first_name,last_name', '민호,최', '최민호'],
+  ['First name,Last name', 'Suharto,-', 'Suharto'],
+  ['성,이름', '이,이슬', '이이슬'],
+  ['姓,名', '佐々木,ゆう子', '佐々木ゆう子'],
+  ['Họ đệm,Tên', 'Nguyễn Thị,Mai', 'Nguyễn Thị Mai'],
+  ['Nombre,Apellidos', 'Sofía,Ruiz Gil', 'Sofía Ruiz Gil'],
+  ['ชื่อ,นามสกุล', 'สมชาย,ใจดี', 'สมชาย ใจดี'],
+  ['Name,First name,Last name', 'Bob Smith,Robert,Smith', 'Bob Smith'],
+])('the columns %s with the cells %s give the name %s', (header, cells, name) => {
+  expect(parseCsv(`email,${header}\nmai@example.com,${cells}`).values).toEqual([
+    { email: 'mai@example.com', name },
+  ]);
+});
+
 test('a time zone is read in any letter case', () => {
   const { values } = parseCsv('email,name,timezone\nmai@example.com,Mai,asia/ho chi minh');
   expect(values).toMatchObject([{ timeZone: 'Asia/Ho_Chi_Minh' }]);

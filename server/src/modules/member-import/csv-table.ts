@@ -1,14 +1,14 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { type ImportColumn, type ImportError, MAX_IMPORT_ROW_COUNT } from '@/contract/member-import';
+import { IMPORT_COLUMNS, type ImportError, MAX_IMPORT_ROW_COUNT } from '@/contract/member-import';
 import { ApiError } from '../../errors/api-error';
-import { findColumn, isHeaderRecord } from './csv-headers';
+import { type CsvColumn, findColumns, isHeaderRecord } from './csv-headers';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 /** Leaves room for title rows and empty rows, and bounds the parser's work. */
 const MAX_RECORD_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
 
-export type CsvRow = { row: number; cells: Partial<Record<ImportColumn, string>> };
+export type CsvRow = { row: number; cells: Partial<Record<CsvColumn, string>> };
 export type CsvTable = { rows: CsvRow[]; errors: ImportError[]; ignoredColumns: string[] };
 
 type CsvRecord = { row: number; cells: string[] };
@@ -76,10 +76,13 @@ function createRefusedTable(error: ImportError): CsvTable {
 }
 
 function mapRecords(header: CsvRecord, records: CsvRecord[]): CsvTable {
-  const columns = header.cells.map(findColumn);
+  const columns = findColumns(header.cells);
   const repeatedColumn = columns.find((column, index) => column && columns.indexOf(column) < index);
-  if (repeatedColumn)
-    return createRefusedTable({ row: header.row, code: 'duplicate_column', column: repeatedColumn });
+  if (repeatedColumn) {
+    // The columns outside `IMPORT_COLUMNS` are the parts of the name.
+    const column = IMPORT_COLUMNS.find((importColumn) => importColumn === repeatedColumn) ?? 'name';
+    return createRefusedTable({ row: header.row, code: 'duplicate_column', column });
+  }
 
   // Some exports end every row with a delimiter. A row that is longer than the others has shifted cells.
   const cellCount = Math.max(columns.length, Math.min(...records.map(({ cells }) => cells.length)));

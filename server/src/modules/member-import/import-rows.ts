@@ -8,6 +8,7 @@ import type { ImportColumn, ImportError } from '@/contract/member-import';
 import { titleSchema } from '@/contract/members';
 import type { CsvRow } from './csv-table';
 import { splitDepartmentPath } from './department-paths';
+import { buildMemberName } from './member-names';
 
 const ERROR_VALUE_MAX_LENGTH = 120;
 /** What people and exports write for "no value". "NA" is absent because it can mean North America. */
@@ -55,7 +56,8 @@ export function validateRows(csvRows: CsvRow[]): { rows: ImportRow[]; errors: Im
   const rowsByEmail = new Map<string, ImportRow>();
   const errors: ImportError[] = [];
   for (const csvRow of csvRows) {
-    const cells = omitBy(csvRow.cells, (cell = '') => EMPTY_VALUE_MARKER.test(cell));
+    const filledCells = omitBy(csvRow.cells, (cell = '') => EMPTY_VALUE_MARKER.test(cell));
+    const cells = { ...filledCells, name: buildMemberName(filledCells) };
     const { data: values, error } = importValuesSchema.safeParse(cells, { error: getFieldErrorCode });
     if (error) {
       errors.push(...listCellErrors(csvRow, error));
