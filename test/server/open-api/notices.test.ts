@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { memberEndpoints } from '@/contract/members';
 import { messageEndpoints } from '@/contract/messages';
 import { openApiEndpoints } from '@/contract/open-api';
 import { roomEndpoints } from '@/contract/rooms';
@@ -38,6 +39,11 @@ function postIdempotentNotice(sender, data) {
   });
 }
 
+async function deactivateKeyCreator() {
+  await admin.callEndpoint(memberEndpoints.updateMember, { params: { id: bob.id }, body: { role: 'admin' } });
+  await deactivateMember(bob, admin.id);
+}
+
 async function listMessages(reader, id) {
   return (await reader.callEndpoint(messageEndpoints.listMessages, { params: { id }, query: {} })).messages;
 }
@@ -55,6 +61,18 @@ test('a key reaches a private room only while its creator is in it', async () =>
   await postNotice({ roomId });
   await bob.callEndpoint(roomEndpoints.removeRoomMember, { params: { id: roomId, memberId: admin.id } });
   await expect(postNotice({ roomId })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a key cannot reach a private room after its creator is deactivated', async () => {
+  const roomId = await createChannel(bob, false, [admin.id]);
+  await deactivateKeyCreator();
+  await expect(postNotice({ roomId })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a key reaches a public channel after its creator is deactivated', async () => {
+  const roomId = await createChannel(bob, true);
+  await deactivateKeyCreator();
+  expect(await postNotice({ roomId })).toMatchObject({ roomId });
 });
 
 test("a key cannot reach another workspace's public channel", async () => {

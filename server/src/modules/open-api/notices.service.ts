@@ -4,8 +4,9 @@ import type { Message } from '@/contract/messages';
 import type { Notice } from '@/contract/open-api';
 import type { ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction } from '../../db/database';
-import { createFieldError } from '../../errors/api-error';
+import { createFieldError, createNotFoundError } from '../../errors/api-error';
 import type { ApiKeyActor } from '../api-keys/api-key-authorization.service';
+import { getMember } from '../members/directory.service';
 import { postMessage } from '../messages/sending.service';
 import { getJoinedRoom } from '../rooms/room-access';
 import { insertRoomMembers } from '../rooms/room-members.service';
@@ -20,8 +21,11 @@ async function assertRoomAccess(executor: Executor, apiKey: ApiKeyActor, roomId:
     eq(rooms.workspaceId, apiKey.workspaceId),
     eq(rooms.isPublic, true),
   );
-  if ((await executor.$count(rooms, isPublicChannel)) === 0)
-    await getJoinedRoom(executor, apiKey.createdBy, roomId);
+  if ((await executor.$count(rooms, isPublicChannel)) > 0) return;
+  // Deactivation keeps a member's room memberships, so that a reactivation restores them.
+  const creator = await getMember(executor, apiKey.workspaceId, apiKey.createdBy);
+  if (creator.status === 'deactivated') throw createNotFoundError('Room');
+  await getJoinedRoom(executor, creator.id, roomId);
 }
 
 /** Returns the id of the direct room, named after the key, whose only member is the recipient. */
@@ -31,8 +35,8 @@ async function ensureNoticeRoom(
   notice: Notice,
 ): Promise<string> {
   const { apiKeyId, workspaceId, label: name, createdBy } = apiKey;
-  const getMember = await loadMemberLookup(context.db, workspaceId, [notice]);
-  const recipient = getMember(notice);
+  const getRecipient = await loadMemberLookup(context.db, workspaceId, [notice]);
+  const recipient = getRecipient(notice);
   if (recipient.status === 'deactivated') {
     throw createFieldError({ [notice.memberId ? 'memberId' : 'email']: 'unknown_member' });
   }
