@@ -176,7 +176,8 @@ CREATE TABLE "files" (
 	"height" integer,
 	"has_preview" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"sweep_at" timestamp (3) with time zone
+	"sweep_at" timestamp (3) with time zone,
+	"was_detached" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "storage_usage" (

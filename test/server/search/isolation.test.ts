@@ -1,10 +1,11 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { assistantEndpoints } from '@/contract/assistant';
+import { createLinkedEmoticonRef } from '@/contract/emoticons';
 import { memberEndpoints } from '@/contract/members';
 import { startModelServer } from '@/test/fakes/model-server';
 import { createAdmin } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
-import { uploadFile } from '@/test/support/files';
+import { createImage, uploadFile } from '@/test/support/files';
 import { askQuestion, createPost, searchWorkspace } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
@@ -22,6 +23,11 @@ async function shareSecret() {
     fileId,
   });
   return { ...group, message };
+}
+
+async function uploadSecretImage(account) {
+  const content = await createImage().png().toBuffer();
+  return uploadFile(account, { name: `merger codename ${SECRET}.png`, content });
 }
 
 /** Everything that reaches `account` or the model: results, the answer, the history and the prompt. */
@@ -63,6 +69,33 @@ describe('no output contains the secret', () => {
     const { alice, bob, room, message } = await shareSecret();
     await askQuestion(bob, QUESTION);
     await alice.deleteMessage(message.id);
+    expect(String(await collectOutputs(bob, room.id))).not.toContain(SECRET);
+  });
+
+  test("for the file's owner after the message was deleted", async () => {
+    const { alice, room, message } = await shareSecret();
+    await askQuestion(alice, QUESTION);
+    await deleteMessage(alice, message.id);
+    expect(String(await collectOutputs(alice, room.id))).not.toContain(SECRET);
+  });
+
+  test("for the file's owner after they left the room", async () => {
+    const { alice, room } = await shareSecret();
+    await alice.removeRoomMember(room.id, alice.id);
+    expect(String(await collectOutputs(alice, room.id))).not.toContain(SECRET);
+  });
+
+  test("from the name of the member's profile photo", async () => {
+    const { alice, room } = await createChatGroup(server);
+    const { id: photoId } = await uploadSecretImage(alice);
+    await alice.callEndpoint(memberEndpoints.setOwnPhoto, { body: { photoId } });
+    expect(String(await collectOutputs(alice, room.id))).not.toContain(SECRET);
+  });
+
+  test('from the name of an emoticon', async () => {
+    const { alice, bob, room } = await createChatGroup(server);
+    const image = await uploadSecretImage(alice);
+    await alice.sendMessage(room.id, '', { emoticonRef: createLinkedEmoticonRef(image.id) });
     expect(String(await collectOutputs(bob, room.id))).not.toContain(SECRET);
   });
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, exists, isNotNull, or, type SQL, sql } from 'drizzle-orm';
 import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../../db/database';
-import { buildReadableCondition } from '../files/file-access';
+import { buildSearchableCondition } from '../files/file-access';
 import { files } from '../files/files.tables';
 import { matchAnyId, matchTerms, orderAfterFiltering } from '../search/search-conditions';
 import type { SearchScope } from '../search/search-scope';
@@ -28,7 +28,7 @@ function getSectionCorpus({ context: { db }, actor }: SearchScope): Corpus {
   const readableFile = db
     .select()
     .from(files)
-    .where(and(eq(files.id, documentSections.fileId), buildReadableCondition(db, actor)));
+    .where(and(eq(files.id, documentSections.fileId), buildSearchableCondition(db, actor)));
   const isReadable = and(
     eq(documentSections.workspaceId, actor.workspaceId),
     or(isNotNull(documentSections.postId), exists(readableFile)),

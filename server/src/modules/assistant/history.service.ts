@@ -9,7 +9,7 @@ import {
 import type { Actor, ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
 import { publishChange } from '../../realtime/change-notices';
-import { buildReadableCondition } from '../files/file-access';
+import { buildSearchableCondition } from '../files/file-access';
 import { files } from '../files/files.tables';
 import { messages } from '../messages/messages.tables';
 import { posts } from '../posts/posts.tables';
@@ -39,7 +39,7 @@ async function getEditTimes(
   const fileRows = await executor
     .select({ id: files.id, editedAt: files.createdAt })
     .from(files)
-    .where(and(inArray(files.id, sourceIds), buildReadableCondition(executor, actor)));
+    .where(and(inArray(files.id, sourceIds), buildSearchableCondition(executor, actor)));
   return new Map([...messageRows, ...postRows, ...fileRows].map(({ id, editedAt }) => [id, editedAt]));
 }
 

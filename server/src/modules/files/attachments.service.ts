@@ -13,7 +13,7 @@ const UNATTACHED_RETENTION_DAYS = 7;
 
 /**
  * What holds a file, and so who may read it besides its owner: the room's members for a message, the whole
- * workspace for a post or a profile, and nobody for an emoticon link.
+ * workspace for a post or for a profile's preview, and nobody for an emoticon link.
  */
 export type FileHolder =
   | { type: 'message' | 'emoticon_message'; id: string; roomId: string }
@@ -81,7 +81,7 @@ export async function detachFiles(
   const fileIds = detached.map(({ fileId }) => fileId);
   await tx
     .update(files)
-    .set({ sweepAt: computeSweepTime(context) })
+    .set({ sweepAt: computeSweepTime(context), wasDetached: true })
     .where(inArray(files.id, fileIds));
 }
 

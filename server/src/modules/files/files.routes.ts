@@ -2,7 +2,7 @@ import { fileEndpoints, MAX_FILE_BYTES, storedFileSchema } from '@/contract/file
 import { receiveMultipartFile } from '../../http/multipart-file';
 import { defineRoute, type Route } from '../../http/route';
 import { sendFile, sendPreview } from './downloads';
-import { getReadableFile } from './file-access';
+import { getPreviewableFile, getReadableFile } from './file-access';
 import { listRoomFiles } from './room-files.service';
 import { createFile, createFileTooLargeError } from './uploads.service';
 
@@ -21,7 +21,7 @@ export const fileRoutes: Route[] = [
     await sendFile(exchange, await getReadableFile(exchange.context.db, actor, params.id));
   }),
   defineRoute(fileEndpoints.downloadPreview, async ({ actor, params, ...exchange }) => {
-    await sendPreview(exchange, await getReadableFile(exchange.context.db, actor, params.id));
+    await sendPreview(exchange, await getPreviewableFile(exchange.context.db, actor, params.id));
   }),
   defineRoute(fileEndpoints.listRoomFiles, async ({ context, actor, params, query }) => ({
     items: await listRoomFiles(context.db, actor.memberId, params.id, query.before),

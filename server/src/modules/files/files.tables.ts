@@ -36,6 +36,8 @@ export const files = pgTable(
     createdAt: instant().notNull(),
     /** When the sweep next checks whether anything holds the file. Set at upload and at each detachment. */
     sweepAt: instant(),
+    /** Distinguishes a file that lost a holder from an upload that has not had one yet. */
+    wasDetached: boolean().notNull().default(false),
   },
   (table) => [
     index('files_workspace_size_index').on(table.workspaceId, table.sizeBytes, table.id),

@@ -1,9 +1,9 @@
-import { and, desc, eq, exists, inArray, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { fileSummarySchema } from '@/contract/files';
 import type { SearchResults } from '@/contract/search';
 import type { Database } from '../../../db/database';
-import { buildReadableCondition } from '../../files/file-access';
+import { buildSearchableCondition, matchFileHolder } from '../../files/file-access';
 import { fileAttachments, files } from '../../files/files.tables';
 import { posts } from '../../posts/posts.tables';
 import { findFileSources } from '../file-sources';
@@ -58,15 +58,6 @@ async function findBestSections(
   return new Map(rows.map(({ id, text }) => [id, text]));
 }
 
-function matchFileHolder(db: Database, holderCondition: SQL): SQL {
-  return exists(
-    db
-      .select()
-      .from(fileAttachments)
-      .where(and(eq(fileAttachments.fileId, files.id), holderCondition)),
-  );
-}
-
 export async function searchFiles(
   scope: SearchScope,
   { terms, filters, offset, limit }: GroupRequest,
@@ -74,9 +65,7 @@ export async function searchFiles(
   const { db } = scope.context;
   if (filters.roomId && !scope.roomIds.includes(filters.roomId)) return [];
   const isCandidate = and(
-    buildReadableCondition(db, scope.actor),
-    // Profile photos and emoticons are files too, but not shared documents.
-    not(matchFileHolder(db, notInArray(fileAttachments.holderType, ['message', 'post']))),
+    buildSearchableCondition(db, scope.actor),
     filters.roomId ? matchFileHolder(db, eq(fileAttachments.roomId, filters.roomId)) : undefined,
     matchSenderAndDate(files.ownerId, files.createdAt, filters),
   );
