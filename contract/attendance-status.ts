@@ -20,24 +20,26 @@ export type Timesheet = {
   vacations: Vacation[];
 };
 
+export type WorkCalendar = Pick<Timesheet, 'timeZone' | 'workHours' | 'vacations'>;
+
 export type ClockEvent = { action: 'in' | 'out'; at: string };
 
 export function listRecordsOnDate({ records }: Timesheet, date: string): AttendanceRecord[] {
   return records.filter((record) => record.date === date);
 }
 
-export function listVacationsOnDate({ vacations }: Timesheet, date: string): Vacation[] {
+export function listVacationsOnDate({ vacations }: WorkCalendar, date: string): Vacation[] {
   return vacations.filter((vacation) => containsDate(vacation, date));
 }
 
 /** Returns the halves of `date` that a vacation covers. */
-export function listVacationHalves(timesheet: Timesheet, date: string): ('am' | 'pm')[] {
-  const parts = listVacationsOnDate(timesheet, date).map(({ part }) => part);
+export function listVacationHalves(calendar: WorkCalendar, date: string): ('am' | 'pm')[] {
+  const parts = listVacationsOnDate(calendar, date).map(({ part }) => part);
   return (['am', 'pm'] as const).filter((half) => parts.includes(half) || parts.includes('full'));
 }
 
 /** The morning ends halfway through the usual work hours, or at noon if those cross midnight. */
-function getMiddayMs({ workHours, timeZone }: Timesheet, date: string): number {
+export function getMiddayMs({ workHours, timeZone }: WorkCalendar, date: string): number {
   const getTimeMs = (time: string): number => Date.parse(convertToInstant(date, time, timeZone));
   if (workHours.end <= workHours.start) return getTimeMs('12:00');
   return (getTimeMs(workHours.start) + getTimeMs(workHours.end)) / 2;

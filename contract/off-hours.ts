@@ -1,7 +1,8 @@
 import { MAX_OPEN_SHIFT_MS } from './attendance-hours';
 import { type ClockEvent, getMiddayMs, listVacationHalves, type WorkCalendar } from './attendance-status';
-import { addDays, getIsoWeekday } from './calendar-dates';
+import { addDays, containsDate, DAYS_PER_WEEK, getIsoWeekday, listDates } from './calendar-dates';
 import type { NotificationSettings, OffHours } from './notifications';
+import type { Vacation } from './vacations';
 import { convertToInstant, getLocalDate } from './zoned-time';
 
 /** Everything that decides when one member's notifications are held. */
@@ -36,16 +37,25 @@ function findNextWorkStartMs(calendar: WorkCalendar, afterMs: number): number {
   }
 }
 
-function listVacationPeriods(schedule: OffHoursSchedule): Period[] {
+/** A full-day vacation is one period. Half days start one on each date, of which only those near `today` matter. */
+function listPeriodStartDates({ startDate, endDate, part }: Vacation, today: string): string[] {
+  if (part === 'full' || startDate > today) return [startDate];
+  const nearbyRange = { startDate: addDays(today, -DAYS_PER_WEEK), endDate: addDays(today, 1) };
+  return listDates(startDate, endDate).filter((date) => containsDate(nearbyRange, date));
+}
+
+function listVacationPeriods(schedule: OffHoursSchedule, today: string): Period[] {
   const { settings, vacations, workHours } = schedule;
   if (!settings.holdsOnVacation) return [];
   // A night shift that began the evening before runs to its end.
   const dayStartTime = workHours.end <= workHours.start ? workHours.end : '00:00';
-  return vacations.map(({ startDate, part }) => {
-    const startMs =
-      part === 'pm' ? getMiddayMs(schedule, startDate) : getTimeMs(schedule, startDate, dayStartTime);
-    return { reason: 'vacation', startMs, endMs: findNextWorkStartMs(schedule, startMs) };
-  });
+  return vacations.flatMap((vacation) =>
+    listPeriodStartDates(vacation, today).map((date) => {
+      const startMs =
+        vacation.part === 'pm' ? getMiddayMs(schedule, date) : getTimeMs(schedule, date, dayStartTime);
+      return { reason: 'vacation', startMs, endMs: findNextWorkStartMs(schedule, startMs) };
+    }),
+  );
 }
 
 function listClockOutPeriods(schedule: OffHoursSchedule): Period[] {
@@ -55,11 +65,10 @@ function listClockOutPeriods(schedule: OffHoursSchedule): Period[] {
   return [{ reason: 'clockedOut', startMs, endMs: findNextWorkStartMs(schedule, startMs) }];
 }
 
-/** Returns the quiet hours that start on the local date of `timeMs`, the day before and the day after. */
-function listQuietPeriods(schedule: OffHoursSchedule, timeMs: number): Period[] {
+/** Returns the quiet hours that start on `today`, the day before and the day after. */
+function listQuietPeriods(schedule: OffHoursSchedule, today: string): Period[] {
   if (!schedule.settings.holdsInQuietHours) return [];
   const { start, end } = schedule.settings.quietHours;
-  const today = getLocalDate(new Date(timeMs), schedule.timeZone);
   return [addDays(today, -1), today, addDays(today, 1)].map((date) => ({
     reason: 'quietHours',
     startMs: getTimeMs(schedule, date, start),
@@ -69,10 +78,11 @@ function listQuietPeriods(schedule: OffHoursSchedule, timeMs: number): Period[] 
 
 /** In order of precedence. */
 function listPeriods(schedule: OffHoursSchedule, timeMs: number): Period[] {
+  const today = getLocalDate(new Date(timeMs), schedule.timeZone);
   return [
-    ...listVacationPeriods(schedule),
+    ...listVacationPeriods(schedule, today),
     ...listClockOutPeriods(schedule),
-    ...listQuietPeriods(schedule, timeMs),
+    ...listQuietPeriods(schedule, today),
   ];
 }
 

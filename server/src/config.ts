@@ -5,6 +5,8 @@ import { emailSchema } from '@/contract/fields';
 import { planSchema } from '@/contract/plans';
 import { StartupError } from './startup-error';
 
+const VAPID_KEY_MESSAGE = 'expected a key from `npx web-push generate-vapid-keys`';
+
 const listSchema = z.string().transform((value) => value.split(',').map((item) => item.trim()));
 
 const addressRangeSchema = z.union(
@@ -52,6 +54,11 @@ const settingsSchema = z.object({
   JANUS_URL: z.url({ protocol: /^wss?$/ }).optional(),
   JANUS_API_SECRET: z.string().optional(),
   JANUS_ADMIN_KEY: z.string().optional(),
+  VAPID_PUBLIC_KEY: z.base64url().length(87, VAPID_KEY_MESSAGE).optional(),
+  VAPID_PRIVATE_KEY: z.base64url().length(43, VAPID_KEY_MESSAGE).optional(),
+  VAPID_SUBJECT: z
+    .url({ protocol: /^(mailto|https)$/, error: 'expected a mailto: or https: URL' })
+    .optional(),
   ASSISTANT_URL: z.url({ protocol: /^https?$/ }).optional(),
   ASSISTANT_MODEL: z.string().optional(),
   ASSISTANT_API_KEY: z.string().optional(),
@@ -67,6 +74,9 @@ const SETTING_DEPENDENCIES: [SettingName, SettingName][] = [
   ['TURN_RELAY_ONLY', 'TURN_URLS'],
   ['JANUS_URL', 'JANUS_API_SECRET'],
   ['JANUS_API_SECRET', 'JANUS_URL'],
+  ['VAPID_PUBLIC_KEY', 'VAPID_PRIVATE_KEY'],
+  ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'],
+  ['VAPID_SUBJECT', 'VAPID_PUBLIC_KEY'],
   ['ASSISTANT_URL', 'ASSISTANT_MODEL'],
   ['ASSISTANT_MODEL', 'ASSISTANT_URL'],
 ];

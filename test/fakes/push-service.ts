@@ -7,12 +7,11 @@ import {
   randomBytes,
   randomUUID,
 } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingHttpHeaders } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import type { PushPayload } from '@/contract/notifications';
+import { startLoopbackServer } from '../support/loopback-server';
 
 type PushRequest = { headers: IncomingHttpHeaders; body: Buffer };
 
@@ -55,14 +54,12 @@ export async function verifyVapidToken({ headers }: PushRequest, publicKey: stri
 
 /** A push service on loopback, with the browsers that subscribe to it. */
 export async function startPushService() {
-  const mailboxByPath = new Map<string, { status: number; requests: PushRequest[] }>();
-  const httpServer = createServer(async (request, response) => {
-    const { status, requests } = mailboxByPath.get(request.url!)!;
+  const endpointByPath = new Map<string, { status: number; requests: PushRequest[] }>();
+  const { url, close } = await startLoopbackServer(async (request, response) => {
+    const { status, requests } = endpointByPath.get(request.url!)!;
     requests.push({ headers: request.headers, body: await buffer(request) });
     response.writeHead(status).end();
-  }).unref();
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  });
 
   /** The endpoint answers every push with `status`. */
   function createSubscriber(status = 201) {
@@ -70,7 +67,7 @@ export async function startPushService() {
     const authSecret = randomBytes(16);
     const path = `/${randomUUID()}`;
     const requests: PushRequest[] = [];
-    mailboxByPath.set(path, { status, requests });
+    endpointByPath.set(path, { status, requests });
     const keys = {
       p256dh: keyPair.generateKeys().toString('base64url'),
       auth: authSecret.toString('base64url'),
@@ -82,5 +79,5 @@ export async function startPushService() {
     };
   }
 
-  return { url, createSubscriber };
+  return { url, close, createSubscriber };
 }

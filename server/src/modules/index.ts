@@ -11,6 +11,7 @@ import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
 import { messagesModule } from './messages/messages.module';
+import { notificationsModule } from './notifications/notifications.module';
 import { openApiModule } from './open-api/open-api.module';
 import { postsModule } from './posts/posts.module';
 import { presenceModule } from './presence/presence.module';
@@ -36,6 +37,7 @@ const modules: ServerModule[] = [
   memberImportModule,
   membersModule,
   messagesModule,
+  notificationsModule,
   openApiModule,
   postsModule,
   presenceModule,

@@ -87,6 +87,13 @@ const CASES: [string, Scenario, string, [string, string] | null][] = [
     '11 12:00',
     null,
   ],
+  [
+    'the third of several mornings off',
+    { vacations: [['09', '12', 'am']] },
+    '11 10:00',
+    ['vacation', '11 13:30'],
+  ],
+  ['an afternoon between two mornings off', { vacations: [['09', '12', 'am']] }, '10 15:00', null],
   ['a morning off', { vacations: [['09', '09', 'am']] }, '09 10:00', ['vacation', '09 13:30']],
   ['the morning before an afternoon off', { vacations: [['09', '09', 'pm']] }, '09 10:00', null],
   [

@@ -137,7 +137,7 @@ test('to-dos, pins and comments are held until the one summary', async () => {
     params: { id: post.id },
     body: { body: 'Agreed' },
   });
-  await alice.callEndpoint(postEndpoints.updatePost, { params: { id: post.id }, body: { pinned: true } });
+  await alice.callEndpoint(postEndpoints.pinPost, { params: { id: post.id }, body: { pinned: true } });
   server.clock.advanceMinutes(6);
   await runSchedule(server.getContext());
 

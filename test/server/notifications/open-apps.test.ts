@@ -71,7 +71,7 @@ test('a finished to-do does not notify', async () => {
 test('a pin notifies everyone but the admin who pinned', async () => {
   const { alice, bob } = await createChatGroup(server);
   const { post } = await alice.callEndpoint(postEndpoints.createPost, { body: POST });
-  await alice.callEndpoint(postEndpoints.updatePost, { params: { id: post.id }, body: { pinned: true } });
+  await alice.callEndpoint(postEndpoints.pinPost, { params: { id: post.id }, body: { pinned: true } });
 
   await expect
     .poll(() => listNotifications(bob))

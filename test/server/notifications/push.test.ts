@@ -1,12 +1,12 @@
-import { describe, expect, test } from 'vitest';
-import webPush from 'web-push';
+import { afterAll, describe, expect, test } from 'vitest';
+import { generateVAPIDKeys } from 'web-push';
 import { authEndpoints } from '@/contract/auth';
 import { createMentionToken } from '@/contract/mentions';
 import { notificationEndpoints, type WebPushSubscription } from '@/contract/notifications';
 import { queueDigests } from '@/server/src/modules/notifications/digest.service';
 import { flushMessageBatch } from '@/server/src/modules/notifications/message-batches';
 import { waitForPushes } from '@/server/src/modules/notifications/push.service';
-import { startPushService } from '../../fakes/push-service';
+import { startPushService, verifyVapidToken } from '../../fakes/push-service';
 import { addMember, createAdmin, deactivateMember, type TestAccount } from '../../support/accounts';
 import { sendClockAction } from '../../support/attendance';
 import { connectChatMember } from '../../support/chat';
@@ -14,7 +14,7 @@ import { updateSettings } from '../../support/notifications';
 import { setUpTestServer } from '../../support/test-server';
 import { countDigestJobs } from './digest-jobs';
 
-const vapidKeys = webPush.generateVAPIDKeys();
+const vapidKeys = generateVAPIDKeys();
 const VAPID_SETTINGS = {
   VAPID_PUBLIC_KEY: vapidKeys.publicKey,
   VAPID_PRIVATE_KEY: vapidKeys.privateKey,
@@ -22,6 +22,7 @@ const VAPID_SETTINGS = {
 };
 const defaultServer = setUpTestServer({ ...VAPID_SETTINGS, OUTBOUND_ALLOW: '127.0.0.1' });
 const pushService = await startPushService();
+afterAll(pushService.close);
 
 function saveSubscription(account: TestAccount, body: WebPushSubscription) {
   return account.callEndpoint(notificationEndpoints.savePushSubscription, { body });

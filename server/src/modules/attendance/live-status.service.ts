@@ -9,13 +9,12 @@ import {
 } from '@/contract/attendance-status';
 import type { ServerContext } from '../../context';
 import { type Executor, runTransaction, type Transaction } from '../../db/database';
-import { publishDomainEvent } from '../../events/domain-events';
 import { publishChange } from '../../realtime/change-notices';
 import type { DirectoryChange } from '../members/members.events';
 import { members } from '../members/members.tables';
+import { refreshOffHours } from '../notifications/off-hours.service';
 import { queuePresenceUpdate } from '../presence/presence-updates';
 import { workspaces } from '../workspaces/workspaces.tables';
-import { memberClockedEvent } from './attendance.events';
 import { type LiveStatusRow, liveStatuses } from './attendance.tables';
 import { getLiveRange, loadTimesheets, MEMBER_TIME_ZONE } from './timesheets.service';
 
@@ -35,16 +34,10 @@ function computeLiveStatus(previous: LiveStatusRow, timesheet: Timesheet, now: D
   };
 }
 
-async function publishLiveStatus(
-  context: ServerContext,
-  { previous, next }: LiveStatusChange,
-): Promise<void> {
-  const { workspaceId, memberId, status, lastClockAction: action, lastClockAt: at } = next;
+function publishLiveStatus(context: ServerContext, { previous, next }: LiveStatusChange): void {
+  const { workspaceId, memberId, status } = next;
   if (status !== previous.status) {
     queuePresenceUpdate(context, workspaceId, { memberId, attendanceStatus: status });
-  }
-  if (action && at && (action !== previous.lastClockAction || at !== previous.lastClockAt)) {
-    await publishDomainEvent(context, memberClockedEvent, { workspaceId, memberId, action, at });
   }
 }
 
@@ -80,6 +73,7 @@ async function refreshLiveStatuses(
       },
     });
   for (const change of changes) tx.afterCommit(() => publishLiveStatus(context, change));
+  await refreshOffHours(context, tx, Object.keys(rowByMemberId));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { type AppNotification, notificationEvent } from '@/contract/notifications';
+import { truncateText } from '@/contract/text-truncation';
 import type { ServerContext } from '../../context';
 import { emitEvent } from '../../realtime/broadcast';
 import { queuePushes } from './push.service';
@@ -12,9 +13,9 @@ export type Delivery = { recipient: Recipient; notification: AppNotification };
 /** Shortens the preview, or removes it if the recipient hides previews. */
 function limitPreview({ recipient, notification }: Delivery): AppNotification {
   if (!('preview' in notification)) return notification;
-  const codePoints = recipient.showsPreviews ? Array.from(notification.preview) : [];
-  const ellipsis = codePoints.length > PREVIEW_MAX_LENGTH ? '…' : '';
-  return { ...notification, preview: codePoints.slice(0, PREVIEW_MAX_LENGTH).join('') + ellipsis };
+  if (!recipient.showsPreviews) return { ...notification, preview: '' };
+  const preview = truncateText(notification.preview, PREVIEW_MAX_LENGTH);
+  return preview === notification.preview ? notification : { ...notification, preview: `${preview}…` };
 }
 
 export function deliverToOpenApps(context: ServerContext, deliveries: Delivery[]): void {

@@ -1,5 +1,6 @@
 import { and, eq, not, or } from 'drizzle-orm';
 import { compact, groupBy, memoize, uniq } from 'es-toolkit';
+import { formatAlertPreview } from '@/contract/alert-text';
 import type { Message } from '@/contract/messages';
 import { decideNotification, getMessageReason, type NotificationReason } from '@/contract/notification-rule';
 import type { NotificationLevel } from '@/contract/rooms';
@@ -91,10 +92,12 @@ async function createDeliveries(db: Database, matches: Match[]): Promise<Deliver
   if (matches.length === 0) return [];
   const roomMessages = uniq(matches.map(({ roomMessage }) => roomMessage));
   const describeMessage = memoize(await loadMessageDescriber(db, roomMessages));
-  return matches.map(({ recipient, roomMessage }) => ({
-    recipient,
-    notification: describeMessage(roomMessage),
-  }));
+  return matches.map(({ recipient, roomMessage }) => {
+    const notification = describeMessage(roomMessage);
+    const { alert } = roomMessage.message;
+    const preview = alert ? formatAlertPreview(alert, recipient) : notification.preview;
+    return { recipient, notification: { ...notification, preview } };
+  });
 }
 
 /** Notifies of the newest pending message per member and room, in a fixed number of queries. */

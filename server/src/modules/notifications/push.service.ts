@@ -1,7 +1,7 @@
 import { ECDH } from 'node:crypto';
 import { and, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
 import { groupBy, Semaphore, uniq } from 'es-toolkit';
-import webPush from 'web-push';
+import { generateRequestDetails } from 'web-push';
 import { RING_TIMEOUT_MS } from '@/contract/calls';
 import type { PushPayload, WebPushSubscription } from '@/contract/notifications';
 import { definePerServer, type ServerContext } from '../../context';
@@ -101,7 +101,7 @@ async function listClosedApps({ db, io }: ServerContext, memberIds: string[]): P
 
 /** Encrypts `payload` for the target (RFC 8291), signs the request (RFC 8292) and posts it. */
 async function postPush(context: ServerContext, target: PushTarget, payload: PushPayload): Promise<void> {
-  const { headers, body } = webPush.generateRequestDetails(target, JSON.stringify(payload), {
+  const { headers, body } = generateRequestDetails(target, JSON.stringify(payload), {
     vapidDetails: getSender(context).vapidDetails,
     TTL: payload.notification.type === 'call' ? RING_TIMEOUT_MS / 1000 : TTL_SECONDS,
     urgency: 'high',

@@ -5,7 +5,13 @@ import type { Executor, Transaction } from '../../db/database';
 import { members } from '../members/members.tables';
 import { type NotificationStateRow, notificationStates } from './notifications.tables';
 
-export type Recipient = { memberId: string; language: Language; isOffHours: boolean; showsPreviews: boolean };
+export type Recipient = {
+  memberId: string;
+  language: Language;
+  timeZone: string;
+  isOffHours: boolean;
+  showsPreviews: boolean;
+};
 
 /** The condition on which a query left-joins `notification_states` to `members`, as the fragments below require. */
 export const IS_MEMBER_STATE = eq(notificationStates.memberId, members.id);
@@ -19,6 +25,7 @@ export function selectSetting(name: 'showsPreviews' | 'sendsDigest'): SQL<boolea
 export const recipientColumns = {
   memberId: members.id,
   language: members.language,
+  timeZone: sql<string>`coalesce(${members.timeZone}, (select time_zone from workspaces where id = ${members.workspaceId}))`,
   isOffHours: IS_OFF_HOURS,
   showsPreviews: selectSetting('showsPreviews'),
 };

@@ -22,7 +22,10 @@ export const posts = pgTable(
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index('posts_feed_index').on(table.workspaceId, table.pinned, table.ordinal)],
+  (table) => [
+    index('posts_feed_index').on(table.workspaceId, table.pinned, table.ordinal),
+    index('posts_author_index').on(table.authorId),
+  ],
 );
 
 export type PostRow = typeof posts.$inferSelect;

@@ -13,7 +13,7 @@ import { type Executor, getFirstRow } from '../../db/database';
 import { createNotFoundError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { getReadableMessage } from '../messages/message-access';
-import { todos } from './todos.tables';
+import { todoColumns, todos } from './todos.tables';
 
 const ORDER_BY_STATUS: Record<TodoStatus, SQL[]> = {
   open: [asc(todos.dueAt), desc(todos.createdAt)],
@@ -34,7 +34,7 @@ export async function listTodos(
   { status, offset }: { status: TodoStatus; offset: number },
 ): Promise<TodoPage> {
   const rows = await executor
-    .select()
+    .select(todoColumns)
     .from(todos)
     .where(matchStatus(memberId, status))
     .orderBy(...ORDER_BY_STATUS[status], todos.id)
@@ -55,7 +55,7 @@ export async function createTodo(context: ServerContext, memberId: string, field
   const todo = await db
     .insert(todos)
     .values({ ...fields, memberId, sourceRoomId: source?.roomId, createdAt: clock.now().toISOString() })
-    .returning()
+    .returning(todoColumns)
     .then(getFirstRow);
   publishChange(context, 'member', memberId, TODOS_TOPIC);
   return todo;
@@ -73,7 +73,7 @@ export async function updateTodo(
     // `memberId` keeps the SET list non-empty when `update` is empty.
     .set({ ...update, memberId, completedAt: update.status && completedAtByStatus[update.status] })
     .where(matchOwnTodo(memberId, todoId))
-    .returning();
+    .returning(todoColumns);
   if (!todo) throw createNotFoundError('To-do');
   publishChange(context, 'member', memberId, TODOS_TOPIC);
   return todo;
