@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { checkPermission, ensurePermission } from '@/lib/permissions';
+
+type DeliveryState = {
+  /** `null` until the system has answered. */
+  isPermitted: boolean | null;
+  /** `unconfigured` means that the server has no VAPID keys. */
+  pushStatus: 'unregistered' | 'registered' | 'unconfigured' | 'failed';
+  isPromptDismissed: boolean;
+};
+
+const INITIAL_STATE: DeliveryState = {
+  isPermitted: null,
+  pushStatus: 'unregistered',
+  isPromptDismissed: false,
+};
+
+/** How notifications can reach this device. */
+export const useDeliveryStore = create<DeliveryState>()(
+  persist(() => INITIAL_STATE, {
+    name: 'notification-delivery',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ isPromptDismissed }) => ({ isPromptDismissed }),
+  }),
+);
+
+export async function refreshNotificationPermission(): Promise<void> {
+  useDeliveryStore.setState({ isPermitted: await checkPermission('notifications') });
+}
+
+export async function requestNotificationPermission(): Promise<void> {
+  useDeliveryStore.setState({ isPermitted: await ensurePermission('notifications') });
+}
+
+export function dismissPermissionPrompt(): void {
+  useDeliveryStore.setState({ isPromptDismissed: true });
+}
