@@ -1,2 +1,3 @@
 import './notifications';
 import './precache';
+import './push';

@@ -6,7 +6,7 @@ import {
 
 declare const self: ServiceWorkerGlobalScope;
 
-/** Reports the press to every tab, and focuses the most recently used one if the action opens the app. */
+/** Reports the press to the tabs, and focuses the most recently used one if the action opens the app. */
 async function forwardNotificationPress({ notification, action }: NotificationEvent): Promise<void> {
   const { id, data = {}, actions = [] } = notification.data as LocalNotification;
   const notificationPress: NotificationPress = {
@@ -15,10 +15,12 @@ async function forwardNotificationPress({ notification, action }: NotificationEv
     data,
   };
   const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  tabs.forEach((tab) => tab.postMessage({ notificationPress }));
+  // One tab opens the source. Any tab may hold the call that another press controls.
+  const receivingTabs = data.path ? tabs.slice(0, 1) : tabs;
+  receivingTabs.forEach((tab) => tab.postMessage({ notificationPress }));
 
   const opensApp = actions.find((candidate) => candidate.id === action)?.opensApp ?? true;
-  if (opensApp) await (tabs[0]?.focus() ?? self.clients.openWindow('/app'));
+  if (opensApp) await (tabs[0]?.focus() ?? self.clients.openWindow(`/app${data.path ?? ''}`));
 }
 
 self.addEventListener('notificationclick', (event) => {

@@ -5,7 +5,7 @@ import { Router } from 'express';
 export function createServiceWorkerRouter(): Router {
   return Router().get('/service-worker.js', async (_request, response) => {
     const { outputFiles } = await build({
-      entryPoints: ['service-worker/notifications.ts'],
+      stdin: { contents: `import './notifications'; import './push';`, resolveDir: 'service-worker' },
       bundle: true,
       write: false,
     });

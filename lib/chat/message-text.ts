@@ -1,13 +1,11 @@
 import { formatAlertBody, formatAlertPreview } from '@/contract/alert-text';
 import { EVERYONE, formatMentions } from '@/contract/mentions';
+import { flattenBody } from '@/contract/message-preview';
 import type { Message } from '@/contract/messages';
 import type { MembersById } from '@/lib/hooks/query/members';
 import { getDisplayName } from '@/lib/hooks/query/members/display-name';
 import { formatDuration, getLanguage, i18n } from '@/lib/i18n';
 import { formatMemberNames } from './member-names';
-
-/** A code block, inline code or bold text. Group 2 is the content. */
-const MARKUP_PATTERN = /(```|`|\*\*)([\s\S]+?)\1/g;
 
 export function getSenderName(
   { senderId, senderLabel }: Pick<Message, 'senderId' | 'senderLabel'>,
@@ -69,7 +67,7 @@ export function formatMessageText({ alert, body }: Message, membersById: Members
 
 /** `body` as one line, without markup. */
 export function formatBodyPreview(body: string, membersById: MembersById): string {
-  return formatMessageBody(body.replace(MARKUP_PATTERN, '$2'), membersById).replace(/\s+/g, ' ').trim();
+  return formatMessageBody(flattenBody(body), membersById);
 }
 
 /** One line of plain text for a message of any kind, without its sender. */

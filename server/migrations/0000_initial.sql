@@ -275,6 +275,32 @@ CREATE TABLE "thread_reads" (
 	CONSTRAINT "thread_reads_parent_id_member_id_pk" PRIMARY KEY("parent_id","member_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notification_states" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"settings" jsonb DEFAULT '{"holdsAfterClockOut":true,"holdsOnVacation":true,"holdsInQuietHours":false,"quietHours":{"start":"22:00","end":"07:00"},"showsPreviews":true,"sendsDigest":true}'::jsonb NOT NULL,
+	"off_hours" jsonb,
+	"held_since" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"summary" jsonb,
+	"digested_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "post_pins" (
+	"post_id" uuid PRIMARY KEY NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"pinned_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_subscriptions" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"endpoint" text NOT NULL,
+	"keys" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "urgent_messages" (
+	"message_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "post_comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "post_comments_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -389,6 +415,7 @@ CREATE TABLE "todos" (
 	"status" "todo_status" DEFAULT 'open' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"completed_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
 	CONSTRAINT "todos_done_has_time" CHECK (("todos"."status" = 'done') = ("todos"."completed_at" is not null))
 );
 --> statement-breakpoint
@@ -445,6 +472,11 @@ ALTER TABLE "thread_followers" ADD CONSTRAINT "thread_followers_member_id_member
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_parent_id_messages_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_reads" ADD CONSTRAINT "thread_reads_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_states" ADD CONSTRAINT "notification_states_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_pins" ADD CONSTRAINT "post_pins_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_pins" ADD CONSTRAINT "post_pins_admin_id_members_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_subscriptions" ADD CONSTRAINT "push_subscriptions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "urgent_messages" ADD CONSTRAINT "urgent_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_comments" ADD CONSTRAINT "post_comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_comments" ADD CONSTRAINT "post_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -490,8 +522,12 @@ CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","pinne
 CREATE INDEX "messages_room_file_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_integration_index" ON "messages" USING btree ("room_id","ordinal") WHERE "messages"."kind" = 'integration';--> statement-breakpoint
 CREATE INDEX "thread_reads_membership_index" ON "thread_reads" USING btree ("member_id","room_id","membership_rev");--> statement-breakpoint
+CREATE INDEX "notification_states_expiry_index" ON "notification_states" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "post_pins_time_index" ON "post_pins" USING btree ("pinned_at");--> statement-breakpoint
+CREATE INDEX "push_subscriptions_endpoint_index" ON "push_subscriptions" USING hash ("endpoint");--> statement-breakpoint
 CREATE INDEX "post_comments_post_index" ON "post_comments" USING btree ("post_id","ordinal");--> statement-breakpoint
 CREATE INDEX "posts_feed_index" ON "posts" USING btree ("workspace_id","pinned","ordinal");--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "online_members_workspace_index" ON "online_members" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "room_members_member_index" ON "room_members" USING btree ("member_id","room_id");--> statement-breakpoint
 CREATE INDEX "rooms_public_name_index" ON "rooms" USING btree ("workspace_id",lower("name"),"id") WHERE "rooms"."is_public";--> statement-breakpoint
@@ -504,4 +540,5 @@ CREATE INDEX "message_terms_room_index" ON "message_terms" USING btree ("room_id
 CREATE INDEX "message_terms_sender_index" ON "message_terms" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "message_terms_time_index" ON "message_terms" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");--> statement-breakpoint
-CREATE INDEX "todos_member_index" ON "todos" USING btree ("member_id","status","completed_at");
+CREATE INDEX "todos_member_index" ON "todos" USING btree ("member_id","status","completed_at");--> statement-breakpoint
+CREATE INDEX "todos_reminder_index" ON "todos" USING btree ("due_at") WHERE status = 'open' and due_at > coalesce(reminded_at, created_at);

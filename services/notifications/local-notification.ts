@@ -16,6 +16,8 @@ export type LocalNotification = {
   ongoing?: { usesMicrophone: boolean; usesCamera: boolean; startedAtMs?: number };
 };
 
+export type ShownNotification = { id: string; data: Record<string, string> };
+
 export type NotificationPress = { notificationId: string; actionId: string; data: Record<string, string> };
 
 type PressHandler = (press: NotificationPress) => Promise<void> | void;

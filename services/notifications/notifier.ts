@@ -9,7 +9,12 @@ import notifee, {
 } from '@notifee/react-native';
 import { compact, escape } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { DEFAULT_ACTION_ID, dispatchNotificationPress, type LocalNotification } from './local-notification';
+import {
+  DEFAULT_ACTION_ID,
+  dispatchNotificationPress,
+  type LocalNotification,
+  type ShownNotification,
+} from './local-notification';
 
 // The only module that imports notifee.
 
@@ -110,6 +115,18 @@ export async function cancelNotification(id: string): Promise<void> {
     await notifee.stopForegroundService();
   }
   await notifee.cancelNotification(id);
+}
+
+export async function listNotifications(): Promise<ShownNotification[]> {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed.flatMap(({ notification: { id, data = {} } }) =>
+    id ? { id, data: data as Record<string, string> } : [],
+  );
+}
+
+/** Only iOS shows it. An Android launcher counts the app's notifications itself. */
+export function setBadgeCount(count: number): Promise<void> {
+  return notifee.setBadgeCount(count);
 }
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {

@@ -2,7 +2,9 @@ import {
   dispatchNotificationPress,
   type LocalNotification,
   type NotificationPress,
+  type ShownNotification,
 } from './local-notification';
+import { showWebNotification } from './web-notification';
 
 /** The message that the service worker posts to every tab when a notification is pressed. */
 export type NotificationMessage = { notificationPress?: NotificationPress };
@@ -35,19 +37,24 @@ export function registerNotificationHandlers(): void {
 }
 
 export async function showNotification(notification: LocalNotification): Promise<void> {
-  const { id, title, body, channel, actions = [] } = notification;
-  const options = {
-    tag: id,
-    body,
-    data: notification,
-    silent: !channel.isUrgent,
-    requireInteraction: actions.length > 0,
-    actions: actions.map((action) => ({ action: action.id, title: action.title })),
-  };
-  await (await findRegistration())?.showNotification(title, options);
+  const registration = await findRegistration();
+  if (registration) await showWebNotification(registration, notification);
 }
 
 export async function cancelNotification(id: string): Promise<void> {
   const notifications = await (await findRegistration())?.getNotifications({ tag: id });
   notifications?.forEach((notification) => notification.close());
+}
+
+export async function listNotifications(): Promise<ShownNotification[]> {
+  const notifications = (await (await findRegistration())?.getNotifications()) ?? [];
+  return notifications.map(({ tag, data }) => ({
+    id: tag,
+    data: (data as LocalNotification | null)?.data ?? {},
+  }));
+}
+
+/** Only an installed web app shows it. */
+export async function setBadgeCount(count: number): Promise<void> {
+  if ('setAppBadge' in navigator) await navigator.setAppBadge(count);
 }

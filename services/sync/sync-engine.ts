@@ -30,6 +30,8 @@ const CACHE_SAVE_INTERVAL_MS = 1000;
 export const MAX_IDLE_ROOM_MESSAGE_COUNT = 300;
 const COMPACTED_MESSAGE_COUNT = 50;
 
+type MessageListener = (message: Message) => void;
+
 export type SyncEngine = Pick<ReadMarkers, 'markTimelineRead'> & {
   store: SyncStore;
   /** Subscribes to the socket and keeps the cache current. */
@@ -40,6 +42,8 @@ export type SyncEngine = Pick<ReadMarkers, 'markTimelineRead'> & {
   saveCache: () => Promise<void>;
   /** Merges the row that a send, edit, delete or pin returned. */
   acceptMessage: (message: Message) => void;
+  /** Reports each message that arrives live. Messages that a sync or a history page fetches are not reported. */
+  subscribeToNewMessages: (listener: MessageListener) => Unsubscribe;
   /** Keeps the room's loaded history in memory until the returned function is called. */
   retainRoom: (roomId: string) => Unsubscribe;
 };
@@ -48,6 +52,7 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
   const store = createSyncStore();
   const { markTimelineRead, sendReadMarkers } = createReadMarkers(store, socket);
   const retainedRoomIds: string[] = [];
+  const messageListeners = new Set<MessageListener>();
 
   // With storage full, the older values stay valid and the next start fetches the difference.
   const saveCache = coalesceCalls(async () => {
@@ -90,6 +95,9 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
     if (!current || hasRevisionGap(current, patch) || isMentionCountAffected(current, patch))
       void syncRooms();
     else updateRoomState(store, patch.roomId, (state) => limitIdleRoom(applyPatch(state, patch)));
+
+    const newMessages = patch.messages.filter(({ seq }) => seq > (current?.lastSeq ?? 0));
+    for (const listener of messageListeners) newMessages.forEach((message) => listener(message));
   }
 
   function handleMembershipChange({
@@ -123,6 +131,10 @@ export function createSyncEngine(socket: SocketClient, cache: RoomCache): SyncEn
     markTimelineRead,
     acceptMessage(message) {
       updateRoomState(store, message.roomId, (state) => applyAcknowledgement(state, message));
+    },
+    subscribeToNewMessages(listener) {
+      messageListeners.add(listener);
+      return () => void messageListeners.delete(listener);
     },
     retainRoom(roomId) {
       retainedRoomIds.push(roomId);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { openPermissionSettings } from '@/lib/permissions';
 import type { JoinedCall } from '@/services/calls/call-store';
+import { HeldCallNotice } from './HeldCallNotice';
 
 function getLikelyCause({
   call,
@@ -23,6 +24,7 @@ export function CallNotices({ joinedCall }: { joinedCall: JoinedCall }): ReactNo
 
   return (
     <>
+      {joinedCall.call && <HeldCallNotice call={joinedCall.call} />}
       {microphoneFailure === 'refused' && (
         <Banner icon="mic-off" tone="warning" message={t('calls.microphoneRefused')} action={grantAction} />
       )}

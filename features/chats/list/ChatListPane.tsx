@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Header, Screen } from '@/components/layout';
 import { FilterChips, IconButton } from '@/components/ui';
+import { ChatListNotices } from '@/features/notifications';
 import type { RoomFilter } from '@/lib/chat';
 import { useSyncState } from '@/lib/hooks/chat';
 import { spacing } from '@/theme';
@@ -37,6 +38,7 @@ export function ChatListPane(): ReactNode {
       width="full"
       header={<Header title={t('destinations.chats')} leading="menu" actions={actions} />}
     >
+      <ChatListNotices />
       <FilterChips
         label={t('chats.filterLabel')}
         options={filters.map((value) => ({ value, label: t(`chats.filters.${value}`) }))}

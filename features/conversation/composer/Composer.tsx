@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner, IconButton, Panel, type IconName } from '@/components/ui';
+import { useShortcut } from '@/lib/shortcuts';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 import { ComposerInput } from './ComposerInput';
 import { MentionSuggestions } from './MentionSuggestions';
@@ -16,6 +17,7 @@ interface ComposerProps extends ComposerOptions {
   leadingButton?: ReactNode;
   /** A plain button at the end of the input. */
   inputButton?: ReactNode;
+  onEditLastMessage?: () => void;
 }
 
 /** Holds the typed text in its own state, so a keystroke re-renders nothing else in the room. */
@@ -25,6 +27,7 @@ export function Composer({
   submitButton,
   leadingButton,
   inputButton,
+  onEditLastMessage,
   ...options
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function Composer({
   const [isFocused, setIsFocused] = useState(false);
   const { inputProps, suggestions, activeIndex, excessLength, canSubmit, selectSuggestion, submitDraft } =
     useComposer(options);
+  useShortcut('editLastMessage', () => onEditLastMessage?.(), isFocused);
 
   return (
     <>

@@ -7,6 +7,7 @@ import type { TimelineRef } from '@/services/sync';
 import { spacing } from '@/theme';
 import { useReadOnlyReason } from '../read-only';
 import { EditComposer } from './EditComposer';
+import { OffHoursNotice } from './OffHoursNotice';
 import { SendComposer } from './SendComposer';
 import { TypingIndicator } from './TypingIndicator';
 
@@ -38,6 +39,7 @@ export function ComposerArea({
   return (
     <View style={styles.area}>
       <TypingIndicator roomId={roomId} parentId={parentId} />
+      <OffHoursNotice roomId={roomId} />
       {editedMessage && !editedMessage.deletedAt ? (
         <EditComposer key={editedMessage.id} message={editedMessage} onClose={onStopEditing} />
       ) : (

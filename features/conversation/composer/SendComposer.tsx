@@ -3,17 +3,20 @@ import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachButton, UploadTray } from '@/components/files';
+import { canEditMessage } from '@/contract/messages';
 import { EmoticonButton } from '@/features/emoticons';
 import { useStagedFiles } from '@/features/files';
 import { useChatServices, useRoomState } from '@/lib/hooks/chat';
 import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
+import { useConversationActions } from '../conversation-context';
 import { HAS_MOUSE } from '../pointer';
 import { Composer } from './Composer';
 
 export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const { t } = useTranslation();
-  const { drafts, outbox, typing } = useChatServices();
+  const { drafts, outbox, sync, typing } = useChatServices();
+  const { startEditing } = useConversationActions();
   const { mutateAsync: enqueueMessage } = useMutation({ mutationFn: outbox.enqueueMessage });
   const isWide = useIsWide();
   const channelName = useRoomState(roomId, ({ room }) => (room.type === 'channel' ? room.name : null));
@@ -30,6 +33,17 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   async function handleSubmit(body: string): Promise<void> {
     if (body) await enqueueMessage({ ...timeline, body });
     await stagedFiles.sendFiles();
+  }
+
+  function editLastMessage(): void {
+    const state = sync.store.getState().rooms[roomId];
+    const lastMessage = state?.messages.findLast(
+      (message) =>
+        message.parentId === (parentId ?? null) &&
+        message.kind === 'text' &&
+        canEditMessage(message, state.membership.memberId),
+    );
+    if (lastMessage) startEditing(lastMessage.id);
   }
 
   return (
@@ -53,6 +67,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
         }
         onChange={handleChange}
         onSubmit={handleSubmit}
+        onEditLastMessage={editLastMessage}
       />
     </>
   );

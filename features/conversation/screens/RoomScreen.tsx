@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
@@ -5,11 +6,11 @@ import { goBack, Panes } from '@/components/layout';
 import { RoomDetailsPane } from '@/features/chats';
 import { getRoomPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
+import { useShortcut } from '@/lib/shortcuts';
 import { useIsWide } from '@/theme';
 import { RoomGuard } from '../panes/RoomGuard';
 import { RoomPane } from '../panes/RoomPane';
 import { ThreadPane } from '../panes/ThreadPane';
-import { useEscapeKey } from '../panes/useEscapeKey';
 
 /** The sidebar, the room list, a usable room and a side pane fit from this width. */
 const SIDE_PANE_MIN_WINDOW_WIDTH = 1280;
@@ -47,7 +48,7 @@ export function RoomScreen(): ReactNode {
     else router.push(`${getRoomPath(roomId)}/details`);
   }
 
-  useEscapeKey(closeSidePane);
+  useShortcut('closePane', closeSidePane, useIsFocused());
 
   const threadPane = parentId ? (
     <ThreadPane

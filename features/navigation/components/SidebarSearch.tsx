@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
+import { listShortcutKeys } from '@/lib/shortcuts';
 import { radii, sizes, spacing, useTheme } from '@/theme';
-import { useSearchShortcut } from '../hooks/useSearchShortcut';
 
 function openSearch(): void {
   router.navigate('/search');
@@ -13,7 +13,6 @@ function openSearch(): void {
 export function SidebarSearch({ hasLabel }: { hasLabel: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const shortcutName = useSearchShortcut(openSearch);
   return (
     <Touchable
       role="link"
@@ -28,7 +27,7 @@ export function SidebarSearch({ hasLabel }: { hasLabel: boolean }): ReactNode {
             {t('common.search')}
           </Text>
           <Text variant="caption" color="mutedText">
-            {shortcutName}
+            {listShortcutKeys('search').join(' ')}
           </Text>
         </>
       )}

@@ -3,7 +3,9 @@ import { type Href, Redirect, usePathname, useUnstableGlobalHref } from 'expo-ro
 import { type ReactNode, useState } from 'react';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
 import { CallsProvider } from '@/features/calls';
+import { NotificationsHost } from '@/features/notifications';
 import { useSession } from '@/lib/hooks/useSession';
+import { AppShortcuts } from '../components/AppShortcuts';
 import { DrawerNavigator } from '../components/DrawerNavigator';
 
 function useRequestedPath(): string {
@@ -39,6 +41,8 @@ export function SignedInLayout(): ReactNode {
       <CallsProvider>
         <DrawerNavigator />
       </CallsProvider>
+      <NotificationsHost />
+      <AppShortcuts />
     </SignedInProviders>
   );
 }

@@ -7,6 +7,7 @@ import { useCurrentMember, useSession } from '@/lib/hooks/useSession';
 import { spacing } from '@/theme';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { LanguageRow } from '../components/LanguageRow';
+import { ShortcutsRow } from '../components/ShortcutsRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,11 +24,18 @@ export function SettingsScreen(): ReactNode {
         <LanguageRow />
         <AppearanceRow />
         <ListRow
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          hasChevron
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <ListRow
           icon="happy-outline"
           title={t('emoticons.linkedTitle')}
           hasChevron
           onPress={() => router.push('/settings/emoticons')}
         />
+        <ShortcutsRow />
       </Panel>
       <SectionTitle>{t('navigation.account')}</SectionTitle>
       <Panel padding={spacing.xs}>

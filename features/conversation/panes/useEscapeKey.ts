@@ -1,2 +1,0 @@
-/** A phone has no Esc key; its Back gesture pops the screen. */
-export function useEscapeKey(_onEscape: () => void): void {}

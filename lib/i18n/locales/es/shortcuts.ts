@@ -1,0 +1,9 @@
+export const shortcuts = {
+  title: 'Atajos de teclado',
+  search: 'Buscar',
+  nextUnreadRoom: 'Abrir el siguiente chat sin leer',
+  editLastMessage: 'Editar mi último mensaje',
+  closePane: 'Cerrar el hilo o los detalles',
+  showShortcuts: 'Mostrar esta lista',
+  noUnreadRoom: 'No hay más chats sin leer',
+};

@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: 'Pesan dan pengingat',
+  newMessage: 'Pesan baru',
+  urgent: 'Mendesak: {{text}}',
+  incomingCall: 'Panggilan masuk',
+  missedCall: 'Panggilan tak terjawab',
+  dueTodo: 'Ada tugas yang jatuh tempo',
+  pinnedPost: '{{name}} menyematkan postingan',
+  comment: '{{name}} mengomentari postingan Anda',
+  summary: 'Selama Anda istirahat',
+  messageCount_other: '{{count}} pesan',
+  mentionCount_other: '{{count}} sebutan',
+  missedCallCount_other: '{{count}} panggilan tak terjawab',
+  todoCount_other: '{{count}} tugas jatuh tempo',
+  pinnedPostCount_other: '{{count}} postingan disematkan',
+  commentCount_other: '{{count}} komentar',
+};

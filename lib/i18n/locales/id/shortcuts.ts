@@ -1,0 +1,9 @@
+export const shortcuts = {
+  title: 'Pintasan keyboard',
+  search: 'Cari',
+  nextUnreadRoom: 'Buka obrolan belum dibaca berikutnya',
+  editLastMessage: 'Edit pesan terakhir saya',
+  closePane: 'Tutup utas atau detail',
+  showShortcuts: 'Tampilkan daftar ini',
+  noUnreadRoom: 'Tidak ada obrolan lain yang belum dibaca',
+};

@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: 'メッセージとリマインダー',
+  newMessage: '新着メッセージ',
+  urgent: '緊急: {{text}}',
+  incomingCall: '着信中',
+  missedCall: '不在着信',
+  dueTodo: 'ToDoの期限です',
+  pinnedPost: '{{name}}さんが投稿を固定しました',
+  comment: '{{name}}さんがあなたの投稿にコメントしました',
+  summary: 'お休み中のまとめ',
+  messageCount_other: 'メッセージ{{count}}件',
+  mentionCount_other: 'メンション{{count}}件',
+  missedCallCount_other: '不在着信{{count}}件',
+  todoCount_other: '期限のToDo{{count}}件',
+  pinnedPostCount_other: '固定された投稿{{count}}件',
+  commentCount_other: 'コメント{{count}}件',
+};

@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: '메시지 및 리마인더',
+  newMessage: '새 메시지',
+  urgent: '긴급: {{text}}',
+  incomingCall: '전화가 왔습니다',
+  missedCall: '부재중 전화',
+  dueTodo: '할 일 기한이 되었습니다',
+  pinnedPost: '{{name}}님이 게시글을 고정했습니다',
+  comment: '{{name}}님이 내 게시글에 댓글을 남겼습니다',
+  summary: '쉬는 동안 온 소식',
+  messageCount_other: '메시지 {{count}}개',
+  mentionCount_other: '멘션 {{count}}개',
+  missedCallCount_other: '부재중 전화 {{count}}통',
+  todoCount_other: '기한이 된 할 일 {{count}}개',
+  pinnedPostCount_other: '고정된 게시글 {{count}}개',
+  commentCount_other: '댓글 {{count}}개',
+};

@@ -1,0 +1,9 @@
+export const shortcuts = {
+  title: '키보드 단축키',
+  search: '검색',
+  nextUnreadRoom: '읽지 않은 다음 채팅 열기',
+  editLastMessage: '마지막으로 보낸 메시지 수정',
+  closePane: '스레드나 상세 정보 닫기',
+  showShortcuts: '이 목록 보기',
+  noUnreadRoom: '읽지 않은 다른 채팅이 없습니다',
+};

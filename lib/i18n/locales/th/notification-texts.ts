@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: 'ข้อความและการเตือน',
+  newMessage: 'ข้อความใหม่',
+  urgent: 'ด่วน: {{text}}',
+  incomingCall: 'สายเรียกเข้า',
+  missedCall: 'สายที่ไม่ได้รับ',
+  dueTodo: 'มีสิ่งที่ต้องทำถึงกำหนด',
+  pinnedPost: '{{name}} ปักหมุดโพสต์',
+  comment: '{{name}} แสดงความคิดเห็นในโพสต์ของคุณ',
+  summary: 'ระหว่างที่คุณพัก',
+  messageCount_other: '{{count}} ข้อความ',
+  mentionCount_other: 'กล่าวถึง {{count}} ครั้ง',
+  missedCallCount_other: 'ไม่ได้รับ {{count}} สาย',
+  todoCount_other: 'ถึงกำหนด {{count}} งาน',
+  pinnedPostCount_other: 'ปักหมุด {{count}} โพสต์',
+  commentCount_other: '{{count}} ความคิดเห็น',
+};

@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: 'Tin nhắn và lời nhắc',
+  newMessage: 'Tin nhắn mới',
+  urgent: 'Khẩn: {{text}}',
+  incomingCall: 'Cuộc gọi đến',
+  missedCall: 'Cuộc gọi nhỡ',
+  dueTodo: 'Có việc cần làm đến hạn',
+  pinnedPost: '{{name}} đã ghim một bài viết',
+  comment: '{{name}} đã bình luận về bài viết của bạn',
+  summary: 'Trong lúc bạn nghỉ',
+  messageCount_other: '{{count}} tin nhắn',
+  mentionCount_other: '{{count}} lượt nhắc',
+  missedCallCount_other: '{{count}} cuộc gọi nhỡ',
+  todoCount_other: '{{count}} việc đến hạn',
+  pinnedPostCount_other: '{{count}} bài được ghim',
+  commentCount_other: '{{count}} bình luận',
+};

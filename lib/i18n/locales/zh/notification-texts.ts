@@ -1,0 +1,17 @@
+export const notificationTexts = {
+  channel: '消息和提醒',
+  newMessage: '新消息',
+  urgent: '紧急：{{text}}',
+  incomingCall: '来电',
+  missedCall: '未接来电',
+  dueTodo: '待办已到期',
+  pinnedPost: '{{name}} 置顶了一篇帖子',
+  comment: '{{name}} 评论了你的帖子',
+  summary: '休息期间的动态',
+  messageCount_other: '{{count}} 条消息',
+  mentionCount_other: '{{count}} 次提及',
+  missedCallCount_other: '{{count}} 个未接来电',
+  todoCount_other: '{{count}} 项待办到期',
+  pinnedPostCount_other: '{{count}} 篇置顶帖子',
+  commentCount_other: '{{count}} 条评论',
+};
