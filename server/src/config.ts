@@ -42,6 +42,17 @@ const settingsSchema = z.object({
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   OUTBOUND_ALLOW: listSchema.pipe(z.array(addressRangeSchema)).default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,}$/, 'expected at least 16 characters, without spaces')
+    .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_FORCE_PATH_STYLE: z.stringbool().optional(),
   TURN_URLS: listSchema
     .pipe(
       z.array(
@@ -67,8 +78,14 @@ const settingsSchema = z.object({
 
 type SettingName = keyof typeof settingsSchema.shape;
 
+export const SETTING_NAMES = settingsSchema.keyof().options;
+
 /** Each pair is an optional setting and another that it cannot work without. */
 const SETTING_DEPENDENCIES: [SettingName, SettingName][] = [
+  ['S3_BUCKET', 'S3_ACCESS_KEY_ID'],
+  ['S3_BUCKET', 'S3_SECRET_ACCESS_KEY'],
+  ['S3_ENDPOINT', 'S3_BUCKET'],
+  ['S3_ACCESS_KEY_ID', 'S3_BUCKET'],
   ['TURN_URLS', 'TURN_SECRET'],
   ['TURN_SECRET', 'TURN_URLS'],
   ['TURN_RELAY_ONLY', 'TURN_URLS'],

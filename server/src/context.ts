@@ -1,3 +1,4 @@
+import type { Redis } from 'ioredis';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
@@ -6,6 +7,7 @@ import type { Config } from './config';
 import type { Database } from './db/database';
 import type { Subscription } from './events/domain-events';
 import type { Mailer } from './mail/mailer';
+import type { FileStorage } from './storage/file-storage';
 
 /** The authenticated caller, as read from the database. */
 export type Actor = { memberId: string; workspaceId: string; sessionId: string; role: Member['role'] };
@@ -16,6 +18,8 @@ export type SocketActor = Omit<Actor, 'role'>;
 type SocketData = { actor: SocketActor };
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 export type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+
+export type RedisConnections = { client: Redis; keyPrefix: string; close: () => Promise<void> };
 
 export type Clock = { now: () => Date };
 
@@ -30,6 +34,9 @@ export type ServerContext = ServerServices & {
   io: SocketServer;
   jobQueue: PgBoss;
   subscriptions: Subscription[];
+  fileStorage: FileStorage;
+  /** Present when `REDIS_URL` is set. */
+  redis?: RedisConnections;
 };
 
 export const systemClock: Clock = { now: () => new Date() };

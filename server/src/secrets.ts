@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Config } from './config';
 
 /** Derives a 256-bit key from `SECRET_KEY`. Keys of different `purpose` values are independent. */
@@ -17,4 +17,9 @@ export function generateToken(): string {
 /** For 256-bit random tokens only. A guessable value needs `computeHmac`. */
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Compares in constant time, whatever the lengths. */
+export function isSameSecret(actual: string, expected: string): boolean {
+  return timingSafeEqual(Buffer.from(hashToken(actual)), Buffer.from(hashToken(expected)));
 }

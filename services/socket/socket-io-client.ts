@@ -2,6 +2,7 @@ import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, parseErrorResponse } from '@/api/http/api-error';
 import type { SessionClient } from '@/api/session/session-client';
+import { eventsMissedEvent } from '@/contract/realtime';
 import type { ClientEvent, EventRequest, EventResponse } from '@/contract/socket-event';
 import { createEventListeners } from './event-listeners';
 import { performHandshake } from './handshake';
@@ -55,6 +56,7 @@ export function createSocketIoClient(session: SocketSession): SocketClient {
       forceNew: true,
     });
     socket.onAny(dispatchEvent);
+    socket.once(eventsMissedEvent.name, scheduleReconnect);
     socket.once('connect', () => {
       failureCount = 0;
       socket?.on('disconnect', scheduleReconnect);

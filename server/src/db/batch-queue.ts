@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '../errors/api-error';
+import { isConnectionError } from './connection-errors';
 
 /** Returns one result per item, in order. An `Error` in the list rejects only that item. */
 export type BatchHandler<Item, Result> = (items: Item[]) => Promise<(Result | Error)[]>;
@@ -32,7 +33,7 @@ export function createBatchQueue<Item, Result>(
         else resolve(result);
       });
     } catch (error) {
-      if (entries.length === 1) entries[0]?.reject(error);
+      if (entries.length === 1 || isConnectionError(error)) entries.forEach(({ reject }) => reject(error));
       // The whole batch rolled back. Running each item separately isolates the one that caused it.
       else for (const entry of entries) await runBatch([entry]);
     }

@@ -2,7 +2,11 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+/** Closes a connection that stopped responding. TCP would take many minutes to detect it. */
+const QUERY_TIMEOUT_MS = 25_000;
+/** Makes PostgreSQL release the row locks of a node that became unreachable inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -21,6 +25,8 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     pipeline: true,
   });
   // An `error` event without a listener ends the process. The pool listens only on idle clients.

@@ -38,7 +38,7 @@ export function getClientAddress(request: Request): string {
   return request.ip ?? 'disconnected';
 }
 
-function getBearerToken(request: Request): string | undefined {
+export function getBearerToken(request: Request): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 

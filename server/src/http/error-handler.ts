@@ -2,6 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ERROR_STATUS } from '@/contract/errors';
 import { ApiError, serializeError } from '../errors/api-error';
+import { REQUEST_ID_HEADER } from '../monitoring/request-recorder';
 
 /** Express and its static file server mark the caller's mistakes, such as a malformed URL, with a 4xx status. */
 function convertExpressError(error: unknown): unknown {
@@ -16,7 +17,8 @@ function convertExpressError(error: unknown): unknown {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   // Express identifies an error handler by its four parameters.
   return (thrown, _request, response, _next) => {
-    const { error } = serializeError(convertExpressError(thrown), logger);
+    const requestLogger = logger.child({ requestId: response.get(REQUEST_ID_HEADER) });
+    const { error } = serializeError(convertExpressError(thrown), requestLogger);
     if (response.headersSent) {
       response.destroy();
       return;

@@ -1,5 +1,10 @@
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRedis,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import { definePerServer, type ServerContext } from '../context';
 import { ApiError } from '../errors/api-error';
 import { rateLimits } from './rate-limits.tables';
@@ -8,7 +13,10 @@ type RateLimitOptions = {
   name: string;
   maxCount: number;
   windowSeconds: number;
-  /** `database` counts across nodes and restarts at one query per call; `memory` counts per node. */
+  /**
+   * `database` counts across nodes and restarts, at one query per call. `memory` counts in Redis, or in this
+   * process while Redis is not configured or is unreachable.
+   */
   store: 'database' | 'memory';
   /** Whether `RATE_LIMIT_SCALE` multiplies `maxCount`. */
   isScaled: boolean;
@@ -20,17 +28,31 @@ export type RateLimit = {
   refundPoint: (context: ServerContext, key: string) => Promise<void>;
 };
 
+function createMemoryLimiter(
+  { redis }: ServerContext,
+  options: { keyPrefix: string; points: number; duration: number },
+): RateLimiterMemory | RateLimiterRedis {
+  const localLimiter = new RateLimiterMemory(options);
+  if (!redis) return localLimiter;
+  return new RateLimiterRedis({
+    ...options,
+    keyPrefix: `${redis.keyPrefix}:${options.keyPrefix}`,
+    storeClient: redis.client,
+    insuranceLimiter: localLimiter,
+  });
+}
+
 function createLimiter(
   context: ServerContext,
   options: RateLimitOptions,
-): RateLimiterMemory | RateLimiterPostgres {
+): RateLimiterMemory | RateLimiterRedis | RateLimiterPostgres {
   const scale = options.isScaled ? context.config.RATE_LIMIT_SCALE : 1;
   const limiterOptions = {
     keyPrefix: options.name,
     points: Math.ceil(options.maxCount * scale),
     duration: options.windowSeconds,
   };
-  if (options.store === 'memory') return new RateLimiterMemory(limiterOptions);
+  if (options.store === 'memory') return createMemoryLimiter(context, limiterOptions);
   return new RateLimiterPostgres({
     ...limiterOptions,
     storeClient: context.db.$client,

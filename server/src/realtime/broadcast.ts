@@ -22,5 +22,8 @@ export function emitEvent<E extends ServerEvent>(
 }
 
 export function disconnectSockets(context: ServerContext, scope: SocketScope, id: string): void {
-  context.io.in(getSocketRoomName(scope, id)).disconnectSockets(true);
+  const sockets = context.io.in(getSocketRoomName(scope, id));
+  // The Redis adapter reaches even this node's sockets through Redis, which may be down.
+  sockets.local.disconnectSockets(true);
+  sockets.disconnectSockets(true);
 }

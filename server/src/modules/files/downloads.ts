@@ -5,7 +5,6 @@ import type { Request, Response } from 'express';
 import { DEFAULT_MIME } from '@/contract/files';
 import type { ServerContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
-import { getFileStorage } from '../../storage';
 import type { ByteRange } from '../../storage/file-storage';
 import type { FileRow } from './files.tables';
 import { getPreviewKey, PREVIEW_MIME } from './previews';
@@ -56,7 +55,7 @@ async function sendContent({ request, response }: Exchange, file: FileRow, conte
 export async function sendFile(exchange: Exchange, file: FileRow): Promise<void> {
   const { context, response } = exchange;
   const range = selectRange(exchange, file);
-  const content = await getFileStorage(context).readObject(file.storageKey, range);
+  const content = await context.fileStorage.readObject(file.storageKey, range);
   response.set({
     'Accept-Ranges': 'bytes',
     'Content-Type': PASSIVE_MIME.test(file.mime) ? file.mime : DEFAULT_MIME,
@@ -69,7 +68,7 @@ export async function sendFile(exchange: Exchange, file: FileRow): Promise<void>
 
 export async function sendPreview(exchange: Exchange, file: FileRow): Promise<void> {
   if (!file.hasPreview) throw createNotFoundError('Preview');
-  const content = await getFileStorage(exchange.context).readObject(getPreviewKey(file.storageKey));
+  const content = await exchange.context.fileStorage.readObject(getPreviewKey(file.storageKey));
   exchange.response.type(PREVIEW_MIME);
   await sendContent(exchange, file, content);
 }

@@ -3,7 +3,6 @@ import { buffer } from 'node:stream/consumers';
 import { Semaphore } from 'es-toolkit';
 import sharp from 'sharp';
 import type { ServerContext } from '../../context';
-import { getFileStorage } from '../../storage';
 import type { FileRow } from './files.tables';
 
 export const PREVIEW_MIME = 'image/webp';
@@ -54,7 +53,7 @@ export async function createPreview(
 ): Promise<PreviewColumns> {
   if (!detectedMime || !PREVIEWABLE_MIMES.includes(detectedMime) || sizeBytes > MAX_SOURCE_BYTES)
     return NO_PREVIEW;
-  const storage = getFileStorage(context);
+  const storage = context.fileStorage;
   await decoderSemaphore.acquire();
   try {
     const preview = await renderPreview(await buffer(await storage.readObject(storageKey)));

@@ -2,7 +2,6 @@ import { eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { getFileStorage } from '../../storage';
 import { fileAttachments, type FileRow, files, unreferencedObjects } from './files.tables';
 import { getPreviewKey } from './previews';
 import { subtractUsedBytes } from './storage-usage.service';
@@ -10,11 +9,20 @@ import { subtractUsedBytes } from './storage-usage.service';
 const SWEEP_BATCH_SIZE = 500;
 
 /** Deletes from the storage the objects of the `unreferenced_objects` rows that match `condition`. */
-export async function deleteUnreferencedObjects(context: ServerContext, condition: SQL): Promise<void> {
-  const storage = getFileStorage(context);
+async function deleteUnreferencedObjects(context: ServerContext, condition: SQL): Promise<void> {
+  const storage = context.fileStorage;
   for (const { storageKey } of await context.db.select().from(unreferencedObjects).where(condition)) {
     await Promise.all([storage.deleteObject(storageKey), storage.deleteObject(getPreviewKey(storageKey))]);
     await context.db.delete(unreferencedObjects).where(eq(unreferencedObjects.storageKey, storageKey));
+  }
+}
+
+/** Never rejects: after a failure the `unreferenced_objects` rows remain, and the sweep deletes the objects. */
+export async function discardObjects(context: ServerContext, storageKeys: string[]): Promise<void> {
+  try {
+    await deleteUnreferencedObjects(context, inArray(unreferencedObjects.storageKey, storageKeys));
+  } catch (error) {
+    context.logger.warn({ err: error }, 'Objects not deleted; the sweep will retry');
   }
 }
 
@@ -30,9 +38,7 @@ export async function deleteFiles(context: ServerContext, tx: Transaction, rows:
   const storageKeys = rows.map(({ storageKey }) => storageKey);
   const deleteAt = context.clock.now().toISOString();
   await tx.insert(unreferencedObjects).values(storageKeys.map((storageKey) => ({ storageKey, deleteAt })));
-  tx.afterCommit(() =>
-    deleteUnreferencedObjects(context, inArray(unreferencedObjects.storageKey, storageKeys)),
-  );
+  tx.afterCommit(() => discardObjects(context, storageKeys));
 }
 
 /** Resolves with the number of files that were due for a check. */

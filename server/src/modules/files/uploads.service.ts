@@ -9,13 +9,12 @@ import type { ServerContext } from '../../context';
 import { getFirstRow, runTransaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import type { MultipartFile } from '../../http/multipart-file';
-import { getFileStorage } from '../../storage';
 import { indexNewFile } from '../search/indexing/file-index.jobs';
 import { computeSweepTime } from './attachments.service';
 import type { FileActor } from './file-access';
 import { type FileRow, files, unreferencedObjects } from './files.tables';
 import { createPreview } from './previews';
-import { deleteUnreferencedObjects } from './removal.service';
+import { discardObjects } from './removal.service';
 import { addUsedBytes, assertStorageAvailable, getStorageUsage } from './storage-usage.service';
 
 const SIGNATURE_RANGE = { start: 0, end: 4099 };
@@ -50,7 +49,7 @@ async function writeWithinLimits(
       yield chunk;
     }
   }
-  await getFileStorage(context).writeObject(storageKey, Readable.from(countChunks(), { objectMode: false }));
+  await context.fileStorage.writeObject(storageKey, Readable.from(countChunks(), { objectMode: false }));
   return sizeBytes;
 }
 
@@ -68,7 +67,7 @@ async function storeContent(
   upload: MultipartFile,
 ): Promise<ContentColumns> {
   const sizeBytes = await writeWithinLimits(context, workspaceId, storageKey, upload.chunks);
-  const signature = await buffer(await getFileStorage(context).readObject(storageKey, SIGNATURE_RANGE));
+  const signature = await buffer(await context.fileStorage.readObject(storageKey, SIGNATURE_RANGE));
   // The detection throws when a container's header points past the bytes that it was given.
   const detectedType = await fileTypeFromBuffer(signature).catch(() => undefined);
   const preview = await createPreview(context, storageKey, detectedType?.mime, sizeBytes);
@@ -120,7 +119,7 @@ export async function createFile(
       await storeContent(context, owner.workspaceId, storageKey, upload),
     );
   } catch (error) {
-    await deleteUnreferencedObjects(context, eq(unreferencedObjects.storageKey, storageKey));
+    await discardObjects(context, [storageKey]);
     throw error;
   }
 }

@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { runTransaction, type Transaction } from '../../../db/database';
 import { defineJob, defineJobWorker, enqueueJobs } from '../../../jobs/job';
-import { getFileStorage } from '../../../storage';
 import { type FileRow, files } from '../../files/files.tables';
 import { indexDocument } from './document-index.service';
 import { extractText, getTextFormat } from './text-extraction';
@@ -27,7 +26,7 @@ export const fileTextWorker = defineJobWorker(fileTextJob, async (context, { fil
   const [file] = await context.db.select().from(files).where(eq(files.id, fileId));
   const format = file && getTextFormat(file);
   if (!format) return;
-  const content = await buffer(await getFileStorage(context).readObject(file.storageKey));
+  const content = await buffer(await context.fileStorage.readObject(file.storageKey));
   const text = await extractText(format, content);
   if (text === null) {
     // A corrupt, encrypted or oversized document fails the same way on every retry.
