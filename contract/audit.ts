@@ -13,6 +13,8 @@ const VALUE_NAMES_BY_ACTION = {
   member_updated: ['name'],
   member_deactivated: ['name'],
   member_reactivated: ['name'],
+  device_signed_out: ['name'],
+  admin_restored: [],
   members_imported: ['createdCount', 'updatedCount'],
 
   department_created: ['name'],

@@ -9,8 +9,8 @@ import { workspaceSummarySchema } from './workspaces';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 
-/** `sub` is the member id and `sid` the session id. The server reads role and status from the database. */
-export type AccessTokenClaims = { sub: string; sid: string; role: Member['role']; exp: number };
+/** The member, session and history ids are `sub`, `sid` and `hid`. The server reads the role from the database. */
+export type AccessTokenClaims = { sub: string; sid: string; hid: string; role: Member['role']; exp: number };
 
 export const signInCodeSchema = z
   .string()
@@ -45,6 +45,8 @@ export type Verification = z.infer<typeof verificationSchema>;
 const sessionGrantSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
+  /** Changes when the database is restored, which invalidates every cursor and cached row. */
+  historyId: z.string(),
   member: memberSchema,
 });
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;

@@ -6,7 +6,7 @@ export type Plan = z.infer<typeof planSchema>;
 
 export type PlanLimits = { memberLimit: number; storageLimitBytes: number };
 
-const BYTES_PER_GIGABYTE = 1024 ** 3;
+export const BYTES_PER_GIGABYTE = 1024 ** 3;
 
 export const PLAN_LIMITS: Record<Plan, PlanLimits> = {
   free: { memberLimit: 50, storageLimitBytes: 5 * BYTES_PER_GIGABYTE },

@@ -12,7 +12,7 @@ export type IdentityStore = {
   saveIdentity: (identity: SessionIdentity) => Promise<void>;
 };
 
-/** `endReason` is `null` for a workspace switch. */
+/** `endReason` is `null` for a workspace switch and for a restored server. */
 async function eraseMemberData(storage: MemberStorage, endReason: SessionEndReason | null): Promise<void> {
   const keepsUnsentData = endReason === null || endReason === 'expired';
   const areas = keepsUnsentData ? [storage.cache] : [storage.cache, storage.durable];
@@ -26,15 +26,18 @@ export function createIdentityStore({ deviceStorage, defaultServerUrl }: Session
   const store = createStore<SessionState>(() => ({ ...initialIdentity, storage: null }));
 
   async function applyIdentity(identity: SessionIdentity): Promise<void> {
-    const { serverUrl, member, endReason } = identity;
+    const { serverUrl, member, historyId, endReason } = identity;
     const previous = store.getState();
-    if (member?.id === previous.member?.id) {
+    const isSameMember = member?.id === previous.member?.id;
+    if (isSameMember && historyId === previous.historyId) {
       store.setState(identity);
       return;
     }
+    // After a restore the new storage has the same keys, so the old cache must be erased before it is read.
+    if (isSameMember && previous.storage) await eraseMemberData(previous.storage, endReason);
     const storage = serverUrl && member ? createMemberStorage(deviceStorage, serverUrl, member.id) : null;
-    store.setState({ ...identity, storage });
-    if (previous.storage) await eraseMemberData(previous.storage, endReason);
+    store.setState({ ...identity, historyId, storage });
+    if (!isSameMember && previous.storage) await eraseMemberData(previous.storage, endReason);
   }
 
   return {

@@ -4,7 +4,7 @@ import { ApiError, hasErrorCode, isAuthenticationError } from '@/api/http/api-er
 import { sendRequest } from '@/api/http/send-request';
 import { authEndpoints, type SessionGrant } from '@/contract/auth';
 import type { Member } from '@/contract/members';
-import { type AccessToken, decodeAccessToken } from './access-token';
+import { type AccessToken, decodeAccessToken, isAccessTokenUsable } from './access-token';
 import { createCredentialStore } from './credential-store';
 import { createIdentityStore, IDENTITY_STORAGE_KEY } from './identity-store';
 import type { SessionEndReason, SessionPlatform, SessionState } from './session-types';
@@ -64,10 +64,16 @@ export function createSessionClient(platform: SessionPlatform): SessionClient {
     throw new ApiError('cancelled', { message: 'The session that started the request has ended.' });
   }
 
+  /** Stops a request that may carry a cursor from before the server was restored. */
+  function assertSameHistory(historyId: string | undefined): void {
+    if (historyId === store.getState().historyId) return;
+    throw new ApiError('cancelled', { message: 'The server was restored after the request started.' });
+  }
+
   async function acceptGrant(serverUrl: string, grant: SessionGrant): Promise<void> {
     await credentials.saveRefreshToken(grant.refreshToken);
-    accessToken = decodeAccessToken(grant.accessToken);
-    await saveIdentity({ serverUrl, member: grant.member, endReason: null });
+    accessToken = decodeAccessToken(grant);
+    await saveIdentity({ serverUrl, member: grant.member, historyId: grant.historyId, endReason: null });
   }
 
   async function endSession(endReason: SessionEndReason): Promise<void> {
@@ -104,22 +110,25 @@ export function createSessionClient(platform: SessionPlatform): SessionClient {
   }
 
   async function getAccessToken(): Promise<string> {
-    if (accessToken && accessToken.memberId === getMemberId() && Date.now() < accessToken.refreshAtMs) {
-      return accessToken.value;
-    }
+    if (accessToken && isAccessTokenUsable(accessToken, store.getState())) return accessToken.value;
     return refreshAccessToken();
   }
 
-  async function runAuthorized<T>(operation: (token: string) => Promise<T>, isRetry = false): Promise<T> {
+  async function runAuthorized<T>(
+    operation: (token: string) => Promise<T>,
+    historyId: string | undefined,
+    isRetry = false,
+  ): Promise<T> {
     const memberId = getMemberId();
     const token = await getAccessToken();
+    assertSameHistory(historyId);
     try {
       return await operation(token);
     } catch (error) {
       if (!isAuthenticationError(error)) throw error;
       assertSignedInAs(memberId);
       if (accessToken?.value === token) accessToken = null;
-      if (!isRetry) return runAuthorized(operation, true);
+      if (!isRetry) return runAuthorized(operation, historyId, true);
       await runLocked(async () => {
         if (getMemberId() === memberId) await endSession(getEndReason(error));
       });
@@ -136,7 +145,7 @@ export function createSessionClient(platform: SessionPlatform): SessionClient {
     getServerUrl,
     getAccessToken,
     refreshAccessToken,
-    runAuthorized,
+    runAuthorized: (operation) => runAuthorized(operation, store.getState().historyId),
     sendPendingSignOuts,
     async restoreSession() {
       await loadIdentity();
@@ -167,9 +176,9 @@ export function createSessionClient(platform: SessionPlatform): SessionClient {
     updateMember: (member) =>
       runLocked(async () => {
         await loadIdentity();
-        const { serverUrl, member: current } = store.getState();
+        const { serverUrl, historyId, member: current } = store.getState();
         if (current?.id !== member.id || current.rev >= member.rev) return;
-        await saveIdentity({ serverUrl, member, endReason: null });
+        await saveIdentity({ serverUrl, member, historyId, endReason: null });
       }),
   };
 }

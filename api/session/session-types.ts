@@ -10,12 +10,14 @@ export type SessionIdentity = {
   serverUrl: string | null;
   /** `null` while signed out. */
   member: Member | null;
+  /** The server history that the cache belongs to. Absent while signed out. */
+  historyId?: string;
   /** Why the previous session ended. */
   endReason: SessionEndReason | null;
 };
 
 export type SessionState = SessionIdentity & {
-  /** A new object for each sign-in and workspace switch, and `null` while signed out. */
+  /** A new object for each sign-in, workspace switch and server restore, and `null` while signed out. */
   storage: MemberStorage | null;
 };
 

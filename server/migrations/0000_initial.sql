@@ -93,13 +93,6 @@ CREATE TABLE "audit_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "refresh_tokens" (
-	"token_hash" text PRIMARY KEY NOT NULL,
-	"session_id" uuid NOT NULL,
-	"generation" integer NOT NULL,
-	"issued_at" timestamp (3) with time zone NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -447,7 +440,6 @@ ALTER TABLE "attendance_live_statuses" ADD CONSTRAINT "attendance_live_statuses_
 ALTER TABLE "vacations" ADD CONSTRAINT "vacations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_participants" ADD CONSTRAINT "call_participants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -499,7 +491,6 @@ CREATE INDEX "attendance_records_member_date_index" ON "attendance_records" USIN
 CREATE INDEX "attendance_live_statuses_workspace_index" ON "attendance_live_statuses" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "attendance_live_statuses_expiry_index" ON "attendance_live_statuses" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_workspace_index" ON "audit_entries" USING btree ("workspace_id","id");--> statement-breakpoint
-CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calls_room_in_progress_unique" ON "calls" USING btree ("room_id") WHERE "calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "emoticon_links_member_index" ON "emoticon_links" USING btree ("member_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, type IconName, type MenuAction, showToast } from '@/components/ui';
 import type { Member, MemberUpdate } from '@/contract/members';
@@ -13,7 +14,7 @@ const UPDATE_ACTIONS = {
   reactivate: { update: { status: 'active' }, icon: 'person-add-outline', isDestructive: false },
 } satisfies Record<string, { update: MemberUpdate; icon: IconName; isDestructive: boolean }>;
 
-/** The role, invitation and status actions that apply to `member`. */
+/** The role, device, invitation and status actions that apply to `member`. */
 export function useMemberActions({ id, name, role, status }: Member): MenuAction[] {
   const { t } = useTranslation();
   const updateMember = useUpdateMember();
@@ -35,7 +36,12 @@ export function useMemberActions({ id, name, role, status }: Member): MenuAction
 
   if (status === 'deactivated') return [createUpdateAction('reactivate')];
   const roleAction = createUpdateAction(role === 'admin' ? 'removeAdmin' : 'makeAdmin');
-  if (status === 'active') return [roleAction, createUpdateAction('deactivate')];
+  const devicesAction: MenuAction = {
+    label: t('devices.title'),
+    icon: 'phone-portrait-outline',
+    onPress: () => router.push(`/admin/devices/${id}`),
+  };
+  if (status === 'active') return [roleAction, devicesAction, createUpdateAction('deactivate')];
   const resendAction: MenuAction = {
     label: t('admin.resendInvite'),
     icon: 'mail-outline',

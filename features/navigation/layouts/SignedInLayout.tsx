@@ -30,14 +30,16 @@ function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }): ReactNode 
 
 export function SignedInLayout(): ReactNode {
   const memberId = useSession((state) => state.member?.id);
+  const historyId = useSession((state) => state.historyId);
   const hasExpired = useSession((state) => state.endReason === 'expired');
   const [memberIdAtMount] = useState(memberId);
 
   if (!memberIdAtMount) return <SignInRedirect shouldReturn />;
   // A workspace switch also leaves through the sign-in route, which discards the old member's screens.
   if (memberId !== memberIdAtMount) return <SignInRedirect shouldReturn={hasExpired} />;
+  // After a server restore, the `key` discards every screen that still shows the previous history.
   return (
-    <SignedInProviders>
+    <SignedInProviders key={historyId}>
       <CallsProvider>
         <DrawerNavigator />
       </CallsProvider>

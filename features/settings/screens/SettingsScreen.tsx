@@ -41,6 +41,12 @@ export function SettingsScreen(): ReactNode {
       <Panel padding={spacing.xs}>
         <ListRow icon="mail-outline" title={t('settings.signedInAs')} subtitle={member.email} />
         <ListRow icon="server-outline" title={t('settings.server')} subtitle={serverUrl} />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('devices.title')}
+          hasChevron
+          onPress={() => router.push('/settings/devices')}
+        />
       </Panel>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config';
 
 const SMTP_TIMEOUT_MS = 10_000;
@@ -9,13 +9,17 @@ export type MailContent = Omit<Mail, 'to'>;
 
 export type Mailer = { sendMail: (mail: Mail) => Promise<void> };
 
-export function createSmtpMailer(config: Config): Mailer {
-  const transport = createTransport({
+export function createSmtpTransport(config: Config): Transporter {
+  return createTransport({
     url: config.SMTP_URL,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+}
+
+export function createSmtpMailer(config: Config): Mailer {
+  const transport = createSmtpTransport(config);
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from: config.MAIL_FROM });

@@ -6,6 +6,7 @@ import { auditModule } from './audit/audit.module';
 import { authModule } from './auth/auth.module';
 import { callsModule } from './calls/calls.module';
 import { departmentsModule } from './departments/departments.module';
+import { devicesModule } from './devices/devices.module';
 import { emoticonsModule } from './emoticons/emoticons.module';
 import { filesModule } from './files/files.module';
 import { memberImportModule } from './member-import/member-import.module';
@@ -32,6 +33,7 @@ const modules: ServerModule[] = [
   authModule,
   callsModule,
   departmentsModule,
+  devicesModule,
   emoticonsModule,
   filesModule,
   memberImportModule,

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { authEndpoints } from '@/contract/auth';
 import { workspaceEndpoints } from '@/contract/workspaces';
-import { refreshTokens, sessions } from '@/server/src/modules/auth/auth.tables';
+import { sessions } from '@/server/src/modules/auth/auth.tables';
 import { disconnectEndedSessions } from '@/server/src/modules/auth/revocation.service';
 import {
   addMember,
@@ -30,10 +30,10 @@ describe('token rotation', () => {
     expect(new Set(tabs.map(({ accessToken }) => accessToken)).size).toBe(3);
   });
 
-  test('a refresh token is stored hashed', async () => {
+  test('a refresh token with an altered generation is refused', async () => {
     const alice = await createAdmin(server);
-    const rows = await server.getContext().db.select().from(refreshTokens);
-    expect(JSON.stringify(rows)).not.toContain(alice.refreshToken);
+    const refreshToken = alice.refreshToken!.replace('.0.', '.1.');
+    await expect(refreshAccount({ ...alice, refreshToken })).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
   test('three tabs that refresh at once all stay signed in', async () => {

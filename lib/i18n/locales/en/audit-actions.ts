@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: 'Removed a comment on “{{title}}”',
   api_key_created: 'Created the API key {{name}}',
   api_key_revoked: 'Revoked the API key {{name}}',
+  device_signed_out: 'Signed out a device of {{name}}',
+  admin_restored: 'Was made an admin by the server’s operator',
 };

@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: 'Eliminó un comentario de «{{title}}»',
   api_key_created: 'Creó la clave de API {{name}}',
   api_key_revoked: 'Revocó la clave de API {{name}}',
+  device_signed_out: 'Cerró la sesión de un dispositivo de {{name}}',
+  admin_restored: 'El operador del servidor le asignó el rol de administrador',
 };

@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: 'Menghapus komentar di “{{title}}”',
   api_key_created: 'Membuat kunci API {{name}}',
   api_key_revoked: 'Mencabut kunci API {{name}}',
+  device_signed_out: 'Mengeluarkan perangkat milik {{name}}',
+  admin_restored: 'Dijadikan admin oleh operator server',
 };

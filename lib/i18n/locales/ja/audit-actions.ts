@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: '「{{title}}」のコメントを削除',
   api_key_created: 'APIキー「{{name}}」を作成',
   api_key_revoked: 'APIキー「{{name}}」を失効',
+  device_signed_out: '{{name}}さんのデバイスをログアウト',
+  admin_restored: 'サーバー運用者により管理者に設定',
 };

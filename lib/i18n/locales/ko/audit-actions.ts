@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: '‘{{title}}’의 댓글 삭제',
   api_key_created: '{{name}} API 키 생성',
   api_key_revoked: '{{name}} API 키 폐기',
+  device_signed_out: '{{name}}님의 기기 로그아웃',
+  admin_restored: '서버 운영자가 관리자로 지정',
 };

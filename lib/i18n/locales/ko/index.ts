@@ -9,6 +9,7 @@ export { chats } from './chats';
 export { common } from './common';
 export { conversation } from './conversation';
 export { destinations } from './destinations';
+export { devices } from './devices';
 export { emoticons } from './emoticons';
 export { errors } from './errors';
 export { fieldErrors } from './field-errors';

@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: 'ลบความคิดเห็นใน “{{title}}”',
   api_key_created: 'สร้างคีย์ API {{name}}',
   api_key_revoked: 'เพิกถอนคีย์ API {{name}}',
+  device_signed_out: 'นำอุปกรณ์ของ {{name}} ออกจากระบบ',
+  admin_restored: 'ได้รับสิทธิ์ผู้ดูแลระบบจากผู้ดูแลเซิร์ฟเวอร์',
 };

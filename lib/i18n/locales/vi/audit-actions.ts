@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: 'Đã gỡ một bình luận trong “{{title}}”',
   api_key_created: 'Đã tạo khóa API {{name}}',
   api_key_revoked: 'Đã thu hồi khóa API {{name}}',
+  device_signed_out: 'Đã đăng xuất một thiết bị của {{name}}',
+  admin_restored: 'Được người vận hành máy chủ đặt làm quản trị viên',
 };

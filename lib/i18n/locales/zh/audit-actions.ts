@@ -25,4 +25,6 @@ export const auditActions = {
   comment_removed: '移除了“{{title}}”下的一条评论',
   api_key_created: '创建了 API 密钥“{{name}}”',
   api_key_revoked: '撤销了 API 密钥“{{name}}”',
+  device_signed_out: '将 {{name}} 的一台设备退出登录',
+  admin_restored: '被服务器运维人员设为管理员',
 };

@@ -2,6 +2,7 @@ import { defineIntervalTask } from '../../jobs/interval-task';
 import { defineJob, defineJobWorker } from '../../jobs/job';
 import type { ServerModule } from '../../server-module';
 import { authRoutes } from './auth.routes';
+import { detectHistoryChange } from './history.service';
 import { disconnectEndedSessions } from './revocation.service';
 import { deleteExpiredSessions } from './sessions.service';
 import { deleteExpiredCodes } from './sign-in-codes.service';
@@ -18,5 +19,8 @@ const cleanupWorker = defineJobWorker(cleanupJob, async (context) => {
 export const authModule: ServerModule = {
   routes: authRoutes,
   jobWorkers: [cleanupWorker],
-  backgroundTasks: [defineIntervalTask(SESSION_CHECK_INTERVAL_MS, disconnectEndedSessions)],
+  backgroundTasks: [
+    defineIntervalTask(SESSION_CHECK_INTERVAL_MS, disconnectEndedSessions),
+    defineIntervalTask(SESSION_CHECK_INTERVAL_MS, detectHistoryChange),
+  ],
 };

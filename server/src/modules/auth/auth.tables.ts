@@ -27,16 +27,3 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_member_index').on(table.memberId)],
 );
-
-export const refreshTokens = pgTable(
-  'refresh_tokens',
-  {
-    tokenHash: text().primaryKey(),
-    sessionId: uuid()
-      .notNull()
-      .references(() => sessions.id, { onDelete: 'cascade' }),
-    generation: integer().notNull(),
-    issuedAt: instant().notNull(),
-  },
-  (table) => [index('refresh_tokens_session_index').on(table.sessionId)],
-);

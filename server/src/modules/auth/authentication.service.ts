@@ -4,6 +4,7 @@ import { type Actor, definePerServer, type ServerContext } from '../../context';
 import { ApiError } from '../../errors/api-error';
 import { members } from '../members/members.tables';
 import { sessions } from './auth.tables';
+import { isCurrentHistory } from './history.service';
 import { verifyAccessToken } from './signed-tokens';
 
 /** Prepared, because it runs on every request and handshake. */
@@ -41,6 +42,10 @@ export async function authenticateSession(context: ServerContext, sessionId: str
 
 export async function authenticateToken(context: ServerContext, accessToken: unknown): Promise<Actor> {
   if (typeof accessToken !== 'string') throw new ApiError('unauthorized', 'An access token is required.');
-  const { sid: sessionId } = await verifyAccessToken(context, accessToken);
+  const { sid: sessionId, hid: historyId } = await verifyAccessToken(context, accessToken);
+  // The refresh that follows gives the device the new history id before it can use any of its cursors.
+  if (!(await isCurrentHistory(context, historyId))) {
+    throw new ApiError('token_expired', 'The access token was issued before the database was restored.');
+  }
   return authenticateSession(context, sessionId);
 }

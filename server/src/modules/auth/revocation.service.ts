@@ -4,26 +4,34 @@ import { runTransaction, type Transaction } from '../../db/database';
 import { disconnectSockets } from '../../realtime/broadcast';
 import { sessions } from './auth.tables';
 
-/** A revoked session keeps its row, so that its device receives `session_revoked` and erases its data. */
-async function revokeSessions(context: ServerContext, tx: Transaction, condition: SQL): Promise<void> {
+/**
+ * A revoked session keeps its row, so that its device receives `session_revoked` and erases its data.
+ * Returns the number of sessions revoked.
+ */
+export async function revokeSessions(
+  context: ServerContext,
+  tx: Transaction,
+  condition: SQL | undefined,
+): Promise<number> {
   const revokedRows = await tx
     .update(sessions)
     .set({ revokedAt: context.clock.now().toISOString() })
     .where(and(condition, isNull(sessions.revokedAt)))
     .returning({ id: sessions.id });
   tx.afterCommit(() => revokedRows.forEach(({ id }) => disconnectSockets(context, 'session', id)));
+  return revokedRows.length;
 }
 
-export function revokeMemberSessions(
+export async function revokeMemberSessions(
   context: ServerContext,
   tx: Transaction,
   memberId: string,
 ): Promise<void> {
-  return revokeSessions(context, tx, eq(sessions.memberId, memberId));
+  await revokeSessions(context, tx, eq(sessions.memberId, memberId));
 }
 
-export function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
-  return runTransaction(context.db, (tx) => revokeSessions(context, tx, eq(sessions.id, sessionId)));
+export async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
+  await runTransaction(context.db, (tx) => revokeSessions(context, tx, eq(sessions.id, sessionId)));
 }
 
 /** Ends a session as expiry does: its device receives `unauthorized` and keeps its outbox and drafts. */

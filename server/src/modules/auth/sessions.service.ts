@@ -4,11 +4,12 @@ import type { SessionGrant } from '@/contract/auth';
 import type { ServerContext } from '../../context';
 import { getFirstRow } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
-import { computeHmac, generateToken, hashToken } from '../../secrets';
 import { serializeMember } from '../members/directory.service';
 import { type MemberRow, members } from '../members/members.tables';
-import { refreshTokens, sessions } from './auth.tables';
+import { sessions } from './auth.tables';
 import { assertSessionUsable } from './authentication.service';
+import { readHistoryId } from './history.service';
+import { type RefreshTokenClaims, signRefreshToken, verifyRefreshToken } from './refresh-tokens';
 import { deleteSession, revokeSession } from './revocation.service';
 import { signAccessToken } from './signed-tokens';
 
@@ -17,47 +18,35 @@ const USER_AGENT_MAX_LENGTH = 300;
 
 export type TokenGrant = Required<SessionGrant>;
 
-type TokenRecord = { member: MemberRow; sessionId: string; generation: number };
-
-function getExpiryCutoff(context: ServerContext): string {
+export function getExpiryCutoff(context: ServerContext): string {
   return dayjs(context.clock.now()).subtract(REFRESH_TOKEN_TTL_DAYS, 'day').toISOString();
 }
 
 async function issueTokens(
   context: ServerContext,
-  { member, sessionId, generation }: TokenRecord,
-  refreshToken: string,
+  member: MemberRow,
+  claims: RefreshTokenClaims,
 ): Promise<TokenGrant> {
-  const issuedAt = context.clock.now().toISOString();
-  await context.db
-    .insert(refreshTokens)
-    .values({ tokenHash: hashToken(refreshToken), sessionId, generation, issuedAt })
-    .onConflictDoUpdate({ target: refreshTokens.tokenHash, set: { issuedAt } });
-  const accessToken = await signAccessToken(context, { sub: member.id, sid: sessionId, role: member.role });
-  return { accessToken, refreshToken, member: serializeMember(member) };
+  const historyId = await readHistoryId(context);
+  const accessClaims = { sub: member.id, sid: claims.sessionId, hid: historyId, role: member.role };
+  return {
+    accessToken: await signAccessToken(context, accessClaims),
+    refreshToken: signRefreshToken(context.config, claims),
+    historyId,
+    member: serializeMember(member),
+  };
 }
 
-async function findRefreshToken(
+async function findUnexpiredSession(
   context: ServerContext,
-  refreshToken: string,
-): Promise<(TokenRecord & { revokedAt: string | null }) | undefined> {
-  const [record] = await context.db
-    .select({
-      member: members,
-      sessionId: sessions.id,
-      generation: refreshTokens.generation,
-      revokedAt: sessions.revokedAt,
-    })
-    .from(refreshTokens)
-    .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
+  sessionId: string,
+): Promise<{ member: MemberRow; revokedAt: string | null } | undefined> {
+  const [session] = await context.db
+    .select({ member: members, revokedAt: sessions.revokedAt })
+    .from(sessions)
     .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(
-      and(
-        eq(refreshTokens.tokenHash, hashToken(refreshToken)),
-        gt(refreshTokens.issuedAt, getExpiryCutoff(context)),
-      ),
-    );
-  return record;
+    .where(and(eq(sessions.id, sessionId), gt(sessions.refreshedAt, getExpiryCutoff(context))));
+  return session;
 }
 
 export async function createSession(
@@ -76,37 +65,35 @@ export async function createSession(
     })
     .returning({ id: sessions.id })
     .then(getFirstRow);
-  return issueTokens(context, { member, sessionId: session.id, generation: 0 }, generateToken());
+  return issueTokens(context, member, { sessionId: session.id, generation: 0 });
 }
 
 /**
- * Rotates `refreshToken`. The successor is an HMAC of the token, so concurrent tabs and retries after a lost
+ * Rotates `refreshToken`. Its successor is deterministic, so concurrent tabs and retries after a lost
  * response all receive the same one. Presenting a token after its successor was used ends the session.
  */
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenGrant> {
-  const record = await findRefreshToken(context, refreshToken);
-  if (!record) throw new ApiError('unauthorized', 'The refresh token is missing, invalid or expired.');
-  assertSessionUsable(record.member.status, record.revokedAt);
+  const claims = verifyRefreshToken(context.config, refreshToken);
+  const session = claims && (await findUnexpiredSession(context, claims.sessionId));
+  if (!session) throw new ApiError('unauthorized', 'The refresh token is missing, invalid or expired.');
+  assertSessionUsable(session.member.status, session.revokedAt);
 
   const { rowCount } = await context.db
     .update(sessions)
-    .set({ usedGeneration: record.generation, refreshedAt: context.clock.now().toISOString() })
-    .where(and(eq(sessions.id, record.sessionId), lte(sessions.usedGeneration, record.generation)));
+    .set({ usedGeneration: claims.generation, refreshedAt: context.clock.now().toISOString() })
+    .where(and(eq(sessions.id, claims.sessionId), lte(sessions.usedGeneration, claims.generation)));
   if (rowCount === 0) {
-    await deleteSession(context, record.sessionId);
+    await deleteSession(context, claims.sessionId);
     throw new ApiError('unauthorized', 'The refresh token was reused after rotation; the session ended.');
   }
-  const successor = computeHmac(context.config, 'refresh-token', refreshToken);
-  return issueTokens(context, { ...record, generation: record.generation + 1 }, successor);
+  return issueTokens(context, session.member, { ...claims, generation: claims.generation + 1 });
 }
 
 export async function signOutSession(context: ServerContext, refreshToken: string): Promise<void> {
-  const record = await findRefreshToken(context, refreshToken);
-  if (record) await revokeSession(context, record.sessionId);
+  const claims = verifyRefreshToken(context.config, refreshToken);
+  if (claims) await revokeSession(context, claims.sessionId);
 }
 
 export async function deleteExpiredSessions(context: ServerContext): Promise<void> {
-  const cutoff = getExpiryCutoff(context);
-  await context.db.delete(sessions).where(lte(sessions.refreshedAt, cutoff));
-  await context.db.delete(refreshTokens).where(lte(refreshTokens.issuedAt, cutoff));
+  await context.db.delete(sessions).where(lte(sessions.refreshedAt, getExpiryCutoff(context)));
 }

@@ -53,7 +53,7 @@ async function handleStatusChange(context: ServerContext, tx: Transaction, membe
   tx.afterCommit(() => publishDomainEvent(context, memberStatusChangedEvent, member));
 }
 
-async function writeUpdate(
+export async function writeMemberUpdate(
   context: ServerContext,
   tx: Transaction,
   workspace: WorkspaceRow,
@@ -85,14 +85,14 @@ export async function updateMember(
     const workspace = await lockDirectory(context, tx, actor.workspaceId);
     const previous = await getMember(tx, workspace.id, memberId);
     if (isOwnProfileUpdate(actor, memberId, update))
-      return writeUpdate(context, tx, workspace, previous, update);
+      return writeMemberUpdate(context, tx, workspace, previous, update);
 
     // Read under the lock, because a concurrent request may have just demoted the caller.
     const caller = await getMember(tx, workspace.id, actor.memberId);
     if (!isActiveAdmin(caller)) throw new ApiError('forbidden', 'This update requires the admin role.');
     const tree = await loadDepartmentTree(tx, workspace.id);
     assertDepartmentExists(tree, update.departmentId);
-    const updated = await writeUpdate(context, tx, workspace, previous, update);
+    const updated = await writeMemberUpdate(context, tx, workspace, previous, update);
     await recordAuditEntries(context, tx, actor, listMemberAuditEntries(tree, previous, updated));
     return updated;
   });

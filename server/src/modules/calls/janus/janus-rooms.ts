@@ -7,7 +7,7 @@ const MAX_PUBLISHER_BITS_PER_SECOND = 2_500_000;
 
 /** A Janus room has the id of its call. Every publisher requests it, so it exists again after Janus restarts. */
 export async function ensureJanusRoom(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config'>,
   handle: VideoRoomHandle,
   callId: string,
 ): Promise<void> {

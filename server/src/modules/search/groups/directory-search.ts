@@ -3,6 +3,7 @@ import { isCancelledInvite, type Member } from '@/contract/members';
 import type { SearchResults } from '@/contract/search';
 import { foldText, normalizeText } from '@/contract/text-folding';
 import { definePerServer } from '../../../context';
+import { getKnownHistoryId } from '../../auth/history.service';
 import { listMembers } from '../../members/directory.service';
 import { departments } from '../../members/members.tables';
 import type { GroupRequest, SearchScope } from '../search-scope';
@@ -31,7 +32,8 @@ function compareMembers({ item: left }: Entry<Member>, { item: right }: Entry<Me
 
 async function loadMemberEntries({ context, actor }: SearchScope): Promise<Entry<Member>[]> {
   const indexes = getMemberIndexes(context);
-  const cached = indexes.get(actor.workspaceId) ?? { rev: 0, entries: [] };
+  const cacheKey = `${getKnownHistoryId(context)}:${actor.workspaceId}`;
+  const cached = indexes.get(cacheKey) ?? { rev: 0, entries: [] };
   const changedMembers = await listMembers(context.db, actor.workspaceId, cached.rev);
   const newestMember = changedMembers.at(-1);
   if (!newestMember) return cached.entries;
@@ -44,7 +46,7 @@ async function loadMemberEntries({ context, actor }: SearchScope): Promise<Entry
     .filter(({ item }) => !changedIds.has(item.id))
     .concat(changedEntries)
     .sort(compareMembers);
-  indexes.set(actor.workspaceId, { rev: newestMember.rev, entries });
+  indexes.set(cacheKey, { rev: newestMember.rev, entries });
   return entries;
 }
 

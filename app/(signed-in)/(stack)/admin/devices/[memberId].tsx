@@ -1,0 +1,1 @@
+export { MemberDevicesScreen as default } from '@/features/devices';

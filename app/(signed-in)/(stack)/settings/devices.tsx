@@ -1,0 +1,1 @@
+export { OwnDevicesScreen as default } from '@/features/devices';

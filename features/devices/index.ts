@@ -1,0 +1,2 @@
+export { MemberDevicesScreen } from './screens/MemberDevicesScreen';
+export { OwnDevicesScreen } from './screens/OwnDevicesScreen';
