@@ -1,4 +1,6 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import type { RawTimeZone } from '@vvo/tzdb';
+import { useMemo } from 'react';
+import { useBundle } from '@/lib/hooks/useBundle';
 
 export type TimeZoneOption = { value: string; label: string; description?: string };
 
@@ -7,9 +9,8 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll('_', ' ');
 }
 
-/** Hermes has no `Intl.supportedValuesOf`. `currentZone` is included even if it is an alias such as "UTC". */
-export function listTimeZoneOptions(currentZone?: string | null): TimeZoneOption[] {
-  const options = rawTimeZones.map(({ name, countryName, mainCities }) => ({
+function listTimeZoneOptions(timeZones: RawTimeZone[], currentZone?: string | null): TimeZoneOption[] {
+  const options = timeZones.map(({ name, countryName, mainCities }) => ({
     value: name,
     label: formatTimeZone(name),
     description: `${countryName} · ${mainCities.join(', ')}`,
@@ -20,4 +21,10 @@ export function listTimeZoneOptions(currentZone?: string | null): TimeZoneOption
     currentOption ?? { value: currentZone, label: formatTimeZone(currentZone) },
     ...options.filter((option) => option !== currentOption),
   ];
+}
+
+/** Hermes has no `Intl.supportedValuesOf`. `currentZone` is included even if it is an alias such as "UTC". */
+export function useTimeZoneOptions(currentZone?: string | null): TimeZoneOption[] {
+  const timeZones = useBundle('timeZones', () => import('@vvo/tzdb')).data?.rawTimeZones;
+  return useMemo(() => listTimeZoneOptions(timeZones ?? [], currentZone), [timeZones, currentZone]);
 }

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type AppServices, AppServicesContext } from '@/lib/app-services';
 import { queryClient } from '@/lib/query';
 import { ThemeProvider } from '@/theme';
@@ -14,14 +13,12 @@ export interface RootProvidersProps {
 /** The providers above the router. Those that need a member are in `SignedInProviders`. */
 export function RootProviders({ services, children }: RootProvidersProps): ReactNode {
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider>
-        <QueryClientProvider client={queryClient}>
-          <AppServicesContext value={services}>
-            <PlatformProvider>{children}</PlatformProvider>
-          </AppServicesContext>
-        </QueryClientProvider>
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <QueryClientProvider client={queryClient}>
+        <AppServicesContext value={services}>
+          <PlatformProvider>{children}</PlatformProvider>
+        </AppServicesContext>
+      </QueryClientProvider>
+    </ThemeProvider>
   );
 }

@@ -4,7 +4,7 @@ import type { SelectOption } from '@/components/ui';
 import { formatDepartmentPath, listDescendants } from '@/contract/department-tree';
 import { useDepartmentTree } from '@/lib/hooks/query/departments';
 import { useWorkspace } from '@/lib/hooks/query/workspace';
-import { formatTimeZone, listTimeZoneOptions } from '@/lib/time-zones';
+import { formatTimeZone, useTimeZoneOptions } from '@/lib/time-zones';
 
 /** Every department by its path, after a `null` option named `nullLabel`. */
 export function useDepartmentOptions(nullLabel: string): SelectOption<string | null>[] {
@@ -22,6 +22,7 @@ export function useDepartmentOptions(nullLabel: string): SelectOption<string | n
 export function useMemberTimeZoneOptions(currentZone?: string | null): SelectOption<string | null>[] {
   const { t } = useTranslation();
   const workspaceZone = useWorkspace().data?.timeZone;
+  const timeZoneOptions = useTimeZoneOptions(currentZone);
   return useMemo(
     () => [
       {
@@ -29,8 +30,8 @@ export function useMemberTimeZoneOptions(currentZone?: string | null): SelectOpt
         label: t('org.workspaceTimeZone'),
         description: workspaceZone && formatTimeZone(workspaceZone),
       },
-      ...listTimeZoneOptions(currentZone),
+      ...timeZoneOptions,
     ],
-    [t, workspaceZone, currentZone],
+    [t, workspaceZone, timeZoneOptions],
   );
 }

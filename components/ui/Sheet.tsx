@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BottomSheetFrame } from './BottomSheetFrame';
+import { BottomSheetFrame } from '@/components/gestures';
 import { confirmDiscard } from './confirm-discard';
 import { DialogFrame } from './DialogFrame';
 import { Overlay } from './Overlay';

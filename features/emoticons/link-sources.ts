@@ -10,8 +10,7 @@ import {
   type MatrixCredential,
   runMatrixSession,
 } from '@/services/emoticons/matrix-session';
-import { MAX_PACK_FILE_BYTES, readPackFile } from '@/services/emoticons/pack-file';
-import { EmoticonLinkError, type SourcePack } from '@/services/emoticons/source-pack';
+import { EmoticonLinkError, MAX_PACK_FILE_BYTES, type SourcePack } from '@/services/emoticons/source-pack';
 import { type PackUploader, type UploadedPacks, uploadPacks } from '@/services/emoticons/upload-packs';
 import { createTemporaryFile, deleteTemporaryFile, readFileBytes } from '@/services/files/temporary-files';
 
@@ -37,6 +36,7 @@ async function linkPacks(
 
 export async function linkPackFile(file: LocalFile, onProgress: ProgressListener): Promise<UploadedPacks> {
   if (file.sizeBytes > MAX_PACK_FILE_BYTES) throw new EmoticonLinkError('archive_too_large');
+  const { readPackFile } = await import('@/services/emoticons/pack-file');
   const packs = readPackFile(file.name, await readFileBytes(file));
   return linkPacks({ source: 'pack_file', sourceName: file.name }, packs, onProgress);
 }

@@ -1,9 +1,8 @@
 import { groupBy } from 'es-toolkit';
 import { strFromU8, type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
 import { MAX_EMOTICON_BYTES } from '@/contract/emoticons';
-import { EmoticonLinkError, type SourcePack } from './source-pack';
+import { EmoticonLinkError, MAX_PACK_FILE_BYTES, type SourcePack } from './source-pack';
 
-export const MAX_PACK_FILE_BYTES = 50 * 1024 ** 2;
 const MAX_ENTRY_COUNT = 5000;
 
 const TITLE_PATH = 'title.txt';

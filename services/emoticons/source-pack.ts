@@ -1,3 +1,5 @@
+export const MAX_PACK_FILE_BYTES = 50 * 1024 ** 2;
+
 export type SourceImage = {
   name: string;
   /** Resolves with `undefined` if the source no longer has the image. */

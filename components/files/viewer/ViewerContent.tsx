@@ -3,12 +3,13 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Zoomable } from '@/components/gestures';
+import type { ZoomableProps } from '@/components/gestures/Zoomable';
 import { EmptyState } from '@/components/ui';
 import type { FileSummary } from '@/contract/files';
 import { useFileSource } from '@/lib/files';
 import { getFileIcon, isPlayable } from '../file-description';
 import { FileImage } from '../FileImage';
-import { Zoomable, type ZoomableProps } from './Zoomable';
 
 interface ViewerContentProps extends Pick<ZoomableProps, 'onSwipe'> {
   file: FileSummary;

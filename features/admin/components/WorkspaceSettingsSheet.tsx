@@ -9,7 +9,7 @@ import { LANGUAGES } from '@/contract/languages';
 import { type Workspace, workspaceSettingsSchema } from '@/contract/workspaces';
 import { useUpdateWorkspace } from '@/lib/hooks/query/workspace';
 import { LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
-import { listTimeZoneOptions } from '@/lib/time-zones';
+import { useTimeZoneOptions } from '@/lib/time-zones';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
@@ -21,6 +21,7 @@ interface WorkspaceSettingsSheetProps {
 export function WorkspaceSettingsSheet({ workspace, onClose }: WorkspaceSettingsSheetProps): ReactNode {
   const { t } = useTranslation();
   const updateWorkspace = useUpdateWorkspace();
+  const timeZoneOptions = useTimeZoneOptions(workspace.timeZone);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(workspaceSettingsSchema),
     defaultValues: workspace,
@@ -40,7 +41,7 @@ export function WorkspaceSettingsSheet({ workspace, onClose }: WorkspaceSettings
         name="timeZone"
         label={t('fields.timeZone')}
         hint={t('admin.timeZoneHint')}
-        options={listTimeZoneOptions(workspace.timeZone)}
+        options={timeZoneOptions}
       />
       <FormSelect
         control={control}

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { GestureLoader } from '@/components/gestures';
 import { useToggleReaction } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/query/members';
 import { MessageOverlays } from '../actions/MessageOverlays';
@@ -39,12 +40,14 @@ export function Conversation({
   return (
     <ConversationContext value={actions}>
       <AttachmentDropZone roomId={roomId} parentId={parentId}>
-        <Timeline
-          key={linkedMessageId}
-          roomId={roomId}
-          parentId={parentId}
-          linkedMessageId={linkedMessageId}
-        />
+        <GestureLoader>
+          <Timeline
+            key={linkedMessageId}
+            roomId={roomId}
+            parentId={parentId}
+            linkedMessageId={linkedMessageId}
+          />
+        </GestureLoader>
         <ComposerArea
           roomId={roomId}
           parentId={parentId}

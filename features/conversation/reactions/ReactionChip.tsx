@@ -1,19 +1,11 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { Pulse } from '@/components/gestures';
 import { Text, Touchable } from '@/components/ui';
 import type { Message, Reaction } from '@/contract/messages';
 import { useCurrentMember } from '@/lib/hooks/query/members';
 import { radii, spacing, useTheme } from '@/theme';
 import { useConversationActions } from '../conversation-context';
-
-const PULSE_SCALE = 1.18;
-const PULSE_TIMING = { duration: 110 };
 
 export function ReactionChip({
   message,
@@ -26,18 +18,9 @@ export function ReactionChip({
   const { toggleReaction, openOverlay } = useConversationActions();
   const isSelected = memberIds.includes(useCurrentMember().id);
   const count = memberIds.length;
-  const previousCount = useRef(count);
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    if (count === previousCount.current) return;
-    previousCount.current = count;
-    scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
-  }, [count, scale]);
 
   return (
-    <Animated.View style={pulseStyle}>
+    <Pulse value={count}>
       <Touchable
         aria-pressed={isSelected}
         accessibilityState={{ selected: isSelected }}
@@ -53,7 +36,7 @@ export function ReactionChip({
       >
         <Text variant="small">{`${emoji} ${count}`}</Text>
       </Touchable>
-    </Animated.View>
+    </Pulse>
   );
 }
 

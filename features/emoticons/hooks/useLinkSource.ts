@@ -4,8 +4,7 @@ import { showToast } from '@/components/ui';
 import { EMOTICONS_TOPIC, MAX_EMOTICON_BYTES, MAX_EMOTICONS_PER_LINK } from '@/contract/emoticons';
 import { formatFileSize, i18n, translateError } from '@/lib/i18n';
 import { invalidateTopic } from '@/lib/query';
-import { MAX_PACK_FILE_BYTES } from '@/services/emoticons/pack-file';
-import { EmoticonLinkError } from '@/services/emoticons/source-pack';
+import { EmoticonLinkError, MAX_PACK_FILE_BYTES } from '@/services/emoticons/source-pack';
 import type { PackUploader, UploadedPacks } from '@/services/emoticons/upload-packs';
 
 export interface LinkStatus {

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useTheme } from '@/theme';
-import { Backdrop } from './Backdrop';
-import { Panel } from './Panel';
-import { IsInBottomSheetContext } from './sheet-context';
-import { sheetStyles, type SheetFrameProps } from './sheet-layout';
-import { SheetHeader } from './SheetHeader';
+import { Backdrop } from '@/components/ui/Backdrop';
+import { Panel } from '@/components/ui/Panel';
+import { IsInBottomSheetContext } from '@/components/ui/sheet-context';
+import { sheetStyles, type SheetFrameProps } from '@/components/ui/sheet-layout';
+import { SheetHeader } from '@/components/ui/SheetHeader';
 
 const LIST_SNAP_POINTS = ['85%'];
 const ANIMATION = { duration: 220 };
 
-interface BottomSheetFrameProps extends SheetFrameProps {
+export interface BottomSheetFrameProps extends SheetFrameProps {
   canSwipeToClose: boolean;
 }
 
