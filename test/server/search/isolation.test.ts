@@ -75,7 +75,7 @@ describe('no output contains the secret', () => {
   test("for the file's owner after the message was deleted", async () => {
     const { alice, room, message } = await shareSecret();
     await askQuestion(alice, QUESTION);
-    await deleteMessage(alice, message.id);
+    await alice.deleteMessage(message.id);
     expect(String(await collectOutputs(alice, room.id))).not.toContain(SECRET);
   });
 
