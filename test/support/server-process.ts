@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const START_TIMEOUT_MS = 60_000;
@@ -18,11 +19,13 @@ function isHealthy(url: string) {
 export async function startServerProcess(
   settings: Record<string, string>,
   entry: keyof typeof NODE_ARGUMENTS,
+  handleLogLine: (line: string) => void = console.log,
 ) {
   const child = spawn(process.execPath, NODE_ARGUMENTS[entry], {
     env: { ...process.env, ...settings },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  createInterface(child.stdout).on('line', handleLogLine);
   const exit = once(child, 'exit');
   const url = `http://127.0.0.1:${settings.PORT}`;
 
