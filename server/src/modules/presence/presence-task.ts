@@ -9,7 +9,7 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 
 async function flushPresence(context: ServerContext): Promise<void> {
   await saveOnlineMembers(context);
-  emitPresenceUpdates(context);
+  await emitPresenceUpdates(context);
 }
 
 const startHeartbeats = defineIntervalTask(HEARTBEAT_INTERVAL_MS, sendHeartbeat);
@@ -24,6 +24,6 @@ export async function startPresence(context: ServerContext): Promise<StopFunctio
     await removeOwnNode(context).catch((error: unknown) => {
       context.logger.warn({ err: error }, 'Presence rows not removed; they expire with the heartbeat');
     });
-    emitPresenceUpdates(context);
+    await emitPresenceUpdates(context);
   };
 }

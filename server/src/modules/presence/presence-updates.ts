@@ -1,7 +1,7 @@
-import { type PresenceUpdate, presenceEvent } from '@/contract/presence';
+import type { presenceEvent, PresenceUpdate } from '@/contract/presence';
 import type { EventPayload } from '@/contract/socket-event';
 import { definePerServer, type ServerContext } from '../../context';
-import { emitEvent } from '../../realtime/broadcast';
+import { broadcastPresence } from './presence-broadcast';
 
 /** Listing a mass reconnect to every device would cost the square of the workspace's size. */
 const MAX_ONLINE_UPDATES_PER_EVENT = 50;
@@ -29,16 +29,11 @@ function buildPayload(updates: PresenceUpdate[]): EventPayload<typeof presenceEv
   return { updates: otherUpdates, isOnlineStale: true };
 }
 
-export function emitPresenceUpdates(context: ServerContext): void {
+export async function emitPresenceUpdates(context: ServerContext): Promise<void> {
   const updatesByWorkspaceId = getPendingUpdates(context);
-  for (const [workspaceId, updateByMemberId] of updatesByWorkspaceId) {
-    emitEvent(
-      context,
-      'workspace',
-      [workspaceId],
-      presenceEvent,
-      buildPayload([...updateByMemberId.values()]),
-    );
-  }
+  const broadcasts = Array.from(updatesByWorkspaceId, ([workspaceId, updateByMemberId]) =>
+    broadcastPresence(context, workspaceId, buildPayload([...updateByMemberId.values()])),
+  );
   updatesByWorkspaceId.clear();
+  await Promise.all(broadcasts);
 }

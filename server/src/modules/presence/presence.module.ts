@@ -5,6 +5,7 @@ import { defineSocketHandler } from '../../realtime/socket-handler';
 import type { ServerModule } from '../../server-module';
 import { getLiveStatuses } from '../attendance/live-status.service';
 import { adjustSocketCount, listOnlineMemberIds } from './online.service';
+import { joinPresenceShard } from './presence-broadcast';
 import { startPresence } from './presence-task';
 import { relayTyping } from './typing.service';
 
@@ -24,6 +25,7 @@ export const presenceModule: ServerModule = {
     }),
   ],
   subscriptions: [
+    defineSubscription(socketConnectedEvent, (_context, socket) => joinPresenceShard(socket)),
     defineSubscription(socketConnectedEvent, (context, { data }) =>
       adjustSocketCount(context, data.actor.memberId, 1),
     ),
