@@ -529,6 +529,7 @@ CREATE INDEX "document_sections_post_index" ON "document_sections" USING btree (
 CREATE INDEX "message_terms_terms_index" ON "message_terms" USING gin ("terms") WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "message_terms_room_index" ON "message_terms" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "message_terms_sender_index" ON "message_terms" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "message_terms_ordinal_index" ON "message_terms" USING brin ("ordinal");--> statement-breakpoint
 CREATE INDEX "message_terms_time_index" ON "message_terms" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "system_links_workspace_index" ON "system_links" USING btree ("workspace_id","sort_order");--> statement-breakpoint
 CREATE INDEX "todos_member_index" ON "todos" USING btree ("member_id","status","completed_at");--> statement-breakpoint

@@ -3,8 +3,8 @@ import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import { buildSearchableCondition } from '../files/file-access';
 import { files } from '../files/files.tables';
-import { matchAnyId, matchTerms, orderAfterFiltering } from '../search/search-conditions';
-import type { SearchScope } from '../search/search-scope';
+import { matchTerms, orderAfterFiltering } from '../search/search-conditions';
+import { matchScopeRooms, type SearchScope } from '../search/search-scope';
 import { documentSections, messageTerms } from '../search/search.tables';
 import type { Term } from '../search/text/lexemes';
 import { computeTermWeight, type WeightedTerm } from './term-weights';
@@ -103,7 +103,7 @@ async function selectOrdinals(
  */
 export async function findCandidates(scope: SearchScope, questionTerms: Term[]): Promise<Candidates> {
   const { db } = scope.context;
-  const messageCorpus = { table: messageTerms, isReadable: matchAnyId(messageTerms.roomId, scope.roomIds) };
+  const messageCorpus = { table: messageTerms, isReadable: matchScopeRooms(scope) };
   const sectionCorpus = getSectionCorpus(scope);
   const [messageSample, sectionSample] = await Promise.all([
     listRows(db, messageCorpus, questionTerms),

@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, or } from 'drizzle-orm';
 import type { FileSource } from '@/contract/search';
+import { matchIds } from '../../db/arrays';
 import { fileAttachments } from '../files/files.tables';
-import { matchAnyId } from './search-conditions';
 import type { SearchScope } from './search-scope';
 
 /** For each of `fileIds`, one message or post that holds it and that the actor can open. */
@@ -9,7 +9,8 @@ export async function findFileSources(
   { context, roomIds }: SearchScope,
   fileIds: string[],
 ): Promise<Map<string, FileSource>> {
-  const isReadable = or(eq(fileAttachments.holderType, 'post'), matchAnyId(fileAttachments.roomId, roomIds));
+  if (fileIds.length === 0) return new Map();
+  const isReadable = or(eq(fileAttachments.holderType, 'post'), matchIds(fileAttachments.roomId, roomIds));
   const rows = await context.db
     .selectDistinctOn([fileAttachments.fileId])
     .from(fileAttachments)

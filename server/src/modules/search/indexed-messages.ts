@@ -1,14 +1,15 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { EVERYONE, formatMentions, listMentionTargets } from '@/contract/mentions';
 import type { Message } from '@/contract/messages';
+import { matchIds } from '../../db/arrays';
 import { members } from '../members/members.tables';
 import { messageColumns, messages } from '../messages/messages.tables';
-import { matchAnyId } from './search-conditions';
 import type { SearchScope } from './search-scope';
 import { messageTerms } from './search.tables';
 
 /** Newest first. Skips a message that changed after it was indexed, because its old text is what matched. */
-export function listIndexedMessages({ context }: SearchScope, ordinals: number[]): Promise<Message[]> {
+export async function listIndexedMessages({ context }: SearchScope, ordinals: number[]): Promise<Message[]> {
+  if (ordinals.length === 0) return [];
   return context.db
     .select(messageColumns)
     .from(messages)
@@ -31,7 +32,7 @@ export async function addPlainText(
   const mentioned = await context.db
     .select({ id: members.id, name: members.name })
     .from(members)
-    .where(and(eq(members.workspaceId, actor.workspaceId), matchAnyId(members.id, memberIds)));
+    .where(and(eq(members.workspaceId, actor.workspaceId), matchIds(members.id, memberIds)));
   const nameById = new Map(mentioned.map(({ id, name }) => [id, name])).set(EVERYONE, EVERYONE);
   return sourceMessages.map((message) => ({
     ...message,

@@ -7,9 +7,9 @@ export function matchTerms(column: PgColumn, terms: Term[]): SQL<boolean> {
   return sql`${column} @@ ${buildTsquery(terms)}::tsquery`;
 }
 
-/** Like `inArray`, with one parameter for a list of any length. */
-export function matchAnyId(column: PgColumn, ids: string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)})`;
+/** The same condition, in a form that the planner can only apply as a filter. */
+export function preventIndexUse(condition: SQL): SQL {
+  return sql`(${condition}) is true`;
 }
 
 export function matchSenderAndDate(

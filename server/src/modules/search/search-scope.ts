@@ -1,14 +1,25 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import type { SearchFilters } from '@/contract/search';
 import type { Actor, ServerContext } from '../../context';
-import { roomMembers } from '../rooms/rooms.tables';
+import { matchIds } from '../../db/arrays';
+import { roomMembers, rooms } from '../rooms/rooms.tables';
 import { indexPendingMessages } from './indexing/message-index.service';
+import { preventIndexUse } from './search-conditions';
+import { messageTerms } from './search.tables';
 import type { QueryTerms } from './text/query-terms';
 
 const MAX_INDEX_BATCHES_PER_REQUEST = 5;
+/** Above this, reading the rooms' index entries costs more than the row reads that it saves. */
+const MAX_ROOM_INDEX_MESSAGE_COUNT = 50_000;
 
 /** Who searches, and the rooms that they belong to now. */
-export type SearchScope = { context: ServerContext; actor: Actor; roomIds: string[] };
+export type SearchScope = {
+  context: ServerContext;
+  actor: Actor;
+  roomIds: string[];
+  messageCountByRoomId: Map<string, number>;
+};
 
 /** Asks one group for its results from index `offset` up to, but excluding, `limit`. */
 export type GroupRequest = { terms: QueryTerms; filters: SearchFilters; offset: number; limit: number };
@@ -16,10 +27,20 @@ export type GroupRequest = { terms: QueryTerms; filters: SearchFilters; offset: 
 /** Also indexes what is pending in the actor's rooms, so results do not wait for the background indexer. */
 export async function prepareSearchScope(context: ServerContext, actor: Actor): Promise<SearchScope> {
   const memberships = await context.db
-    .select({ roomId: roomMembers.roomId })
+    .select({ roomId: rooms.id, lastSeq: rooms.lastSeq })
     .from(roomMembers)
+    .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
     .where(and(eq(roomMembers.memberId, actor.memberId), not(roomMembers.hasLeft)));
   const roomIds = memberships.map(({ roomId }) => roomId);
   await indexPendingMessages(context.db, MAX_INDEX_BATCHES_PER_REQUEST, roomIds);
-  return { context, actor, roomIds };
+  const messageCountByRoomId = new Map(memberships.map(({ roomId, lastSeq }) => [roomId, lastSeq]));
+  return { context, actor, roomIds, messageCountByRoomId };
+}
+
+/** The condition on `message_terms` that the row is in one of the scope's rooms, and in `roomId` if given. */
+export function matchScopeRooms({ roomIds, messageCountByRoomId }: SearchScope, roomId?: string): SQL {
+  const searchedIds = roomIds.filter((id) => roomId === undefined || id === roomId);
+  const messageCount = sumBy(searchedIds, (id) => messageCountByRoomId.get(id) ?? 0);
+  const condition = matchIds(messageTerms.roomId, searchedIds);
+  return messageCount > MAX_ROOM_INDEX_MESSAGE_COUNT ? preventIndexUse(condition) : condition;
 }

@@ -24,6 +24,7 @@ export const messageTerms = pgTable(
     index('message_terms_terms_index').using('gin', table.terms).with(GIN_OPTIONS),
     index('message_terms_room_index').on(table.roomId),
     index('message_terms_sender_index').on(table.senderId),
+    index('message_terms_ordinal_index').using('brin', table.ordinal),
     index('message_terms_time_index').using('brin', table.createdAt),
   ],
 );

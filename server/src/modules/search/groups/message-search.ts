@@ -1,63 +1,68 @@
-import { and, desc } from 'drizzle-orm';
+import { and, between, desc, max } from 'drizzle-orm';
 import type { SearchResults } from '@/contract/search';
+import { getFirstRow } from '../../../db/database';
 import { addPlainText, listIndexedMessages } from '../indexed-messages';
-import { matchAnyId, matchSenderAndDate, matchTerms, orderAfterFiltering } from '../search-conditions';
-import type { GroupRequest, SearchScope } from '../search-scope';
+import { matchSenderAndDate, matchTerms, orderAfterFiltering, preventIndexUse } from '../search-conditions';
+import { type GroupRequest, matchScopeRooms, type SearchScope } from '../search-scope';
 import { messageTerms } from '../search.tables';
 import { createSnippet } from '../text/highlights';
 import type { Term } from '../text/lexemes';
 import { findExactThenRelaxed } from '../text/query-terms';
 
-const RECENT_MESSAGE_COUNT = 10_000;
+const FIRST_WINDOW_SIZE = 5000;
+/** A window is this much larger than its estimate, so that another is seldom needed. */
+const WINDOW_MARGIN = 2;
+
+async function getNewestOrdinal({ context }: SearchScope): Promise<number> {
+  const rows = await context.db.select({ ordinal: max(messageTerms.ordinal) }).from(messageTerms);
+  return getFirstRow(rows).ordinal ?? 0;
+}
 
 /**
- * A frequent term fills the page from the recent messages, and a rare one is cheap in the GIN index. The
- * planner cannot tell which it has, so the recent messages are always tried first.
+ * The GIN index has no order, so it reads every match, and the planner cannot tell how many there are. This
+ * scans a small window of the newest rows, which fills the page for a frequent term. The match rate so far then
+ * sizes each older window for the index. With no match yet, that window is all of the remaining history.
  */
 async function findOrdinals(
-  { context: { db }, roomIds }: SearchScope,
+  scope: SearchScope,
   { filters, limit }: GroupRequest,
   terms: Term[],
-): Promise<{ ordinal: number }[]> {
-  const searchedRoomIds = roomIds.filter((roomId) => !filters.roomId || roomId === filters.roomId);
-  const roomCondition = matchAnyId(messageTerms.roomId, searchedRoomIds);
-  const recent = db
-    .select()
-    .from(messageTerms)
-    .where(roomCondition)
-    .orderBy(desc(messageTerms.ordinal))
-    .limit(RECENT_MESSAGE_COUNT)
-    .as('recent');
-  const recentMatches = await db
-    .select({ ordinal: recent.ordinal })
-    .from(recent)
-    .where(
-      and(matchTerms(recent.terms, terms), matchSenderAndDate(recent.senderId, recent.createdAt, filters)),
-    )
-    .orderBy(desc(recent.ordinal))
-    .limit(limit);
-  if (recentMatches.length === limit) return recentMatches;
-
-  const filterCondition = matchSenderAndDate(messageTerms.senderId, messageTerms.createdAt, filters);
-  return db
-    .select({ ordinal: messageTerms.ordinal })
-    .from(messageTerms)
-    .where(and(roomCondition, matchTerms(messageTerms.terms, terms), filterCondition))
-    .orderBy(orderAfterFiltering(messageTerms.ordinal))
-    .limit(limit);
+): Promise<number[]> {
+  const { ordinal } = messageTerms;
+  const hasTerms = matchTerms(messageTerms.terms, terms);
+  const isCandidate = and(
+    matchScopeRooms(scope, filters.roomId),
+    matchSenderAndDate(messageTerms.senderId, messageTerms.createdAt, filters),
+  );
+  const newestOrdinal = await getNewestOrdinal(scope);
+  const ordinals: number[] = [];
+  let searchedCount = 0;
+  let windowSize = FIRST_WINDOW_SIZE;
+  while (searchedCount < newestOrdinal && ordinals.length < limit) {
+    const isFirstWindow = searchedCount === 0;
+    const windowEnd = newestOrdinal - searchedCount;
+    const isInWindow = between(ordinal, Math.max(windowEnd - windowSize + 1, 0), windowEnd);
+    const rows = await scope.context.db
+      .select({ ordinal })
+      .from(messageTerms)
+      .where(and(isInWindow, isCandidate, isFirstWindow ? preventIndexUse(hasTerms) : hasTerms))
+      .orderBy(isFirstWindow ? desc(ordinal) : orderAfterFiltering(ordinal))
+      .limit(limit - ordinals.length);
+    ordinals.push(...rows.map((row) => row.ordinal));
+    searchedCount += windowSize;
+    const rowsPerMatch = ordinals.length === 0 ? Infinity : searchedCount / ordinals.length;
+    windowSize = Math.max(searchedCount, Math.ceil((limit - ordinals.length) * rowsPerMatch * WINDOW_MARGIN));
+  }
+  return ordinals;
 }
 
 export async function searchMessages(
   scope: SearchScope,
   request: GroupRequest,
 ): Promise<SearchResults['messages']> {
-  const matches = await findExactThenRelaxed(request.terms, request.limit, async (terms) => {
-    const rows = await findOrdinals(scope, request, terms);
-    return listIndexedMessages(
-      scope,
-      rows.map(({ ordinal }) => ordinal),
-    );
-  });
+  const matches = await findExactThenRelaxed(request.terms, request.limit, async (terms) =>
+    listIndexedMessages(scope, await findOrdinals(scope, request, terms)),
+  );
   const page = await addPlainText(scope, matches.slice(request.offset));
   return page.map(({ plainText, ...message }) => ({
     ...message,

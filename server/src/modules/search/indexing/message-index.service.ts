@@ -1,16 +1,21 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import { formatMentions } from '@/contract/mentions';
+import { matchIds } from '../../../db/arrays';
 import type { Database } from '../../../db/database';
 import { messages } from '../../messages/messages.tables';
 import { rooms } from '../../rooms/rooms.tables';
-import { matchAnyId } from '../search-conditions';
 import { messageTerms, searchCursors } from '../search.tables';
 import { buildTsvector } from '../text/lexemes';
 
 const BATCH_SIZE = 1000;
+/** About a millisecond of tokenising. A whole batch would delay every delivery that arrives meanwhile. */
+const MESSAGES_PER_YIELD = 20;
 
 type RoomCursor = typeof searchCursors.$inferSelect;
 type ChangedMessage = { ordinal: number; rev: number; body: string };
+type TermsRow = { ordinal: number; rev: number; terms: string };
 /** `message` is `null` for a room whose new revisions changed no message, such as receipts. */
 type PendingRow = { roomId: string; roomRev: number; message: ChangedMessage | null };
 
@@ -38,13 +43,20 @@ function listPendingRows(db: Database, roomCondition: SQL | undefined): Promise<
     .limit(BATCH_SIZE);
 }
 
+async function tokenizeMessages(changedMessages: ChangedMessage[]): Promise<TermsRow[]> {
+  const rows: TermsRow[] = [];
+  for (const batch of chunk(changedMessages, MESSAGES_PER_YIELD)) {
+    await yieldToEventLoop();
+    for (const { ordinal, rev, body } of batch) {
+      rows.push({ ordinal, rev, terms: buildTsvector(formatMentions(body, () => '')) });
+    }
+  }
+  return rows;
+}
+
 /** Concurrent indexers are safe: rows are locked in ordinal order, and only a higher `rev` overwrites. */
 async function storeTerms(db: Database, changedMessages: ChangedMessage[]): Promise<void> {
-  const rows = changedMessages.map(({ ordinal, rev, body }) => ({
-    ordinal,
-    rev,
-    terms: buildTsvector(formatMentions(body, () => '')),
-  }));
+  const rows = await tokenizeMessages(changedMessages);
   await db.execute(sql`
     insert into ${messageTerms} (ordinal, rev, room_id, sender_id, created_at, terms)
     select ordinal, input.rev, room_id, sender_id, created_at, input.terms
@@ -68,7 +80,7 @@ function computeCursors(rows: PendingRow[]): RoomCursor[] {
  * The cursors move last, so a crash only repeats work. Returns whether more may be pending.
  */
 async function indexMessageBatch(db: Database, roomIds?: string[]): Promise<boolean> {
-  const rows = await listPendingRows(db, roomIds && matchAnyId(rooms.id, roomIds));
+  const rows = await listPendingRows(db, roomIds && matchIds(rooms.id, roomIds));
   if (rows.length === 0) return false;
   await storeTerms(
     db,
