@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { radii, sizes, spacing } from '@/theme';
+import { GrowingInput } from './GrowingInput';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
 import { Panel } from './Panel';
 
 export interface SubmitBarProps {
@@ -17,7 +17,7 @@ export interface SubmitBarProps {
   onSubmit: () => void;
 }
 
-/** A one-line input with a send button, for a screen's footer. */
+/** A growing input with a send button, for a screen's footer. */
 export function SubmitBar({
   label,
   submitLabel,
@@ -25,18 +25,24 @@ export function SubmitBar({
   onSubmit,
   ...inputProps
 }: SubmitBarProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
   const canSubmit = !disabled && inputProps.value.trim() !== '';
+
+  function handleCommandKey(key: string): boolean {
+    if (key !== 'Enter') return false;
+    if (canSubmit) onSubmit();
+    return true;
+  }
+
   return (
     <View style={styles.row}>
-      <Panel radius={radii.pill} padding={0} style={styles.field}>
-        <Input
+      <Panel radius={radii.card} padding={0} style={styles.field}>
+        <GrowingInput
           {...inputProps}
+          ref={inputRef}
           aria-label={label}
           placeholder={label}
-          enterKeyHint="send"
-          blurOnSubmit={false}
-          onSubmitEditing={canSubmit ? onSubmit : undefined}
-          style={styles.input}
+          onCommandKey={handleCommandKey}
         />
       </Panel>
       <IconButton
@@ -45,13 +51,20 @@ export function SubmitBar({
         label={submitLabel}
         disabled={!canSubmit}
         onPress={onSubmit}
+        style={styles.button}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  field: { flex: 1 },
-  input: { minHeight: sizes.header, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, padding: spacing.md },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.lg,
+  },
+  button: { marginBottom: 2 },
 });

@@ -10,6 +10,8 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FilterChip, FilterChips } from './FilterChips';
 export { FormTextField } from './FormTextField';
+export type { GrowingInputProps } from './growing-input-props';
+export { GrowingInput } from './GrowingInput';
 export { Icon, type IconName } from './Icon';
 export { IconButton, type IconButtonProps } from './IconButton';
 export { IconTile } from './IconTile';

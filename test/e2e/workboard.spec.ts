@@ -23,6 +23,16 @@ test('a new post with Markdown and a file appears live for a colleague', async (
   );
 });
 
+test('Shift+Enter breaks the line of a comment and Enter sends it', async ({ admin, openPage }) => {
+  const { id } = await createPost(admin);
+  const page = await openPage(admin, `/workboard/${id}`);
+  const input = page.getByRole('textbox', { name: 'Write a comment' });
+  for (const key of ['a', 'Shift+Enter', 'b']) await input.press(key);
+  await expect(input).toHaveValue('a\nb');
+  await input.press('Enter');
+  await expect(input).toHaveValue('');
+});
+
 test('a comment appears under its post', async ({ admin, openPage }) => {
   const { id } = await createPost(admin);
   const page = await openPage(admin, `/workboard/${id}`, { width: PHONE_WIDTH });

@@ -8,9 +8,9 @@ import { Button, EmptyState, ListRow, SearchField, Sheet, StatusChip } from '@/c
 import { getRoomTitle } from '@/lib/chat';
 import { useForwardMessage, useRoom, useRoomIds, useRoomTitle, useSyncState } from '@/lib/hooks/chat';
 import { useMembersById } from '@/lib/hooks/query/members';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing } from '@/theme';
-import { HAS_MOUSE } from '../pointer';
 import { getReadOnlyReason } from '../read-only';
 
 interface ForwardTarget {

@@ -1,10 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Banner, IconButton, Panel, type IconName } from '@/components/ui';
+import { Banner, GrowingInput, IconButton, Panel, type IconName } from '@/components/ui';
 import { useShortcut } from '@/lib/shortcuts';
 import { radii, sizes, spacing, useTheme } from '@/theme';
-import { ComposerInput } from './ComposerInput';
 import { MentionSuggestions } from './MentionSuggestions';
 import { useComposer, type ComposerOptions } from './useComposer';
 
@@ -61,7 +60,7 @@ export function Composer({
             isFocused && { borderColor: colors.accent },
           ]}
         >
-          <ComposerInput
+          <GrowingInput
             {...inputProps}
             ref={inputRef}
             aria-label={label}

@@ -7,10 +7,10 @@ import { canEditMessage } from '@/contract/messages';
 import { EmoticonButton } from '@/features/emoticons';
 import { useStagedFiles } from '@/features/files';
 import { useChatServices, useRoomState } from '@/lib/hooks/chat';
+import { HAS_MOUSE } from '@/lib/pointer';
 import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
 import { useConversationActions } from '../conversation-context';
-import { HAS_MOUSE } from '../pointer';
 import { Composer } from './Composer';
 
 export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import type { GrowingInputProps } from '@/components/ui';
 import { MESSAGE_MAX_LENGTH } from '@/contract/messages';
 import { formatMessageBody } from '@/lib/chat';
 import { useMembersById } from '@/lib/hooks/query/members';
@@ -12,7 +13,6 @@ import {
   serializeDraft,
   type MentionDraft,
 } from '../text/mention-draft';
-import type { ComposerInputProps } from './composer-input-props';
 import { useMentionSuggestions, type MentionSuggestion } from './useMentionSuggestions';
 
 export interface ComposerOptions {
@@ -28,7 +28,7 @@ export interface ComposerOptions {
 }
 
 interface ComposerState {
-  inputProps: Omit<ComposerInputProps, 'ref'>;
+  inputProps: Omit<GrowingInputProps, 'ref'>;
   suggestions: MentionSuggestion[];
   activeIndex: number;
   /** The number of characters above `MESSAGE_MAX_LENGTH`. */

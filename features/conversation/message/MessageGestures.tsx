@@ -5,8 +5,8 @@ import { TapArea } from '@/components/gestures';
 import type { Anchor } from '@/components/ui';
 import { ContextMenuArea } from '@/components/ui/ContextMenuArea';
 import type { Message } from '@/contract/messages';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { useConversationActions } from '../conversation-context';
-import { HAS_MOUSE } from '../pointer';
 import { containsLink } from '../text/parse-body';
 
 /** A single tap waits this long before it opens the menu. A click has no action of its own. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import type { Message } from '@/contract/messages';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { IsWideTimelineContext, useConversationActions } from '../conversation-context';
-import { HAS_MOUSE } from '../pointer';
 
 const BUTTON_SIZE = 30;
 

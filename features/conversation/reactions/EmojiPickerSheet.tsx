@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, QueryState, SearchField, Sheet } from '@/components/ui';
 import { getLanguage } from '@/lib/i18n';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing } from '@/theme';
-import { HAS_MOUSE } from '../pointer';
 import { applySkinTone, EMOJI_CATEGORIES, loadEmojiEntries, SKIN_TONES, type EmojiEntry } from './emoji-data';
 import { EmojiButton } from './EmojiButton';
 

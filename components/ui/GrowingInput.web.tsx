@@ -1,13 +1,13 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { Input } from '@/components/ui';
-import { HAS_MOUSE } from '../pointer';
-import { composerInputStyles, type ComposerInputProps } from './composer-input-props';
+import { HAS_MOUSE } from '@/lib/pointer';
+import { growingInputStyles, type GrowingInputProps } from './growing-input-props';
+import { Input } from './Input';
 
 /** Safari ends a composition before its `keydown`, so only this code shows that the IME took the key. */
 const IME_KEY_CODE = 229;
 
-export function ComposerInput({ ref, caretRequest, onCommandKey, ...props }: ComposerInputProps): ReactNode {
+export function GrowingInput({ ref, caretRequest, onCommandKey, ...props }: GrowingInputProps): ReactNode {
   // A textarea does not grow with its content.
   useLayoutEffect(() => {
     const textarea = ref.current;
@@ -38,7 +38,7 @@ export function ComposerInput({ ref, caretRequest, onCommandKey, ...props }: Com
       multiline
       numberOfLines={1}
       onKeyPress={handleKeyPress}
-      style={[composerInputStyles.input, styles.input]}
+      style={[growingInputStyles.input, styles.input]}
     />
   );
 }
