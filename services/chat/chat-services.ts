@@ -62,7 +62,7 @@ export function createChatServices(dependencies: ChatDependencies): ChatServices
 
   /** The one routine for start-up, connect, reconnect, return to the foreground and the timer. */
   async function synchronizeDevice(): Promise<void> {
-    // A composer reads its draft when its room first renders, so drafts load before rooms.
+    // Drafts load before rooms, so that a keystroke cannot overwrite a draft that is still being read.
     await draftsLoad;
     await sync.syncRooms();
     await outbox.flushEntries();

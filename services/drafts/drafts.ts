@@ -10,7 +10,6 @@ type DraftsState = { textByTimelineKey: Record<string, string> };
 export type Drafts = {
   store: StoreApi<DraftsState>;
   loadDrafts: () => Promise<void>;
-  getDraft: (timeline: TimelineRef) => string;
   /** `text` has the format of a message body. An empty one removes the draft. */
   saveDraft: (timeline: TimelineRef, text: string) => void;
 };
@@ -29,7 +28,6 @@ export function createDrafts(storage: StorageArea): Drafts {
         textByTimelineKey: { ...storedDrafts, ...textByTimelineKey },
       }));
     },
-    getDraft: (timeline) => store.getState().textByTimelineKey[getTimelineKey(timeline)] ?? '',
     saveDraft(timeline, text) {
       const key = getTimelineKey(timeline);
       const otherDrafts = omit(store.getState().textByTimelineKey, [key]);

@@ -19,7 +19,6 @@ interface ComposerProps extends ComposerOptions {
   onEditLastMessage?: () => void;
 }
 
-/** Holds the typed text in its own state, so a keystroke re-renders nothing else in the room. */
 export function Composer({
   label,
   placeholder,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui';
@@ -10,6 +10,7 @@ import { Composer } from './Composer';
 export function EditComposer({ message, onClose }: { message: Message; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync: editMessage } = useEditMessage();
+  const [editedBody, setEditedBody] = useState(message.body);
   const label = t('conversation.editMessage');
 
   async function saveEdit(body: string): Promise<void> {
@@ -29,9 +30,10 @@ export function EditComposer({ message, onClose }: { message: Message; onClose: 
         roomId={message.roomId}
         label={label}
         placeholder={label}
-        initialBody={message.body}
+        value={editedBody}
         autoFocus
         submitButton={{ icon: 'checkmark', label: t('common.save') }}
+        onChange={setEditedBody}
         onSubmit={saveEdit}
         onEscape={onClose}
       />

@@ -6,7 +6,7 @@ import { AttachButton, UploadTray } from '@/components/files';
 import { canEditMessage } from '@/contract/messages';
 import { EmoticonButton } from '@/features/emoticons';
 import { useStagedFiles } from '@/features/files';
-import { useChatServices, useRoomState } from '@/lib/hooks/chat';
+import { useChatServices, useDraft, useRoomState } from '@/lib/hooks/chat';
 import { HAS_MOUSE } from '@/lib/pointer';
 import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
@@ -21,6 +21,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const isWide = useIsWide();
   const channelName = useRoomState(roomId, ({ room }) => (room.type === 'channel' ? room.name : null));
   const timeline = { roomId, parentId };
+  const draftBody = useDraft(roomId, parentId);
   const stagedFiles = useStagedFiles(timeline);
   const label = t(parentId ? 'conversation.reply' : 'conversation.message');
 
@@ -32,7 +33,8 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   // The text is its own message, so that cancelling an upload cannot discard it.
   async function handleSubmit(body: string): Promise<void> {
     if (body) await enqueueMessage({ ...timeline, body });
-    await stagedFiles.sendFiles();
+    // Copying a large file takes seconds, during which the sent text must not remain a draft.
+    void stagedFiles.sendFiles();
   }
 
   function editLastMessage(): void {
@@ -55,7 +57,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
         placeholder={
           isWide && channelName && !parentId ? t('conversation.messageChannel', { name: channelName }) : label
         }
-        initialBody={drafts.getDraft(timeline)}
+        value={draftBody}
         autoFocus={HAS_MOUSE}
         submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
         hasAttachments={stagedFiles.items.length > 0}

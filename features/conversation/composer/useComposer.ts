@@ -17,11 +17,12 @@ import { useMentionSuggestions, type MentionSuggestion } from './useMentionSugge
 
 export interface ComposerOptions {
   roomId: string;
-  initialBody: string;
+  /** The text in the format of a message body. */
+  value: string;
   autoFocus: boolean;
   /** Allows submitting an empty text. */
   hasAttachments?: boolean;
-  onChange?: (body: string) => void;
+  onChange: (value: string) => void;
   /** The text is cleared only after this resolves. The caller reports a rejection. */
   onSubmit: (body: string) => Promise<void>;
   onEscape?: () => void;
@@ -31,7 +32,7 @@ interface ComposerState {
   inputProps: Omit<GrowingInputProps, 'ref'>;
   suggestions: MentionSuggestion[];
   activeIndex: number;
-  /** The number of characters above `MESSAGE_MAX_LENGTH`. */
+  /** The number of code points above `MESSAGE_MAX_LENGTH`. */
   excessLength: number;
   canSubmit: boolean;
   selectSuggestion: (suggestion: MentionSuggestion) => void;
@@ -40,7 +41,7 @@ interface ComposerState {
 
 export function useComposer({
   roomId,
-  initialBody,
+  value,
   autoFocus,
   hasAttachments = false,
   onChange,
@@ -48,9 +49,10 @@ export function useComposer({
   onEscape,
 }: ComposerOptions): ComposerState {
   const membersById = useMembersById();
-  const [draft, setDraft] = useState(() =>
-    parseDraft(initialBody, (token) => formatMessageBody(token, membersById)),
-  );
+  const parseValue = (): MentionDraft => parseDraft(value, (token) => formatMessageBody(token, membersById));
+  const [draft, setDraft] = useState(parseValue);
+  // A room can be in the navigation stack twice, and its other composer also changes `value`.
+  if (serializeDraft(draft) !== value) setDraft(parseValue());
   const [caretRequest, setCaretRequest] = useState(autoFocus ? { offset: draft.caret } : null);
   /** `null` while the suggestions are dismissed. */
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
@@ -59,14 +61,14 @@ export function useComposer({
 
   const query = activeIndex === null ? null : findMentionQuery(draft);
   const suggestions = useMentionSuggestions(roomId, query?.text);
-  const body = serializeDraft(draft).trim();
-  const excessLength = Math.max(0, body.length - MESSAGE_MAX_LENGTH);
+  const body = value.trim();
+  const excessLength = Math.max(0, [...body].length - MESSAGE_MAX_LENGTH);
   const canSubmit = (body !== '' || hasAttachments) && excessLength === 0;
 
   function updateDraft(newDraft: MentionDraft): void {
     setDraft(newDraft);
     setActiveIndex(0);
-    onChange?.(serializeDraft(newDraft));
+    onChange(serializeDraft(newDraft));
   }
 
   function selectSuggestion(suggestion: MentionSuggestion): void {

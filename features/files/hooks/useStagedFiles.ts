@@ -10,7 +10,7 @@ import { getTimelineKey, type TimelineRef } from '@/services/sync';
 import { selectUploadableFiles } from '../select-uploadable-files';
 
 interface StagedFiles extends Pick<Uploads, 'items' | 'addFiles' | 'removeItem'> {
-  /** Moves each file to the outbox as its own message. A file that cannot be stored stays staged. */
+  /** Moves each file to the outbox as its own message. A file that cannot be stored is staged again. */
   sendFiles: () => Promise<void>;
 }
 
@@ -28,29 +28,26 @@ export function useStagedFiles(timeline: TimelineRef): StagedFiles {
     useFilesByComposer.setState((state) => ({ [composerKey]: getUpdatedFiles(state[composerKey] ?? []) }));
   }
 
-  function removeFile(uri: string): void {
-    updateFiles((current) => current.filter((file) => file.uri !== uri));
+  async function sendFile(file: LocalFile): Promise<void> {
+    try {
+      await outbox.enqueueMessage({ ...timeline, attachment: await createPendingAttachment(memberId, file) });
+    } catch {
+      updateFiles((current) => [...current, file]);
+      showToast(i18n.t('files.pickFailed'), { tone: 'danger' });
+    }
   }
 
   return {
     items: files.map((file) => ({ key: file.uri, file })),
-    removeItem: ({ key }) => removeFile(key),
+    removeItem: ({ key }) => updateFiles((current) => current.filter((file) => file.uri !== key)),
     async addFiles(pickedFiles) {
       const uploadableFiles = await selectUploadableFiles(pickedFiles);
       updateFiles((current) => [...current, ...uploadableFiles]);
     },
     async sendFiles() {
-      try {
-        for (const file of files) {
-          await outbox.enqueueMessage({
-            ...timeline,
-            attachment: await createPendingAttachment(memberId, file),
-          });
-          removeFile(file.uri);
-        }
-      } catch {
-        showToast(i18n.t('files.pickFailed'), { tone: 'danger' });
-      }
+      // Unstaged first, so that a second submit during the copy cannot send them again.
+      updateFiles((current) => current.filter((file) => !files.includes(file)));
+      for (const file of files) await sendFile(file);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getTimelineKey } from '@/services/sync';
 import { ROOM_ID } from '../../support/chat-fixtures';
 import { setUpFakeTimers, startFakeChat } from '../../support/fake-chat-services';
 
@@ -13,7 +14,10 @@ test('a room and its thread keep separate drafts across a restart', async () => 
   drafts.saveDraft(thread, 'for the thread');
 
   const reopenedApp = await startFakeChat({ deviceStorage });
-  expect([room, thread].map(reopenedApp.drafts.getDraft)).toEqual(['for the room', 'for the thread']);
+  expect(reopenedApp.drafts.store.getState().textByTimelineKey).toEqual({
+    [getTimelineKey(room)]: 'for the room',
+    [getTimelineKey(thread)]: 'for the thread',
+  });
 });
 
 test('a cleared draft does not return after a restart', async () => {
@@ -22,5 +26,5 @@ test('a cleared draft does not return after a restart', async () => {
   drafts.saveDraft(room, '');
 
   const reopenedApp = await startFakeChat({ deviceStorage });
-  expect(reopenedApp.drafts.getDraft(room)).toBe('');
+  expect(reopenedApp.drafts.store.getState().textByTimelineKey).toEqual({});
 });
