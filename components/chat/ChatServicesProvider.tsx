@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { callEndpoint } from '@/api/http';
 import { session } from '@/api/session';
@@ -8,6 +7,7 @@ import { ChatServicesContext } from '@/lib/hooks/chat';
 import { useCurrentMember, useMemberStorage } from '@/lib/hooks/useSession';
 import { createChatServices } from '@/services/chat/chat-services';
 import { attachmentUploader } from '@/services/files/attachment-uploader';
+import { generateId } from '@/services/generate-id';
 import { combineSubscriptions } from '@/services/socket';
 import { connectToApp } from './connect-to-app';
 
@@ -25,7 +25,7 @@ export function ChatServicesProvider({ children }: { children: ReactNode }): Rea
       storage,
       callEndpoint,
       runExclusive,
-      generateId: randomUUID,
+      generateId,
       uploader: attachmentUploader,
     });
   }, [memberId, storage, createSocket]);

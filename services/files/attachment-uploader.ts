@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { uploadFile } from '@/api/files/files.api';
 import type { LocalFile } from '@/api/files/local-file';
 import { ApiError } from '@/api/http';
+import { generateId } from '@/services/generate-id';
 import type { AttachmentUploader, PendingAttachment } from '@/services/outbox';
 import { deleteRetainedFile, openRetainedFile, retainFile } from './retained-files';
 
 /** Copies `file` to storage that survives a restart. The outbox releases the copy. */
 export async function createPendingAttachment(memberId: string, file: LocalFile): Promise<PendingAttachment> {
-  const localKey = `${memberId}/${randomUUID()}`;
+  const localKey = `${memberId}/${generateId()}`;
   await retainFile(localKey, file);
   return { localKey, name: file.name, mime: file.mime, sizeBytes: file.sizeBytes };
 }

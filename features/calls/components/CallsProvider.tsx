@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useAppServices } from '@/lib/app-services';
 import { getRoomTitle } from '@/lib/chat';
@@ -6,6 +5,7 @@ import { useChatServices } from '@/lib/hooks/chat';
 import { directoryStore, useCurrentMember } from '@/lib/hooks/query/members';
 import { createCallController } from '@/services/calls/call-controller';
 import { followCallAudio } from '@/services/calls/device/call-audio';
+import { generateId } from '@/services/generate-id';
 import { combineSubscriptions } from '@/services/socket';
 import { followCallNotification } from '../call-notification';
 import { showCallEndToast, showVideoFailureToast } from '../call-toasts';
@@ -23,7 +23,7 @@ export function CallsProvider({ children }: { children: ReactNode }): ReactNode 
       createCallController({
         memberId,
         socket,
-        generateId: randomUUID,
+        generateId,
         loadMedia: loadCallMedia,
         onCallEnd: showCallEndToast,
         onVideoFailure: showVideoFailureToast,

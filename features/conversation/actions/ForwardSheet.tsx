@@ -1,5 +1,4 @@
 import { memoize } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { useForwardMessage, useRoom, useRoomIds, useRoomTitle, useSyncState } fr
 import { useMembersById } from '@/lib/hooks/query/members';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
+import { generateId } from '@/services/generate-id';
 import { spacing } from '@/theme';
 import { getReadOnlyReason } from '../read-only';
 
@@ -43,7 +43,7 @@ export function ForwardSheet({ messageId, onClose }: { messageId: string; onClos
   const membersById = useMembersById();
   const [query, setQuery] = useState('');
   // One id per room, so a retry after a lost response forwards once.
-  const [getClientId] = useState(() => memoize((_roomId: string) => randomUUID()));
+  const [getClientId] = useState(() => memoize((_roomId: string) => generateId()));
   // The order is fixed at opening, so an arriving message cannot move another room under the finger.
   const [orderedRoomIds] = useState(useRoomIds());
   const roomIds = useSyncState(({ rooms }) =>

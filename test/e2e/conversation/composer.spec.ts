@@ -70,3 +70,15 @@ test('a draft keeps the picked namesake across a reload', async ({ server, openP
 
   await expect.poll(() => listBodies(alice, room.id)).toEqual([`<@${target.id}> 님`]);
 });
+
+test('a message is sent without crypto.randomUUID, as over plain HTTP', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, `/chats/${room.id}`);
+  await page.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
+  await page.reload();
+
+  await getComposer(page).fill('hello');
+  await page.keyboard.press('Enter');
+
+  await expect.poll(() => listBodies(alice, room.id)).toEqual(['hello']);
+});
