@@ -1,1 +1,2 @@
 export { RoomAvatar } from './RoomAvatar';
+export { useDiscardEntry } from './useDiscardEntry';

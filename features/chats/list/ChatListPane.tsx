@@ -11,6 +11,7 @@ import { spacing } from '@/theme';
 import { useChatListStore } from './chat-list-store';
 import { NewChatButton } from './NewChatButton';
 import { RoomList } from './RoomList';
+import { UnsentMessageRow } from './UnsentMessageRow';
 
 const ACTIVE_ROOM_FILTERS: RoomFilter[] = ['all', 'unread', 'channels', 'direct'];
 
@@ -46,6 +47,7 @@ export function ChatListPane(): ReactNode {
         onChange={(value) => useChatListStore.setState({ filter: value, scrollOffset: 0 })}
         style={styles.filters}
       />
+      <UnsentMessageRow />
       <RoomList key={filter} filter={filter} />
     </Screen>
   );

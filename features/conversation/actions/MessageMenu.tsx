@@ -1,7 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, confirmAction, showToast, type ActionMenuProps, type Anchor } from '@/components/ui';
+import { ActionMenu, confirmAction, type ActionMenuProps, type Anchor } from '@/components/ui';
+import { copyText } from '@/components/ui/copy-text';
 import { canDeleteMessage, canEditMessage, type Message } from '@/contract/messages';
 import { formatMessageText, getMessagePath } from '@/lib/chat';
 import { useDeleteMessage, usePinMessage } from '@/lib/hooks/chat';
@@ -28,10 +28,6 @@ export function MessageMenu({ message, anchor, onReact, onClose }: MessageMenuPr
   const deleteMutation = useDeleteMessage();
   const messageId = message.id;
   const hasText = message.body !== '';
-
-  async function copyText(text: string): Promise<void> {
-    if (await setStringAsync(text)) showToast(t('common.copied'), { tone: 'success' });
-  }
 
   async function deleteAfterConfirmation(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, confirmAction, Icon, Text } from '@/components/ui';
+import { useDiscardEntry } from '@/components/chat';
+import { Button, Icon, Text } from '@/components/ui';
 import { useChatServices } from '@/lib/hooks/chat';
 import type { OutboxEntry } from '@/services/outbox';
 import { EntryContent } from './MessageContent';
@@ -13,16 +14,7 @@ function FailureActions({ entry: { clientId, errorCode } }: { entry: OutboxEntry
   const { t } = useTranslation();
   const { outbox } = useChatServices();
   const retryMutation = useMutation({ mutationFn: outbox.retryEntry });
-  const discardMutation = useMutation({ mutationFn: outbox.discardEntry });
-
-  async function discardEntry(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('conversation.discardTitle'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardMutation.mutate(clientId);
-  }
+  const discardEntry = useDiscardEntry(clientId);
 
   return (
     <View style={rowStyles.alignEnd}>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { goBack, Panes } from '@/components/layout';
 import { RoomDetailsPane } from '@/features/chats';
-import { getRoomPath } from '@/lib/chat';
+import { getRoomPath, getThreadPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
 import { useShortcut } from '@/lib/shortcuts';
 import { useIsWide } from '@/theme';
@@ -40,7 +40,7 @@ export function RoomScreen(): ReactNode {
 
   const openThread = useLatestCallback((id: string) => {
     if (hasSidePane) setSidePane({ thread: id });
-    else router.push(`${getRoomPath(roomId)}?thread=${id}`);
+    else router.push(getThreadPath(roomId, id));
   });
 
   function toggleDetails(): void {

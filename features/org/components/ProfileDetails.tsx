@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, type IconName, ListRow, Panel, showToast } from '@/components/ui';
+import { IconButton, type IconName, ListRow, Panel } from '@/components/ui';
+import { copyText } from '@/components/ui/copy-text';
 import { formatDepartmentPath } from '@/contract/department-tree';
 import type { Member } from '@/contract/members';
 import { useDepartmentTree } from '@/lib/hooks/query/departments';
@@ -16,16 +16,12 @@ import { spacing } from '@/theme';
 function CopyableRow({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactNode {
   const { t } = useTranslation();
 
-  async function copyText(): Promise<void> {
-    if (await setStringAsync(text)) showToast(t('common.copied'));
-  }
-
   const copyButton = (
     <IconButton
       icon="copy-outline"
       label={`${t('common.copy')}: ${title}`}
       variant="plain"
-      onPress={copyText}
+      onPress={() => copyText(text)}
     />
   );
   return <ListRow icon={icon} title={title} subtitle={text} actions={copyButton} />;

@@ -43,6 +43,20 @@ export function useHasFailedEntries(roomId: string): boolean {
   );
 }
 
+/** The oldest failed entry that no room's message list shows: a reply, or one for a room that the member left. */
+export function useHiddenFailedEntry(): OutboxEntry | undefined {
+  const failedEntries = useStore(
+    useChatServices().outbox.store,
+    useShallow(({ entries }) => entries.filter(({ status }) => status === 'failed')),
+  );
+  return useSyncState(({ rooms, status }) =>
+    failedEntries.find((entry) => {
+      const state = rooms[entry.roomId];
+      return state ? Boolean(entry.parentId) && !isEntryDelivered(entry, state) : status === 'synced';
+    }),
+  );
+}
+
 /** From 0 to 1 while the entry's attachment uploads, and otherwise `undefined`. */
 export function useUploadProgress(clientId: string): number | undefined {
   return useStore(useChatServices().outbox.store, ({ uploadProgress }) => uploadProgress[clientId]);

@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { MemberPicker } from '@/components/members';
 import { memberEndpoints } from '@/contract/members';
 import { readRoomEvent } from '@/contract/messages';
 import { patchEvents, syncEvent } from '@/contract/sync';
 import { ChatsScreen, RoomDetailsPane } from '@/features/chats';
-import { useRoomIds, useRoomSummary, useTimeline } from '@/lib/hooks/chat';
+import { useChatServices, useRoomIds, useRoomSummary, useTimeline } from '@/lib/hooks/chat';
+import type { OutgoingMessage } from '@/services/outbox';
 import { createFakeSocket } from '../../fakes/fake-socket';
 import {
   buildMessage,
@@ -39,6 +40,27 @@ test('an unreachable server shows the Offline banner', async () => {
   const socket = await renderWithRooms(<ChatsScreen />, []);
   await act(async () => socket.setReachable(false));
   expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+describe('a refused message', () => {
+  function ChatsScreenWithSend({ message }: { message: OutgoingMessage }) {
+    const { outbox } = useChatServices();
+    useEffect(() => void outbox.enqueueMessage(message), [outbox, message]);
+    return <ChatsScreen />;
+  }
+
+  test('for a room that the member is no longer in can be copied from the chat list', async () => {
+    await renderWithRooms(<ChatsScreenWithSend message={{ roomId: ROOM_ID, body: 'At noon' }} />, []);
+    fireEvent.press(await screen.findByText('At noon'));
+    expect(await screen.findByRole('menuitem', { name: 'Copy text' })).toBeOnTheScreen();
+  });
+
+  test('in a thread appears in the chat list', async () => {
+    const parent = buildMessage(1);
+    const reply = { roomId: ROOM_ID, parentId: parent.id, body: 'At noon' };
+    await renderWithRooms(<ChatsScreenWithSend message={reply} />, [{ messages: [parent] }]);
+    expect(await screen.findByText('At noon')).toBeOnTheScreen();
+  });
 });
 
 describe('a room row', () => {
