@@ -18,8 +18,8 @@ export async function createPost(account: TestAccount, content: Partial<PostCont
 }
 
 /** A one-page PDF. It has no cross-reference table, which readers rebuild. */
-export function createPdf(text: string) {
-  const stream = `BT /F1 12 Tf 72 720 Td (${text}) Tj ET`;
+function buildPdf(stringObject: string, fontEntries: string) {
+  const stream = `BT /F1 12 Tf 72 720 Td ${stringObject} Tj ET`;
   return `%PDF-1.4
 1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
 2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
@@ -27,9 +27,22 @@ export function createPdf(text: string) {
 4 0 obj <</Length ${stream.length}>> stream
 ${stream}
 endstream endobj
-5 0 obj <</Type /Font /Subtype /Type1 /BaseFont /Helvetica>> endobj
+5 0 obj <</Type /Font ${fontEntries}>> endobj
 trailer <</Root 1 0 R>>
 %%EOF`;
+}
+
+export function createPdf(text: string) {
+  return buildPdf(`(${text})`, '/Subtype /Type1 /BaseFont /Helvetica');
+}
+
+/** Its font names the predefined character map `UniJIS-UCS2-H` and embeds none. */
+export function createJapanesePdf(text: string) {
+  const fontEntries = `/Subtype /Type0 /BaseFont /HeiseiMin-W3 /Encoding /UniJIS-UCS2-H /DescendantFonts [<<
+    /Type /Font /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3
+    /CIDSystemInfo <</Registry (Adobe) /Ordering (Japan1) /Supplement 2>>
+    /FontDescriptor <</Type /FontDescriptor /FontName /HeiseiMin-W3 /Flags 6>> >>]`;
+  return buildPdf(`<${Buffer.from(text, 'utf16le').swap16().toString('hex')}>`, fontEntries);
 }
 
 export function createDocx(text: string) {

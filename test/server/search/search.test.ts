@@ -6,7 +6,7 @@ import { extractText } from '@/server/src/modules/search/indexing/text-extractio
 import { createAdmin, deactivateMember, inviteMember } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { uploadFile } from '@/test/support/files';
-import { createDocx, createPdf, createPost, searchWorkspace } from '@/test/support/search';
+import { createDocx, createJapanesePdf, createPdf, createPost, searchWorkspace } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 // The text extractor is a child process, and here it runs from TypeScript source.
@@ -130,6 +130,10 @@ describe('files', () => {
     await expect
       .poll(async () => (await searchWorkspace(admin, 'warranty')).files, { interval: 200 })
       .toMatchObject([{ name, snippet: { text: 'Warranty lasts two years' } }]);
+  });
+
+  test('a PDF with a predefined CJK character map yields its text', async () => {
+    expect(await extractText('pdf', Buffer.from(createJapanesePdf('会議室の予約')))).toBe('会議室の予約');
   });
 
   test.each(['pdf', 'docx'])('a corrupt %s file yields no text', async (format) => {
