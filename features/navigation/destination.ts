@@ -13,6 +13,8 @@ export interface Destination {
   isAdminOnly?: boolean;
   /** A hook from `lib/hooks`. Importing the feature instead would load its bundle with every screen. */
   useBadgeCount?: () => number;
+  /** A hook for the short text at the end of its row on the More screen. */
+  useValueText?: () => string | undefined;
 }
 
 export function getDestinationIcon({ icon }: Destination, isSelected = false): IconName {

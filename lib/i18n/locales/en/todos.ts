@@ -16,4 +16,6 @@ export const todos = {
   emptyOpen: 'Nothing to do',
   emptyOpenHint: 'Add one here, or double-tap any message.',
   emptyDone: 'Finished to-dos appear here',
+  openCount_one: '{{count}} open',
+  openCount_other: '{{count}} open',
 };

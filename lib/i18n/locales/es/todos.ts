@@ -16,4 +16,7 @@ export const todos = {
   emptyOpen: 'No hay tareas pendientes',
   emptyOpenHint: 'Añade una aquí o toca dos veces cualquier mensaje.',
   emptyDone: 'Las tareas hechas aparecen aquí',
+  openCount_one: '{{count}} pendiente',
+  openCount_many: '{{count}} pendientes',
+  openCount_other: '{{count}} pendientes',
 };

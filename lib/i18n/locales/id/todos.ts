@@ -16,4 +16,5 @@ export const todos = {
   emptyOpen: 'Tidak ada tugas',
   emptyOpenHint: 'Tambahkan di sini, atau ketuk dua kali pesan mana pun.',
   emptyDone: 'Tugas yang selesai muncul di sini',
+  openCount_other: '{{count}} belum selesai',
 };

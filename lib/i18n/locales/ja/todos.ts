@@ -16,4 +16,5 @@ export const todos = {
   emptyOpen: 'ToDoはありません',
   emptyOpenHint: 'ここで追加するか、メッセージをダブルタップしてください。',
   emptyDone: '完了したToDoはここに表示されます',
+  openCount_other: '未完了{{count}}件',
 };

@@ -16,4 +16,5 @@ export const todos = {
   emptyOpen: '할 일이 없습니다',
   emptyOpenHint: '여기에서 추가하거나 메시지를 두 번 탭하세요.',
   emptyDone: '완료한 할 일이 여기에 표시됩니다',
+  openCount_other: '{{count}}개 남음',
 };

@@ -16,4 +16,5 @@ export const todos = {
   emptyOpen: 'ไม่มีสิ่งที่ต้องทำ',
   emptyOpenHint: 'เพิ่มที่นี่ หรือแตะสองครั้งที่ข้อความใดก็ได้',
   emptyDone: 'รายการที่เสร็จแล้วจะแสดงที่นี่',
+  openCount_other: 'ค้าง {{count}} รายการ',
 };

@@ -16,4 +16,5 @@ export const todos = {
   emptyOpen: 'Không có việc cần làm',
   emptyOpenHint: 'Thêm tại đây hoặc nhấn đúp vào một tin nhắn.',
   emptyDone: 'Việc đã xong sẽ hiện ở đây',
+  openCount_other: '{{count}} chưa xong',
 };
