@@ -13,12 +13,17 @@ export function useMemberSearch(query: string, isIncluded = isNotDeactivated): M
   const { language } = useTranslation().i18n;
   const membersById = useMembersById();
   const deferredQuery = useDeferredValue(query);
-  const searchMembers = useMemo(() => {
+  const sortedMembers = useMemo(() => {
     const collator = new Intl.Collator(language);
-    const members = [...membersById.values()]
-      .filter(isIncluded)
-      .sort((first, second) => collator.compare(first.name, second.name));
-    return createTextSearch(members, ({ name, title, email }) => `${name} ${title} ${email}`);
-  }, [membersById, language, isIncluded]);
+    return [...membersById.values()].sort((first, second) => collator.compare(first.name, second.name));
+  }, [membersById, language]);
+  const searchMembers = useMemo(
+    () =>
+      createTextSearch(
+        sortedMembers.filter(isIncluded),
+        ({ name, title, email }) => `${name} ${title} ${email}`,
+      ),
+    [sortedMembers, isIncluded],
+  );
   return useMemo(() => searchMembers(deferredQuery), [searchMembers, deferredQuery]);
 }

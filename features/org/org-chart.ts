@@ -2,10 +2,13 @@ import { type DepartmentTree, getDepartmentPath, listChildren } from '@/contract
 import type { Department } from '@/contract/departments';
 import type { Member } from '@/contract/members';
 
+type ChartMember = Pick<Member, 'id' | 'name' | 'departmentId'>;
+
 /** In both maps, the key `null` stands for the workspace itself. */
 export type OrgChart = {
   tree: DepartmentTree;
-  memberIdsByDepartmentId: Map<string | null, string[]>;
+  collator: Intl.Collator;
+  membersByDepartmentId: Map<string | null, ChartMember[]>;
   /** Includes the members of sub-departments. */
   memberCountByDepartmentId: Map<string | null, number>;
 };
@@ -21,30 +24,34 @@ export type OrgDepartmentRow = {
 type OrgMemberRow = { type: 'member'; key: string; depth: number; memberId: string; isHead: boolean };
 export type OrgRow = OrgDepartmentRow | OrgMemberRow;
 
-/** Keeps the order of `members`. A member of a department that has not loaded yet goes to the top level. */
-export function buildOrgChart(
-  tree: DepartmentTree,
-  members: Pick<Member, 'id' | 'departmentId'>[],
-): OrgChart {
-  const memberIdsByDepartmentId: OrgChart['memberIdsByDepartmentId'] = new Map();
-  for (const { id, departmentId } of members) {
+/** A member of a department that has not loaded yet goes to the top level. */
+export function buildOrgChart(tree: DepartmentTree, members: ChartMember[], language: string): OrgChart {
+  const membersByDepartmentId: OrgChart['membersByDepartmentId'] = new Map();
+  for (const member of members) {
+    const { departmentId } = member;
     const key = departmentId !== null && tree.departmentsById.has(departmentId) ? departmentId : null;
-    const memberIds = memberIdsByDepartmentId.get(key) ?? [];
-    memberIds.push(id);
-    memberIdsByDepartmentId.set(key, memberIds);
+    const departmentMembers = membersByDepartmentId.get(key) ?? [];
+    departmentMembers.push(member);
+    membersByDepartmentId.set(key, departmentMembers);
   }
 
   const memberCountByDepartmentId: OrgChart['memberCountByDepartmentId'] = new Map([[null, members.length]]);
-  for (const [departmentId, memberIds] of memberIdsByDepartmentId) {
+  for (const [departmentId, { length: memberCount }] of membersByDepartmentId) {
     for (const { id } of getDepartmentPath(tree, departmentId)) {
-      memberCountByDepartmentId.set(id, (memberCountByDepartmentId.get(id) ?? 0) + memberIds.length);
+      memberCountByDepartmentId.set(id, (memberCountByDepartmentId.get(id) ?? 0) + memberCount);
     }
   }
-  return { tree, memberIdsByDepartmentId, memberCountByDepartmentId };
+  return { tree, collator: new Intl.Collator(language), membersByDepartmentId, memberCountByDepartmentId };
 }
 
 export function getMemberCount(chart: OrgChart, departmentId: string | null): number {
   return chart.memberCountByDepartmentId.get(departmentId) ?? 0;
+}
+
+/** Sorts by name here, so that the members of collapsed departments cost no comparisons. */
+function listMemberIds({ membersByDepartmentId, collator }: OrgChart, departmentId: string | null): string[] {
+  const members = [...(membersByDepartmentId.get(departmentId) ?? [])];
+  return members.sort((first, second) => collator.compare(first.name, second.name)).map(({ id }) => id);
 }
 
 /** A head also appears in their own department, so the key includes the department. */
@@ -65,7 +72,7 @@ function listDepartmentRows(
   const row: OrgRow = { type: 'department', key: id, depth, department, memberCount, isExpanded };
   if (!isExpanded) return [row];
 
-  const otherIds = (chart.memberIdsByDepartmentId.get(id) ?? []).filter((memberId) => memberId !== headId);
+  const otherIds = listMemberIds(chart, id).filter((memberId) => memberId !== headId);
   const memberIds = headId ? [headId, ...otherIds] : otherIds;
   return [
     row,
@@ -82,6 +89,6 @@ export function listOrgRows(chart: OrgChart, expandedIds: ReadonlySet<string>): 
     ...listChildren(chart.tree, null).flatMap((department) =>
       listDepartmentRows(chart, department, 0, expandedIds),
     ),
-    ...(chart.memberIdsByDepartmentId.get(null) ?? []).map((memberId) => createMemberRow(memberId)),
+    ...listMemberIds(chart, null).map((memberId) => createMemberRow(memberId)),
   ];
 }

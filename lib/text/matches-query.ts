@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { foldText } from '@/contract/text-folding';
 
 /** Hangul is decomposed, so that a half-typed syllable matches. */
@@ -15,14 +16,17 @@ export function matchesQuery(text: string, query: string): boolean {
   return createMatcher(query)(decomposeText(text));
 }
 
-/** Filters as `matchesQuery` does, but folds each item's text once instead of on every keystroke. */
+/** Filters as `matchesQuery` does, but folds each item's text only once, at the first keystroke. */
 export function createTextSearch<Item>(
   items: Item[],
   getText: (item: Item) => string,
 ): (query: string) => Item[] {
-  const entries = items.map((item) => ({ item, foldedText: decomposeText(getText(item)) }));
+  const listEntries = once(() => items.map((item) => ({ item, foldedText: decomposeText(getText(item)) })));
   return (query) => {
+    if (query === '') return items;
     const isMatch = createMatcher(query);
-    return entries.filter(({ foldedText }) => isMatch(foldedText)).map(({ item }) => item);
+    return listEntries()
+      .filter(({ foldedText }) => isMatch(foldedText))
+      .map(({ item }) => item);
   };
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useMemberSearch } from '@/components/members';
+import { useTranslation } from 'react-i18next';
 import { useDepartmentTreeQuery } from '@/lib/hooks/query/departments';
 import { useDirectory } from '@/lib/hooks/query/members';
 import { buildOrgChart, type OrgChart } from '../org-chart';
@@ -10,10 +10,14 @@ type OrgChartQuery = { data: OrgChart | undefined; error: unknown; refetch: () =
 export function useOrgChart(): OrgChartQuery {
   const treeQuery = useDepartmentTreeQuery();
   const directory = useDirectory();
-  const members = useMemberSearch('');
-  const tree = directory.data && treeQuery.data;
+  const { language } = useTranslation().i18n;
+  const chart = useMemo(() => {
+    if (!treeQuery.data || !directory.data) return undefined;
+    const members = [...directory.data.values()].filter(({ status }) => status !== 'deactivated');
+    return buildOrgChart(treeQuery.data, members, language);
+  }, [treeQuery.data, directory.data, language]);
   return {
-    data: useMemo(() => tree && buildOrgChart(tree, members), [tree, members]),
+    data: chart,
     error: treeQuery.error ?? directory.error,
     refetch: () => Promise.all([treeQuery.refetch(), directory.refetch()]),
   };

@@ -17,12 +17,25 @@ const tree = buildDepartmentTree([
   createDepartment('sales', { headId: 'quang' }),
   createDepartment('hanoi', { parentId: 'sales', headId: 'quang' }),
 ]);
-const chart = buildOrgChart(tree, [
-  { id: 'ann', departmentId: 'sales' },
-  { id: 'jiwon', departmentId: null },
-  { id: 'mai', departmentId: 'hanoi' },
-  { id: 'quang', departmentId: 'sales' },
-]);
+const chart = buildOrgChart(
+  tree,
+  [
+    { id: 'ann', name: 'Ann', departmentId: 'sales' },
+    { id: 'jiwon', name: 'Jiwon', departmentId: null },
+    { id: 'mai', name: 'Mai', departmentId: 'hanoi' },
+    { id: 'quang', name: 'Quang', departmentId: 'sales' },
+  ],
+  'en',
+);
+
+test('members are in alphabetical order', () => {
+  const members = ['Zoe', 'Émile', 'Ann'].map((name) => ({ id: name, name, departmentId: null }));
+  expect(listRowIds(buildOrgChart(buildDepartmentTree([]), members, 'en'), [])).toEqual([
+    'Ann',
+    'Émile',
+    'Zoe',
+  ]);
+});
 
 test('a collapsed department hides its members and sub-departments', () => {
   expect(listRowIds(chart, ['hanoi'])).toEqual(['sales', 'jiwon']);
@@ -49,10 +62,11 @@ test('a fully expanded chart lists every department and member once', () => {
       // Some indexes name a department that does not exist, as after a concurrent deletion.
       const members = departmentIndexes.map((departmentIndex, index) => ({
         id: `m${index}`,
+        name: `Member ${index}`,
         departmentId: `d${departmentIndex}`,
       }));
       const expectedIds = [...departments, ...members].map(({ id }) => id);
-      const rowIds = listRowIds(buildOrgChart(buildDepartmentTree(departments), members), expectedIds);
+      const rowIds = listRowIds(buildOrgChart(buildDepartmentTree(departments), members, 'en'), expectedIds);
       expect(rowIds.sort()).toEqual(expectedIds.sort());
     }),
     { seed: 1 },

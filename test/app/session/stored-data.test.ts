@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createMemberStorage } from '@/api/storage/member-storage';
-import { loadDirectory, saveDirectory } from '@/lib/hooks/query/members/directory-storage';
+import {
+  loadDirectory,
+  MAX_STORED_CHANGE_COUNT,
+  saveDirectory,
+} from '@/lib/hooks/query/members/directory-storage';
 import { PERSISTED_QUERY } from '@/lib/query';
 import { MAX_PERSISTED_CHARACTER_COUNT, startQueryPersistence } from '@/lib/query/query-persistence';
 import { createMemoryDeviceStorage } from '../../fakes/memory-device-storage';
@@ -40,10 +44,46 @@ describe('the stored directory', () => {
     );
   });
 
+  test('loads the newest version of a changed member', async () => {
+    const storage = createMemoryDeviceStorage();
+    const member = createMember({ rev: 1 });
+    await saveDirectory(storage, { rev: 1, members: [member] });
+    const expectedSnapshot = { rev: 2, members: [{ ...member, title: 'Buyer', rev: 2 }] };
+
+    await saveDirectory(storage, expectedSnapshot);
+
+    expect(await loadDirectory(storage)).toEqual(expectedSnapshot);
+  });
+
+  test('saves one changed member with one write', async () => {
+    const storage = createMemoryDeviceStorage();
+    const member = createMember({ rev: 1 });
+    await saveDirectory(storage, { rev: 1, members: [member] });
+    const setItem = vi.spyOn(storage, 'setItem');
+
+    await saveDirectory(storage, { rev: 2, members: [{ ...member, title: 'Buyer', rev: 2 }] });
+
+    expect(setItem).toHaveBeenCalledOnce();
+  });
+
+  test('is written again after a load found a field missing', async () => {
+    const storage = createMemoryDeviceStorage();
+    const snapshot = { rev: 1, members: [createMember({ rev: 1 })] };
+    await saveDirectory(storage, snapshot);
+    await storage.removeItem('directory:title');
+    await loadDirectory(storage);
+
+    await saveDirectory(storage, snapshot);
+
+    expect(await loadDirectory(storage)).toEqual(snapshot);
+  });
+
   test('is discarded if its last save was interrupted', async () => {
     const storage = createMemoryDeviceStorage(5000);
     await saveDirectory(storage, { rev: 1, members: [createMember()] });
-    const members = [createMember({ id: randomUUID(), title: 'x'.repeat(5000) })];
+    const members = Array.from({ length: MAX_STORED_CHANGE_COUNT + 1 }, () =>
+      createMember({ id: randomUUID(), rev: 2 }),
+    );
 
     await expect(saveDirectory(storage, { rev: 2, members })).rejects.toThrow('quota');
 

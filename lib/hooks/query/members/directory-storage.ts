@@ -1,4 +1,4 @@
-import { zipObject } from 'es-toolkit';
+import { zip } from 'es-toolkit';
 import type { KeyValueStorage } from '@/api/storage/member-storage';
 import { readJson } from '@/api/storage/read-json';
 import { type Member, memberSchema } from '@/contract/members';
@@ -8,8 +8,14 @@ export type DirectorySnapshot = { rev: number; members: Member[] };
 /** One field of all members. With `indexes`, member `n` has `values[indexes[n]]`; without, `values[n]`. */
 type Column = { values: unknown[]; indexes?: number[] };
 
-/** Columns belong together only if their `snapshotId` is equal. */
-type StoredColumn = Column & { rev: number; snapshotId: number };
+/** Stored values belong together only if their `snapshotId` is equal. */
+type StoredColumn = Column & { snapshotId: number };
+
+/** The members that changed after the columns were written, at `columnRev`. */
+type StoredChanges = DirectorySnapshot & { columnRev: number; snapshotId: number };
+
+const CHANGES_KEY = 'directory:changes';
+export const MAX_STORED_CHANGE_COUNT = 200;
 
 /** `authSubject` always equals `email`. */
 const STORED_FIELDS = memberSchema.omit({ authSubject: true }).keyof().options;
@@ -35,36 +41,56 @@ function decodeColumn({ values, indexes }: Column): unknown[] {
   return indexes?.map((index) => values[index]) ?? values;
 }
 
+function decodeMembers(columns: Column[]): Member[] {
+  const rows: Record<string, unknown>[] = [];
+  for (const [field, column] of zip(STORED_FIELDS, columns)) {
+    decodeColumn(column).forEach((value, rowIndex) => {
+      const row = (rows[rowIndex] ??= {});
+      row[field] = value;
+    });
+  }
+  for (const row of rows) row.authSubject = row.email;
+  return rows as Member[];
+}
+
+function saveChanges(storage: KeyValueStorage, changes: StoredChanges): Promise<void> {
+  return storage.setItem(CHANGES_KEY, JSON.stringify(changes));
+}
+
 /** Stores one value per field, which halves the size and keeps each far below Android's 2 MB for a value. */
-export async function saveDirectory(
-  storage: KeyValueStorage,
-  { rev, members }: DirectorySnapshot,
-): Promise<void> {
+async function saveColumns(storage: KeyValueStorage, { rev, members }: DirectorySnapshot): Promise<void> {
   const snapshotId = Math.random();
+  await storage.removeItem(CHANGES_KEY);
   for (const field of STORED_FIELDS) {
-    const column: StoredColumn = { rev, snapshotId, ...encodeColumn(members.map((member) => member[field])) };
+    const column: StoredColumn = { snapshotId, ...encodeColumn(members.map((member) => member[field])) };
     await storage.setItem(getColumnKey(field), JSON.stringify(column));
   }
+  await saveChanges(storage, { snapshotId, columnRev: rev, rev, members: [] });
+}
+
+/** Writes only the changed members, until there are more than `MAX_STORED_CHANGE_COUNT`. */
+export async function saveDirectory(storage: KeyValueStorage, snapshot: DirectorySnapshot): Promise<void> {
+  const changes = await readJson<StoredChanges>(storage, CHANGES_KEY);
+  if (!changes) return saveColumns(storage, snapshot);
+  const members = snapshot.members.filter(({ rev }) => rev > changes.columnRev);
+  if (members.length > MAX_STORED_CHANGE_COUNT) return saveColumns(storage, snapshot);
+  return saveChanges(storage, { ...changes, rev: snapshot.rev, members });
 }
 
 /** Returns `null` if nothing is stored, or if a save was interrupted or lacked one of today's fields. */
 export async function loadDirectory(storage: KeyValueStorage): Promise<DirectorySnapshot | null> {
+  const changes = await readJson<StoredChanges>(storage, CHANGES_KEY);
+  if (!changes) return null;
   const columns = await Promise.all(
     STORED_FIELDS.map((field) => readJson<StoredColumn>(storage, getColumnKey(field))),
   );
-  const [firstColumn] = columns;
-  if (!firstColumn) return null;
-  if (!columns.every((column): column is StoredColumn => column?.snapshotId === firstColumn.snapshotId)) {
+  if (!columns.every((column): column is StoredColumn => column?.snapshotId === changes.snapshotId)) {
+    // The next save then writes the columns again.
+    await storage.removeItem(CHANGES_KEY);
     return null;
   }
 
-  const valuesByColumn = columns.map(decodeColumn);
-  const members = decodeColumn(firstColumn).map((_value, rowIndex) => {
-    const row = zipObject(
-      STORED_FIELDS,
-      valuesByColumn.map((values) => values[rowIndex]),
-    );
-    return { ...row, authSubject: row.email } as Member;
-  });
-  return { rev: firstColumn.rev, members };
+  const changedIds = new Set(changes.members.map(({ id }) => id));
+  const unchangedMembers = decodeMembers(columns).filter(({ id }) => !changedIds.has(id));
+  return { rev: changes.rev, members: [...unchangedMembers, ...changes.members] };
 }
