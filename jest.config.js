@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@legendapp',
   '@notifee',
   'emoji-regex',
+  'get-east-asian-width',
+  'markdown-it',
 ];
 
 function createProject(platform) {
