@@ -1,0 +1,40 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, showToast, Text } from '@/components/ui';
+import { MONOSPACE_FONT_FAMILY, radii, spacing, useTheme } from '@/theme';
+
+export function WebhookAddress({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  async function copyAddress(): Promise<void> {
+    if (await setStringAsync(url)) showToast(t('common.copied'), { tone: 'success' });
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.box, { backgroundColor: colors.hover }]}>
+        <Text selectable variant="caption" style={styles.url}>
+          {url}
+        </Text>
+        <IconButton
+          icon="copy-outline"
+          label={t('integrations.copyAddress')}
+          variant="plain"
+          onPress={copyAddress}
+        />
+      </View>
+      <Text variant="caption" color="mutedText">
+        {t('integrations.webhookHint')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  box: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, borderRadius: radii.md },
+  url: { flex: 1, padding: spacing.sm, fontFamily: MONOSPACE_FONT_FAMILY },
+});

@@ -1,0 +1,2 @@
+export { AlertFeedScreen } from './screens/AlertFeedScreen';
+export { IntegrationsScreen } from './screens/IntegrationsScreen';

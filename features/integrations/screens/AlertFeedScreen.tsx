@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '@/components/layout';
+import { PanelList } from '@/components/layout/PanelList';
+import { ErrorState, IconButton, QueryState } from '@/components/ui';
+import type { Message } from '@/contract/messages';
+import { MessageLinkRow } from '@/features/chats';
+import { useRoomTitle } from '@/lib/hooks/chat';
+import { useCurrentMember } from '@/lib/hooks/useSession';
+import { useAlertFeed } from '../hooks/useAlertFeed';
+
+function AlertRow({ message }: { message: Message }): ReactNode {
+  return <MessageLinkRow message={message} caption={useRoomTitle(message.roomId)} />;
+}
+
+export function AlertFeedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const feed = useAlertFeed();
+  const isAdmin = useCurrentMember().role === 'admin';
+  const manageAction = isAdmin
+    ? { label: t('integrations.manage'), onPress: () => router.navigate('/admin/integrations') }
+    : undefined;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('destinations.integrations')}
+          leading="backOnPhone"
+          backHref="/more"
+          actions={manageAction && <IconButton icon="options-outline" {...manageAction} />}
+        />
+      }
+    >
+      <QueryState
+        query={feed}
+        empty={{
+          icon: 'extension-puzzle-outline',
+          title: t('integrations.emptyFeedTitle'),
+          message: t('integrations.emptyFeedMessage'),
+          action: manageAction,
+        }}
+      >
+        {(messages) => (
+          <PanelList
+            data={messages}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <AlertRow message={item} />}
+            onEndReached={feed.loadMore}
+            ListFooterComponent={feed.error && <ErrorState error={feed.error} onRetry={feed.refetch} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

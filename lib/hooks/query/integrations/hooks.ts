@@ -1,0 +1,52 @@
+import {
+  useInfiniteQuery,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  createIntegration,
+  listAlerts,
+  listIntegrations,
+  revokeIntegration,
+  testIntegration,
+  updateIntegration,
+} from '@/api/integrations/integrations.api';
+import { type Integration, INTEGRATIONS_TOPIC, type NewIntegration } from '@/contract/integrations';
+import type { Message } from '@/contract/messages';
+import { createPagedList, type PagedList } from '../paged-list';
+import { useTopicMutation } from '../useTopicMutation';
+import { integrationKeys } from './keys';
+
+type SaveRequest = { id?: string; values: NewIntegration };
+
+/** A scan sends no `changed` event unless the status changes, so each mount refetches the time of last activity. */
+export function useIntegrations(): UseQueryResult<Integration[]> {
+  return useQuery({ queryKey: integrationKeys.list, queryFn: listIntegrations, staleTime: 0 });
+}
+
+/** Updates the integration `id`, or creates one when there is no `id`. */
+export function useSaveIntegration(): UseMutationResult<Integration, Error, SaveRequest> {
+  return useTopicMutation(INTEGRATIONS_TOPIC, ({ id, values }: SaveRequest) =>
+    id ? updateIntegration(id, values) : createIntegration(values),
+  );
+}
+
+export function useTestIntegration(): UseMutationResult<Integration, Error, string> {
+  return useTopicMutation(INTEGRATIONS_TOPIC, testIntegration);
+}
+
+export function useRevokeIntegration(): UseMutationResult<void, Error, string> {
+  return useTopicMutation(INTEGRATIONS_TOPIC, revokeIntegration);
+}
+
+export function useAlerts(): PagedList<Message> {
+  const query = useInfiniteQuery({
+    queryKey: integrationKeys.feed,
+    queryFn: ({ pageParam }) => listAlerts(pageParam),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ messages }) => messages),
+  });
+  return createPagedList(query);
+}
