@@ -1,7 +1,8 @@
 import { Router } from 'express';
 
-export const CALENDAR_PATH = '/dev/partners/calendar.ics';
-export const DRIVE_PATH = '/dev/partners/drive/';
+/** The paths are relative to `/dev`. */
+export const CALENDAR_PATH = '/partners/calendar.ics';
+export const DRIVE_PATH = '/partners/drive/';
 export const DRIVE_FILE_NAME = 'launch-checklist.txt';
 
 const CALENDAR = `BEGIN:VCALENDAR
@@ -22,8 +23,8 @@ function buildResource(href: string, properties: string): string {
 /** The calendar and the drive that the demo company's integrations scan. */
 export function createPartnerServicesRouter(): Router {
   const resources = [
-    buildResource(DRIVE_PATH, '<resourcetype><collection/></resourcetype>'),
-    buildResource(DRIVE_PATH + DRIVE_FILE_NAME, '<getetag>1</getetag>'),
+    buildResource(`/dev${DRIVE_PATH}`, '<resourcetype><collection/></resourcetype>'),
+    buildResource(`/dev${DRIVE_PATH}${DRIVE_FILE_NAME}`, '<getetag>1</getetag>'),
   ];
   return Router()
     .get(CALENDAR_PATH, (_request, response) => response.type('ics').send(CALENDAR))

@@ -39,7 +39,7 @@ async function seedSource(
 
 export async function seedIntegrations(context: ServerContext, { actors }: DemoCompany): Promise<void> {
   const admin = actors[DEMO_ADMIN_KEY];
-  const origin = `http://127.0.0.1:${new URL(context.config.PUBLIC_URL).port}`;
+  const baseUrl = `http://127.0.0.1:${new URL(context.config.PUBLIC_URL).port}/dev`;
   const { id: targetRoomId } = await createRoom(context, admin, {
     type: 'channel',
     name: 'alerts',
@@ -59,15 +59,15 @@ export async function seedIntegrations(context: ServerContext, { actors }: DemoC
   await seedSource(
     context,
     admin,
-    { kind: 'drive', label: 'Launch drive', targetRoomId, url: origin + DRIVE_PATH },
-    [{ type: 'file_added', path: DRIVE_FILE_NAME, url: origin + DRIVE_PATH + DRIVE_FILE_NAME }],
+    { kind: 'drive', label: 'Launch drive', targetRoomId, url: baseUrl + DRIVE_PATH },
+    [{ type: 'file_added', path: DRIVE_FILE_NAME, url: baseUrl + DRIVE_PATH + DRIVE_FILE_NAME }],
   );
 
   const reviewStart = dayjs(context.clock.now()).add(2, 'day').startOf('hour');
   await seedSource(
     context,
     admin,
-    { kind: 'calendar', label: 'Team calendar', targetRoomId, url: origin + CALENDAR_PATH },
+    { kind: 'calendar', label: 'Team calendar', targetRoomId, url: baseUrl + CALENDAR_PATH },
     [
       {
         type: 'event_moved',

@@ -19,7 +19,7 @@ export function IntegrationsScreen(): ReactNode {
       header={<Header title={t('integrations.title')} leading="backOnPhone" backHref="/admin" />}
       isScrollable
     >
-      <SectionTitle title={t('integrations.connectService')} />
+      <SectionTitle>{t('integrations.connectService')}</SectionTitle>
       <Panel padding={spacing.xs}>
         {INTEGRATION_KINDS.map((kind) => (
           <ListRow
