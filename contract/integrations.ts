@@ -60,12 +60,13 @@ const integrationSchema = z.object({
 });
 export type Integration = z.infer<typeof integrationSchema>;
 
-const sourceUrlSchema = z.url({ protocol: /^(https?|webcals?)$/, hostname: /./ });
+const sourceUrlSchema = z.url({ protocol: /^https?$/ });
 
 /** An empty `url` counts as absent. Credentials apply only together with a `url`. */
 const integrationSettingsSchema = z.object({
   label: nameSchema,
   url: createLineSchema(URL_MAX_LENGTH)
+    .overwrite((url) => url.replace(/^webcals?:/i, 'https:'))
     .refine((url) => url === '' || sourceUrlSchema.safeParse(url).success, reportCode('invalid_url'))
     .optional(),
   username: createLineSchema(CREDENTIAL_MAX_LENGTH).optional(),

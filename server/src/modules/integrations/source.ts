@@ -15,7 +15,7 @@ export type Source = { url: string; fetch: typeof fetch };
 
 /** Returns one URL that holds the address and its credentials. */
 export function buildSourceUrl({ url = '', username, password }: IntegrationSettings): URL {
-  const sourceUrl = new URL(url.replace(/^webcals?:/i, 'https:'));
+  const sourceUrl = new URL(url);
   if (username) sourceUrl.username = encodeURIComponent(username);
   if (password) sourceUrl.password = encodeURIComponent(password);
   return sourceUrl;

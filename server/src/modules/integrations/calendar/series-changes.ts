@@ -54,11 +54,8 @@ function listScheduleAlerts(before: Occurrence[], after: Occurrence[], time: Sca
   return alert ? [{ ...alert, isRecurring: removed.length > 1 || added.length > 1 }] : [];
 }
 
-function hasSameSchedule(previous: EventSeries, current: EventSeries): boolean {
-  return (
-    isEqual(previous.master?.start, current.master?.start) &&
-    isEqual(previous.master?.rules, current.master?.rules)
-  );
+function getSchedule({ master }: EventSeries): object {
+  return { start: master?.start, rules: master?.rules, isCancelled: master?.details.isCancelled };
 }
 
 /** Expands both versions over the same dates, so that the passage of time is never reported as a change. */
@@ -72,7 +69,7 @@ export function listSeriesChanges(
   const before = previous ? listOccurrences(previous, range) : [];
   const after = current ? listOccurrences(current, range) : [];
   if (before.length === 1 && after.length === 1) return listPairAlerts([[before[0], after[0]]], time);
-  if (previous && current && hasSameSchedule(previous, current))
+  if (previous && current && isEqual(getSchedule(previous), getSchedule(current)))
     return listPairAlerts(pairByRecurrenceId(before, after), time);
   return listScheduleAlerts(before, after, time);
 }

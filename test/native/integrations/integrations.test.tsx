@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { screen, userEvent } from '@testing-library/react-native';
+import { integrationEndpoints } from '@/contract/integrations';
+import { AlertBubble } from '@/features/conversation/message/AlertBubble';
+import { AlertFeedScreen, IntegrationsScreen } from '@/features/integrations';
+import { createMessage } from '../conversation/room-fixtures';
+import { createMember, renderScreen, stubEndpoint } from '../support';
+
+// Legend List renders no rows without a layout pass.
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual('react-native').FlatList,
+}));
+
+const FILE_ALERT = { type: 'file_added', path: 'plan.txt', url: 'https://drive.example/plan.txt' };
+const DRIVE = {
+  id: randomUUID(),
+  kind: 'drive',
+  label: 'Team drive',
+  status: 'connected',
+  errorCause: null,
+  isRedacted: false,
+  targetRoomId: randomUUID(),
+  targetRoomName: 'alerts',
+  host: 'drive.example',
+  webhookUrl: null,
+  createdBy: createMember().id,
+  createdAt: '2027-01-04T00:00:00.000Z',
+  lastActiveAt: null,
+};
+
+function renderConsole(integrations) {
+  stubEndpoint(integrationEndpoints.listIntegrations, () => ({ integrations }));
+  return renderScreen(<IntegrationsScreen />);
+}
+
+test('a failing integration shows its cause', async () => {
+  await renderConsole([{ ...DRIVE, status: 'error', errorCause: 'unauthorized' }]);
+
+  expect(await screen.findByText(/Check the username and password/)).toBeOnTheScreen();
+});
+
+test('a redacted integration can only be disconnected', async () => {
+  await renderConsole([{ ...DRIVE, isRedacted: true, targetRoomName: null }]);
+
+  expect(await screen.findByRole('button', { name: 'Disconnect' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Test|Edit/ })).toBeNull();
+});
+
+test('a calendar requires a name, a room and an address', async () => {
+  await renderConsole([]);
+
+  await userEvent.press(screen.getByRole('button', { name: /Calendar/ }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Connect' }));
+
+  expect(await screen.findAllByText(/required/i)).toHaveLength(3);
+});
+
+test('the feed describes an alert', async () => {
+  const message = createMessage(1, '', {
+    kind: 'integration',
+    senderId: null,
+    senderLabel: 'Team drive',
+    alert: FILE_ALERT,
+  });
+  stubEndpoint(integrationEndpoints.listAlerts, () => ({ messages: [message], nextCursor: null }));
+
+  await renderScreen(<AlertFeedScreen />);
+
+  expect(await screen.findByText('New file: plan.txt')).toBeOnTheScreen();
+});
+
+test('a file alert in a room is a link', async () => {
+  await renderScreen(<AlertBubble alert={FILE_ALERT} />);
+
+  expect(screen.getByRole('link', { name: 'plan.txt' })).toBeOnTheScreen();
+});
