@@ -103,6 +103,18 @@ test('an all-day occurrence can be identified by its local midnight', () => {
   expect(starts).toEqual(['2027-03-23', '2027-03-31']);
 });
 
+test('an all-day series includes the day whose local midnight is its UNTIL', () => {
+  const event = buildSyncEvent('DTSTART;VALUE=DATE:20270323', 'RRULE:FREQ=DAILY;UNTIL=20270323T150000Z');
+
+  expect(listStarts(event)).toEqual(['2027-03-23', '2027-03-24']);
+});
+
+test('a document whose component names have trailing spaces is refused, not read as empty', () => {
+  const document = buildCalendar(buildSyncEvent('DTSTART:20270323')).replaceAll('\r\n', ' \r\n');
+
+  expect(() => parseEventSeries(document, TIME_ZONE)).toThrow('Expected a VCALENDAR');
+});
+
 test('an override with RANGE=THISANDFUTURE moves the later occurrences too', () => {
   const starts = listStarts(
     buildSyncEvent('DTSTART:20270323T090000Z', 'RRULE:FREQ=DAILY;COUNT=3'),

@@ -49,6 +49,12 @@ function listChanges(
   return sortBy(omitRecreatedEvents(alerts), ['start']);
 }
 
+/** Most of a calendar is past single events, and this check spares each a time zone conversion. */
+function isSingleEventBefore({ master, overrides }: EventSeries, date: string): boolean {
+  if (!master || overrides.length > 0) return false;
+  return master.rules.length === 0 && master.extraStarts.length === 0 && master.start.wallClock < date;
+}
+
 /** Call only in a child process: ical.js never returns from a rule that no date satisfies. */
 export function analyzeCalendar({
   documents,
@@ -66,6 +72,7 @@ export function analyzeCalendar({
   const retainedSeries: EventSeries[] = [];
   const reminders: Reminder[] = [];
   for (const series of seriesById.values()) {
+    if (isSingleEventBefore(series, range.startDate)) continue;
     const occurrences = listOccurrences(series, range).filter(({ start }) => start >= range.startDate);
     if (occurrences.length > 0 || series.master?.rules.length) retainedSeries.push(series);
     for (const occurrence of occurrences) {

@@ -114,6 +114,7 @@ function getSeriesId(event: ICAL.Component): string {
 /** Reduces an iCalendar document to what alerts need. Private events lose their texts here. */
 export function parseEventSeries(document: string, workspaceTimeZone: string): EventSeries[] {
   const calendar = ICAL.Component.fromString(document);
+  if (calendar.name !== 'vcalendar') throw new Error(`Expected a VCALENDAR, but found "${calendar.name}".`);
   const resolveZone = createZoneResolver(calendar, workspaceTimeZone);
   const events = calendar.getAllSubcomponents('vevent').filter((event) => event.hasProperty('dtstart'));
   // The prefix keeps a UID such as "__proto__" an ordinary key.

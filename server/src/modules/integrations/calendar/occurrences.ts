@@ -9,10 +9,11 @@ import { createLocalTime, getDatePart, type LocalTime, resolveLocalTime } from '
 /** A rule is iterated from its first occurrence. This covers 270 years of a daily event. */
 const MAX_ITERATION_COUNT = 100_000;
 
-function isAfterUntil(time: LocalTime, until: LocalTime): boolean {
-  if (isAllDay(time.wallClock) || isAllDay(until.wallClock))
-    return getDatePart(time.wallClock) > getDatePart(until.wallClock);
-  return resolveLocalTime(time) > resolveLocalTime(until);
+function isAfterUntil({ wallClock, zone }: LocalTime, until: LocalTime): boolean {
+  if (isAllDay(until.wallClock)) return getDatePart(wallClock) > until.wallClock;
+  // Exchange ends an all-day series at the instant of its last local midnight.
+  const start = { wallClock: isAllDay(wallClock) ? `${wallClock}T00:00:00` : wallClock, zone };
+  return resolveLocalTime(start) > resolveLocalTime(until);
 }
 
 /** Iterates in wall-clock time, so that 09:00 stays 09:00 across a daylight saving change. */
