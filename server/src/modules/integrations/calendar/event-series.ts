@@ -116,7 +116,11 @@ export function parseEventSeries(document: string, workspaceTimeZone: string): E
   const calendar = ICAL.Component.fromString(document);
   if (calendar.name !== 'vcalendar') throw new Error(`Expected a VCALENDAR, but found "${calendar.name}".`);
   const resolveZone = createZoneResolver(calendar, workspaceTimeZone);
-  const events = calendar.getAllSubcomponents('vevent').filter((event) => event.hasProperty('dtstart'));
+  // Detached from the calendar, because ical.js would search all of it for each time with an undefined TZID.
+  const events = calendar
+    .getAllSubcomponents('vevent')
+    .filter((event) => event.hasProperty('dtstart'))
+    .map((event) => new ICAL.Component(event.toJSON()));
   // The prefix keeps a UID such as "__proto__" an ordinary key.
   const eventsById = groupBy(events, (event) => `uid:${getSeriesId(event)}`);
   return Object.entries(eventsById).map(([id, seriesEvents]) => readSeries(id, seriesEvents, resolveZone));
