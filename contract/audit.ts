@@ -42,6 +42,11 @@ const VALUE_NAMES_BY_ACTION = {
 
   api_key_created: ['name'],
   api_key_revoked: ['name'],
+
+  integration_created: ['name'],
+  integration_updated: ['name'],
+  integration_tested: ['name'],
+  integration_revoked: ['name'],
 } as const;
 
 export type AuditAction = keyof typeof VALUE_NAMES_BY_ACTION;

@@ -53,6 +53,9 @@ export const ERROR_STATUS = {
   shift_limit_reached: 409,
   api_key_limit_reached: 409,
 
+  // Integrations
+  integration_limit_reached: 409,
+
   // Calls
   call_full: 409,
   call_ended: 409,

@@ -2,7 +2,12 @@ import { build } from 'esbuild';
 
 // The bundle resolves the `@/` alias and inlines the contract. Dependencies stay in node_modules.
 void build({
-  entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/text-extractor.ts'],
+  entryPoints: [
+    'server/src/main.ts',
+    'server/src/admin.ts',
+    'server/src/text-extractor.ts',
+    'server/src/calendar-scanner.ts',
+  ],
   outdir: 'server/dist',
   outExtension: { '.js': '.mjs' },
   tsconfig: 'server/tsconfig.json',

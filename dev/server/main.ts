@@ -7,6 +7,7 @@ import { startGateway } from './gateway';
 import { prepareDevDatabase } from './local-database';
 import { createMailSink } from './mail-sink';
 import { startMetro } from './metro';
+import { createPartnerServicesRouter } from './partner-services';
 import { createServiceWorkerRouter } from './service-worker';
 import { createTokenIssuer } from './token-issuer';
 
@@ -23,6 +24,8 @@ async function runDevServer(): Promise<void> {
     MAIL_FROM: 'madang@localhost',
     WORKSPACE_CREATORS: '*',
     LOG_LEVEL: 'warn',
+    // The gateway serves the demo company's calendar and drive.
+    OUTBOUND_ALLOW: '127.0.0.1',
     ...process.env,
     DATABASE_URL: await prepareDevDatabase(),
     // The gateway takes `host` and `port`; the server listens behind it on a free port.
@@ -39,7 +42,12 @@ async function runDevServer(): Promise<void> {
     port: Number(port),
     serverUrl: `http://127.0.0.1:${server.port}`,
     metroUrl,
-    devRouters: [mailSink.router, createTokenIssuer(server.context), createServiceWorkerRouter()],
+    devRouters: [
+      mailSink.router,
+      createTokenIssuer(server.context),
+      createServiceWorkerRouter(),
+      createPartnerServicesRouter(),
+    ],
   });
   console.log(`\nMadang is ready at ${config.PUBLIC_URL}\n`);
 }

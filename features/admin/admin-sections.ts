@@ -15,6 +15,7 @@ export const ADMIN_SECTIONS = [
   { name: 'departments', titleKey: 'admin.departments', icon: 'git-network-outline' },
   { name: 'attendance', titleKey: 'attendance.policy', icon: 'time-outline' },
   { name: 'links', titleKey: 'admin.systemLinks', icon: 'apps-outline' },
+  { name: 'integrations', titleKey: 'integrations.title', icon: 'extension-puzzle-outline' },
   { name: 'api-keys', titleKey: 'apiKeys.title', icon: 'key-outline' },
   { name: 'workspace', titleKey: 'admin.workspaceSettings', icon: 'business-outline' },
   { name: 'audit-log', titleKey: 'admin.auditLog', icon: 'document-text-outline' },

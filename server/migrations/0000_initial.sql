@@ -10,6 +10,7 @@ CREATE TYPE "public"."call_transport" AS ENUM('mesh', 'janus');--> statement-bre
 CREATE TYPE "public"."emoticon_link_status" AS ENUM('linked', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."emoticon_source" AS ENUM('matrix', 'pack_file');--> statement-breakpoint
 CREATE TYPE "public"."file_holder_type" AS ENUM('message', 'emoticon_message', 'post', 'profile', 'emoticon_link');--> statement-breakpoint
+CREATE TYPE "public"."integration_kind" AS ENUM('calendar', 'drive', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('member', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'deactivated');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'emoticon', 'file', 'system', 'integration');--> statement-breakpoint
@@ -182,6 +183,31 @@ CREATE TABLE "storage_usage" (
 CREATE TABLE "unreferenced_objects" (
 	"storage_key" text PRIMARY KEY NOT NULL,
 	"delete_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "integration_snapshots" (
+	"integration_id" uuid PRIMARY KEY NOT NULL,
+	"snapshot" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "integrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"kind" "integration_kind" NOT NULL,
+	"label" text NOT NULL,
+	"target_room_id" uuid NOT NULL,
+	"host" text,
+	"encrypted_secret" text,
+	"token_hash" text,
+	"error_cause" text,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"scan_due_at" timestamp (3) with time zone,
+	"last_active_at" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "integrations_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "integrations_revoked_is_inactive" CHECK ("integrations"."revoked_at" is null or num_nonnulls("integrations"."encrypted_secret", "integrations"."token_hash", "integrations"."scan_due_at") = 0)
 );
 --> statement-breakpoint
 CREATE TABLE "departments" (
@@ -450,6 +476,10 @@ ALTER TABLE "file_attachments" ADD CONSTRAINT "file_attachments_file_id_files_id
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integration_snapshots" ADD CONSTRAINT "integration_snapshots_integration_id_integrations_id_fk" FOREIGN KEY ("integration_id") REFERENCES "public"."integrations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_target_room_id_rooms_id_fk" FOREIGN KEY ("target_room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_head_id_members_id_fk" FOREIGN KEY ("head_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -499,6 +529,8 @@ CREATE INDEX "files_workspace_size_index" ON "files" USING btree ("workspace_id"
 CREATE INDEX "files_owner_size_index" ON "files" USING btree ("owner_id","size_bytes","id");--> statement-breakpoint
 CREATE INDEX "files_sweep_index" ON "files" USING btree ("sweep_at") WHERE "files"."sweep_at" is not null;--> statement-breakpoint
 CREATE INDEX "unreferenced_objects_delete_index" ON "unreferenced_objects" USING btree ("delete_at");--> statement-breakpoint
+CREATE INDEX "integrations_workspace_index" ON "integrations" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "integrations_scan_due_index" ON "integrations" USING btree ("scan_due_at");--> statement-breakpoint
 CREATE INDEX "departments_workspace_index" ON "departments" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "departments_parent_index" ON "departments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "departments_head_index" ON "departments" USING btree ("head_id");--> statement-breakpoint

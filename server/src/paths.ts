@@ -7,3 +7,6 @@ export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist/web', impor
 export const TEXT_EXTRACTOR_PATH = fileURLToPath(
   new URL(`text-extractor${extname(import.meta.url)}`, import.meta.url),
 );
+export const CALENDAR_SCANNER_PATH = fileURLToPath(
+  new URL(`calendar-scanner${extname(import.meta.url)}`, import.meta.url),
+);

@@ -9,6 +9,7 @@ import { departmentsModule } from './departments/departments.module';
 import { devicesModule } from './devices/devices.module';
 import { emoticonsModule } from './emoticons/emoticons.module';
 import { filesModule } from './files/files.module';
+import { integrationsModule } from './integrations/integrations.module';
 import { memberImportModule } from './member-import/member-import.module';
 import { membersModule } from './members/members.module';
 import { messagesModule } from './messages/messages.module';
@@ -36,6 +37,7 @@ const modules: ServerModule[] = [
   devicesModule,
   emoticonsModule,
   filesModule,
+  integrationsModule,
   memberImportModule,
   membersModule,
   messagesModule,

@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'Revoked the API key {{name}}',
   device_signed_out: 'Signed out a device of {{name}}',
   admin_restored: 'Was made an admin by the server’s operator',
+  integration_created: 'Connected the service {{name}}',
+  integration_updated: 'Edited the service {{name}}',
+  integration_tested: 'Tested the service {{name}}',
+  integration_revoked: 'Disconnected the service {{name}}',
 };

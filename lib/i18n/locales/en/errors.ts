@@ -49,4 +49,5 @@ export const errors = {
   call_ended: 'This call has already ended.',
   no_call_recipients: 'There’s no one here to call.',
   pinned_post_limit_reached: 'Too many posts are pinned. Unpin one first.',
+  integration_limit_reached: 'Too many services are connected. Disconnect one first.',
 } satisfies Record<ApiErrorCode, string>;

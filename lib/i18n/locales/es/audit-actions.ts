@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'Revocó la clave de API {{name}}',
   device_signed_out: 'Cerró la sesión de un dispositivo de {{name}}',
   admin_restored: 'El operador del servidor le asignó el rol de administrador',
+  integration_created: 'Conectó el servicio {{name}}',
+  integration_updated: 'Editó el servicio {{name}}',
+  integration_tested: 'Probó el servicio {{name}}',
+  integration_revoked: 'Desconectó el servicio {{name}}',
 };

@@ -47,4 +47,5 @@ export const errors = {
   call_ended: 'Esta llamada ya ha terminado.',
   no_call_recipients: 'Aquí no hay nadie a quien llamar.',
   pinned_post_limit_reached: 'Hay demasiadas publicaciones fijadas. Desfija una primero.',
+  integration_limit_reached: 'Hay demasiados servicios conectados. Desconecta uno primero.',
 };

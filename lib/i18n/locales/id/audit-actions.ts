@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'Mencabut kunci API {{name}}',
   device_signed_out: 'Mengeluarkan perangkat milik {{name}}',
   admin_restored: 'Dijadikan admin oleh operator server',
+  integration_created: 'Menghubungkan layanan {{name}}',
+  integration_updated: 'Mengedit layanan {{name}}',
+  integration_tested: 'Menguji layanan {{name}}',
+  integration_revoked: 'Memutuskan layanan {{name}}',
 };

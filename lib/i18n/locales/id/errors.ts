@@ -47,4 +47,5 @@ export const errors = {
   call_ended: 'Panggilan ini sudah berakhir.',
   no_call_recipients: 'Tidak ada yang bisa dipanggil di sini.',
   pinned_post_limit_reached: 'Terlalu banyak postingan yang disematkan. Lepas salah satunya dulu.',
+  integration_limit_reached: 'Layanan yang terhubung terlalu banyak. Putuskan salah satu dahulu.',
 };

@@ -15,6 +15,7 @@ export { errors } from './errors';
 export { fieldErrors } from './field-errors';
 export { fields } from './fields';
 export { files } from './files';
+export { integrations } from './integrations';
 export { memberImport } from './member-import';
 export { navigation } from './navigation';
 export { notificationTexts } from './notification-texts';

@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'APIキー「{{name}}」を失効',
   device_signed_out: '{{name}}さんのデバイスをログアウト',
   admin_restored: 'サーバー運用者により管理者に設定',
+  integration_created: 'サービス「{{name}}」を接続',
+  integration_updated: 'サービス「{{name}}」を編集',
+  integration_tested: 'サービス「{{name}}」をテスト',
+  integration_revoked: 'サービス「{{name}}」の接続を解除',
 };

@@ -47,4 +47,5 @@ export const errors = {
   call_ended: 'この通話はすでに終了しています。',
   no_call_recipients: '通話できる相手がいません。',
   pinned_post_limit_reached: '固定された投稿が多すぎます。先にどれかの固定を解除してください。',
+  integration_limit_reached: '接続中のサービスが多すぎます。先に1つ解除してください。',
 };

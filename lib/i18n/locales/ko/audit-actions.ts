@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: '{{name}} API 키 폐기',
   device_signed_out: '{{name}}님의 기기 로그아웃',
   admin_restored: '서버 운영자가 관리자로 지정',
+  integration_created: '{{name}} 서비스 연결',
+  integration_updated: '{{name}} 서비스 수정',
+  integration_tested: '{{name}} 서비스 테스트',
+  integration_revoked: '{{name}} 서비스 연결 해제',
 };

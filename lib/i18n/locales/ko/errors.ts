@@ -47,4 +47,5 @@ export const errors = {
   call_ended: '이미 종료된 통화입니다.',
   no_call_recipients: '통화할 상대가 없습니다.',
   pinned_post_limit_reached: '고정된 게시물이 너무 많습니다. 먼저 하나를 고정 해제하세요.',
+  integration_limit_reached: '연결된 서비스가 너무 많습니다. 먼저 하나를 해제하세요.',
 };

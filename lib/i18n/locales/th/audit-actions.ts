@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'เพิกถอนคีย์ API {{name}}',
   device_signed_out: 'นำอุปกรณ์ของ {{name}} ออกจากระบบ',
   admin_restored: 'ได้รับสิทธิ์ผู้ดูแลระบบจากผู้ดูแลเซิร์ฟเวอร์',
+  integration_created: 'เชื่อมต่อบริการ {{name}}',
+  integration_updated: 'แก้ไขบริการ {{name}}',
+  integration_tested: 'ทดสอบบริการ {{name}}',
+  integration_revoked: 'ยกเลิกการเชื่อมต่อบริการ {{name}}',
 };

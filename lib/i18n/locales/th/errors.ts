@@ -47,4 +47,5 @@ export const errors = {
   call_ended: 'การโทรนี้สิ้นสุดแล้ว',
   no_call_recipients: 'ไม่มีใครให้โทรหาในห้องนี้',
   pinned_post_limit_reached: 'ปักหมุดโพสต์ไว้มากเกินไป โปรดเลิกปักหมุดก่อนหนึ่งรายการ',
+  integration_limit_reached: 'เชื่อมต่อบริการมากเกินไป โปรดยกเลิกหนึ่งรายการก่อน',
 };

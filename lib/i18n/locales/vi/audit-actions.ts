@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: 'Đã thu hồi khóa API {{name}}',
   device_signed_out: 'Đã đăng xuất một thiết bị của {{name}}',
   admin_restored: 'Được người vận hành máy chủ đặt làm quản trị viên',
+  integration_created: 'Đã kết nối dịch vụ {{name}}',
+  integration_updated: 'Đã sửa dịch vụ {{name}}',
+  integration_tested: 'Đã kiểm tra dịch vụ {{name}}',
+  integration_revoked: 'Đã ngắt kết nối dịch vụ {{name}}',
 };

@@ -47,4 +47,5 @@ export const errors = {
   call_ended: 'Cuộc gọi này đã kết thúc.',
   no_call_recipients: 'Không có ai ở đây để gọi.',
   pinned_post_limit_reached: 'Đã ghim quá nhiều bài đăng. Hãy bỏ ghim một bài trước.',
+  integration_limit_reached: 'Có quá nhiều dịch vụ. Hãy ngắt bớt một kết nối.',
 };

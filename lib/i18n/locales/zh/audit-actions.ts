@@ -27,4 +27,8 @@ export const auditActions = {
   api_key_revoked: '撤销了 API 密钥“{{name}}”',
   device_signed_out: '将 {{name}} 的一台设备退出登录',
   admin_restored: '被服务器运维人员设为管理员',
+  integration_created: '连接了服务“{{name}}”',
+  integration_updated: '编辑了服务“{{name}}”',
+  integration_tested: '测试了服务“{{name}}”',
+  integration_revoked: '断开了服务“{{name}}”',
 };

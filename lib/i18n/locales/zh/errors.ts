@@ -47,4 +47,5 @@ export const errors = {
   call_ended: '通话已结束。',
   no_call_recipients: '这里没有可以呼叫的成员。',
   pinned_post_limit_reached: '置顶帖子过多，请先取消一个置顶。',
+  integration_limit_reached: '已连接的服务过多，请先断开一个。',
 };
