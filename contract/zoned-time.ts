@@ -1,19 +1,45 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { memoize } from 'es-toolkit';
 import { DATE_FORMAT } from './calendar-dates';
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
+
+// dayjs's timezone plugin is wrong on iOS: it reads `formatToParts`, where Hermes reports the digits of a zone
+// name such as "GMT+9" as a date field. This module reads only `format`, without a zone name.
+
+const getFormatter = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
+/** Returns the local date and time of `instant` in `timeZone`, to the minute, as the fields of a UTC value. */
+function getWallTime(instant: Date | string, timeZone: string): Dayjs {
+  const text = getFormatter(timeZone).format(new Date(instant));
+  const [month = NaN, day, year = NaN, hour, minute] = text.split(/\D+/).map(Number);
+  return dayjs.utc(Date.UTC(year, month - 1, day, hour, minute));
+}
+
+function getOffsetMinutes(instant: Dayjs, timeZone: string): number {
+  return getWallTime(instant.toDate(), timeZone).diff(instant, 'minute');
+}
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format(DATE_FORMAT);
+  return getWallTime(instant, timeZone).format(DATE_FORMAT);
 }
 
 /** Returns the `HH:mm` time of `instant` in `timeZone`. */
 export function getLocalTime(instant: Date | string, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('HH:mm');
+  return getWallTime(instant, timeZone).format('HH:mm');
 }
 
 /**
@@ -21,5 +47,13 @@ export function getLocalTime(instant: Date | string, timeZone: string): string {
  * its first occurrence, and a time that it skips moves forward by the length of the gap.
  */
 export function convertToInstant(date: string, time: string, timeZone: string): string {
-  return dayjs.tz(`${date} ${time}`, timeZone).toISOString();
+  const wallTime = dayjs.utc(`${date} ${time}`);
+  const applyOffsetAt = (instant: Dayjs): Dayjs =>
+    wallTime.subtract(getOffsetMinutes(instant, timeZone), 'minute');
+  const withPreviousOffset = applyOffsetAt(wallTime.subtract(1, 'day'));
+  const withNextOffset = applyOffsetAt(wallTime.add(1, 'day'));
+  const match = [withPreviousOffset, withNextOffset].find((candidate) =>
+    getWallTime(candidate.toDate(), timeZone).isSame(wallTime),
+  );
+  return (match ?? withPreviousOffset).toISOString();
 }
