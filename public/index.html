@@ -23,10 +23,22 @@
       #root {
         display: flex;
       }
+      /* Only screen readers present this live region. */
+      #announcements {
+        position: fixed;
+        top: 0;
+        clip-path: inset(50%);
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Madang needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcements" aria-live="polite"></div>
   </body>
 </html>

@@ -40,7 +40,9 @@ export function Avatar({ name, colorKey = name, size = 44, photo, status }: Avat
         >
           {getInitials(name)}
         </Text>
-        {photo && <Image source={photo} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />}
+        {photo && (
+          <Image source={photo} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        )}
       </View>
       {status && (
         <View

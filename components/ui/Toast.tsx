@@ -7,11 +7,13 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Text } from './Text';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 type ToastTone = 'info' | 'success' | 'danger';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
+const ANIMATION_DURATION_MS = 250;
 
 const TONE_ICONS: Record<ToastTone, { name: IconName; color: ColorName }> = {
   info: { name: 'information-circle', color: 'accentText' },
@@ -52,9 +54,11 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <ToastProvider
       placement="top"
+      animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
       offsetTop={insets.top + sizes.header + spacing.md}
       renderToast={(toast) => <>{toast.message}</>}
     >

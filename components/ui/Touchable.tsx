@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useTheme } from '@/theme';
 import { getKeyProps } from './desktop-props';
+import { HitArea } from './HitArea';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Set for a solid accent or danger background, which darkens on hover and press. */
@@ -40,6 +41,7 @@ export function Touchable({
     >
       {({ hovered, pressed }) => (
         <>
+          {props.hitSlop ? <HitArea hitSlop={props.hitSlop} /> : null}
           {(hovered || pressed) && !props.disabled && (
             <View
               style={[

@@ -1,4 +1,5 @@
 export { ActionMenu, type ActionMenuProps, type MenuAction } from './ActionMenu';
+export { announceText } from './announce-text';
 export { Avatar, type AvatarProps, type AvatarStatus } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, QueryState, SearchField, Sheet } from '@/components/ui';
 import { getLanguage } from '@/lib/i18n';
 import { HAS_MOUSE } from '@/lib/pointer';
@@ -43,7 +43,13 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): 
         autoFocus={HAS_MOUSE}
       />
       {!query && (
-        <View role="tablist" style={styles.categories}>
+        <ScrollView
+          role="tablist"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.categories}
+        >
           {EMOJI_CATEGORIES.map(({ group, icon, labelKey }) => (
             <IconButton
               key={group}
@@ -51,12 +57,11 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): 
               aria-selected={group === selectedGroup}
               icon={icon}
               label={t(`conversation.${labelKey}`)}
-              size={36}
               variant={group === selectedGroup ? 'primary' : 'plain'}
               onPress={() => setSelectedGroup(group)}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
       <QueryState query={entriesQuery}>
         {(entries) => (
@@ -99,10 +104,9 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): 
 
 const styles = StyleSheet.create({
   categories: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    flexGrow: 0,
+    flexShrink: 0,
+    marginTop: spacing.sm,
   },
   grid: { paddingTop: spacing.xs },
   cell: { width: `${100 / COLUMN_COUNT}%` },

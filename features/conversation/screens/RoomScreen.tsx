@@ -11,6 +11,7 @@ import { useIsWide } from '@/theme';
 import { RoomGuard } from '../panes/RoomGuard';
 import { RoomPane } from '../panes/RoomPane';
 import { ThreadPane } from '../panes/ThreadPane';
+import { useParamsHistory } from '../panes/useParamsHistory';
 
 /** The sidebar, the room list, a usable room and a side pane fit from this width. */
 const SIDE_PANE_MIN_WINDOW_WIDTH = 1280;
@@ -23,10 +24,11 @@ export function RoomScreen(): ReactNode {
   const hasSidePane = useIsWide(SIDE_PANE_MIN_WINDOW_WIDTH);
   const linkedParentId = useMessage(roomId, messageId)?.parentId;
   const parentId = linkedParentId ?? thread;
+  const pushParams = useParamsHistory();
 
   function setSidePane(params: Pick<RoomParams, 'thread' | 'details'>): void {
     // A link to a reply keeps its thread open, so the link moves to the parent.
-    router.setParams({
+    pushParams({
       thread: undefined,
       details: undefined,
       message: linkedParentId ?? messageId,

@@ -10,6 +10,7 @@ import { MessageList } from './MessageList';
 import { UNREAD_LINE_KEY, type TimelineRow } from './timeline-rows';
 import { TimelineFrame } from './TimelineFrame';
 import { TimelinePlaceholder } from './TimelinePlaceholder';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useReadMarker } from './useReadMarker';
 import { useTimelineRows } from './useTimelineRows';
 import { useUnreadLine } from './useUnreadLine';
@@ -58,6 +59,7 @@ export const Timeline = memo(function Timeline({
     startsAt: parent?.createdAt,
   });
   const reportVisibleRows = useReadMarker({ roomId, parentId });
+  useMessageAnnouncements({ roomId, parentId });
 
   const jumpToLatest = useLatestCallback(() => {
     if (timeline.hasNewer || timeline.status !== 'ready') setAnchor({});
