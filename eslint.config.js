@@ -26,6 +26,23 @@ const packageZones = [
   { target: PRODUCT_PATHS, from: ['dev', 'test', 'bench'], message: 'The product imports no tooling.' },
 ];
 
+const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'];
+const MISSING_INTL_PROPERTIES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
+/** Jest runs on Node, so no test notices a feature that Hermes lacks or gets wrong. */
+const hermesRestrictions = [
+  ...MISSING_INTL_PROPERTIES.map((property) => ({ object: 'Intl', property })),
+  ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: 'It is missing or unreliable in Hermes.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'android', 'ios', 'test-results']),
   expoConfig,
@@ -52,6 +69,15 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    // The code that runs on a phone.
+    files: [`{${APP_LAYERS.join(',')},contract}/**/*.{ts,tsx}`],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': ['error', ...hermesRestrictions],
     },
   },
   {

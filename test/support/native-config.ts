@@ -8,7 +8,8 @@ export async function readNativeConfig() {
     ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'],
     { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
-  const { android, ios } = JSON.parse(stdout)._internal.modResults;
+  const config = JSON.parse(stdout);
+  const { android, ios } = config._internal.modResults;
   const { manifest } = android.manifest;
   const listPermissions = (isBlocked: boolean): string[] =>
     manifest['uses-permission']
@@ -19,5 +20,7 @@ export async function readNativeConfig() {
     permissions: listPermissions(false),
     blockedPermissions: listPermissions(true),
     infoPlist: ios.infoPlist,
+    /** The contents of each language's InfoPlist.strings. */
+    locales: config.locales,
   };
 }
