@@ -28,6 +28,8 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     pipeline: true,
+    // The unread counts of many rooms pass the planner's JIT threshold, and compile for longer than they run.
+    options: '-c jit=off',
   });
   // An `error` event without a listener ends the process. The pool listens only on idle clients.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection removed'));
