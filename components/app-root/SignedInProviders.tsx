@@ -3,10 +3,15 @@ import { ChatServicesProvider } from '@/components/chat/ChatServicesProvider';
 import { FileViewer } from '@/components/files/viewer/FileViewer';
 import { PermissionPrompt } from '@/components/permissions/PermissionPrompt';
 import { OverlayProvider } from '@/components/ui';
+import { useDepartmentTreeQuery } from '@/lib/hooks/query/departments';
 import { useDirectoryQuery } from '@/lib/hooks/query/members';
+import { useTodos } from '@/lib/hooks/query/todos';
 
-function DirectorySync(): null {
+/** Caches what must be readable offline, even if the member has never opened its screen. */
+function OfflineDataSync(): null {
   useDirectoryQuery();
+  useDepartmentTreeQuery();
+  useTodos('open');
   return null;
 }
 
@@ -15,7 +20,7 @@ export function SignedInProviders({ children }: { children: ReactNode }): ReactN
   return (
     <ChatServicesProvider>
       <OverlayProvider>
-        <DirectorySync />
+        <OfflineDataSync />
         {children}
         <FileViewer />
         <PermissionPrompt />

@@ -4,8 +4,10 @@ import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
+import { DEPARTMENTS_TOPIC } from '@/contract/departments';
+import { todoEndpoints } from '@/contract/todos';
 import { createChatGroup } from '../support/chat';
-import { expect, test } from './support';
+import { expect, PHONE_WIDTH, test } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -52,6 +54,28 @@ test('the app starts with no network and shows cached rooms, messages and member
   await expect(page.getByText('The launch is on Monday', { exact: true })).toBeVisible();
   await expect(page.getByText('Bob Tanaka', { exact: true })).toBeVisible();
   await expect(page.getByText('Offline').filter({ visible: true })).toBeVisible();
+});
+
+test('the org chart and to-dos open with no network, without an earlier visit', async ({
+  server,
+  openPage,
+}) => {
+  const { alice } = await createChatGroup(server);
+  await alice.callEndpoint(todoEndpoints.createTodo, { body: { title: 'Book the venue' } });
+  const page = await openPage(alice, '/chats', { width: PHONE_WIDTH });
+  await waitForServiceWorker(page);
+  await page.waitForFunction(
+    (texts) => texts.every((text) => JSON.stringify(localStorage).includes(text)),
+    ['Book the venue', 'Carol Nguyen', DEPARTMENTS_TOPIC],
+  );
+
+  await server.stopServer();
+  await page.context().setOffline(true);
+
+  await page.goto('/app/todos');
+  await expect(page.getByText('Book the venue')).toBeVisible();
+  await page.goto('/app/org');
+  await expect(page.getByText('Carol Nguyen')).toBeVisible();
 });
 
 test('a new version offers a reload that keeps the draft', async ({ server, openPage }) => {

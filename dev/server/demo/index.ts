@@ -6,6 +6,7 @@ import { seedCalls } from './calls';
 import { seedChat } from './chat';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
 import { seedFiles } from './files';
+import { seedNotifications } from './notifications';
 import { seedOpenApi } from './open-api';
 import { seedOrganization } from './organization';
 import { seedTodos } from './todos';
@@ -23,6 +24,7 @@ const SEED_FUNCTIONS: SeedFunction[] = [
   seedTodos,
   seedWorkboard,
   seedCalls,
+  seedNotifications,
 ];
 
 /** Creates the demo company unless the database already has it. */
