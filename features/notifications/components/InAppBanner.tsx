@@ -25,6 +25,7 @@ function InAppBanner({ notification }: { notification: LocalNotification }): Rea
   return (
     <Panel padding={spacing.xs} style={[styles.banner, { width: width - 2 * spacing.md }]}>
       <ListRow
+        testID="notification-banner"
         icon="notifications"
         title={notification.title}
         subtitle={notification.body}
