@@ -18,6 +18,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'attendance', icon: 'time', section: 'tools' },
   { name: 'assistant', icon: 'sparkles', section: 'tools' },
   { name: 'systems', icon: 'apps', section: 'tools' },
+  { name: 'integrations', icon: 'extension-puzzle', section: 'tools' },
   { name: 'usage', icon: 'pie-chart', section: 'workspace', useValueText: useUsageText },
   { name: 'settings', icon: 'settings', section: 'workspace' },
   { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },

@@ -7,6 +7,7 @@ import { seedChat } from './chat';
 import { createDemoCompany, DEMO_ADMIN_KEY, type DemoCompany, getDemoEmail } from './company';
 import { seedFiles } from './files';
 import { seedNotifications } from './notifications';
+import { seedIntegrations } from './integrations';
 import { seedOpenApi } from './open-api';
 import { seedOrganization } from './organization';
 import { seedTodos } from './todos';
@@ -19,6 +20,7 @@ const SEED_FUNCTIONS: SeedFunction[] = [
   seedOrganization,
   seedAttendance,
   seedOpenApi,
+  seedIntegrations,
   seedChat,
   seedFiles,
   seedTodos,
