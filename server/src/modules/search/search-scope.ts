@@ -6,7 +6,7 @@ import { matchIds } from '../../db/arrays';
 import { roomMembers, rooms } from '../rooms/rooms.tables';
 import { indexPendingMessages } from './indexing/message-index.service';
 import { preventIndexUse } from './search-conditions';
-import { messageTerms } from './search.tables';
+import { messageTerms, searchCursors } from './search.tables';
 import type { QueryTerms } from './text/query-terms';
 
 const MAX_INDEX_BATCHES_PER_REQUEST = 5;
@@ -27,12 +27,17 @@ export type GroupRequest = { terms: QueryTerms; filters: SearchFilters; offset: 
 /** Also indexes what is pending in the actor's rooms, so results do not wait for the background indexer. */
 export async function prepareSearchScope(context: ServerContext, actor: Actor): Promise<SearchScope> {
   const memberships = await context.db
-    .select({ roomId: rooms.id, lastSeq: rooms.lastSeq })
+    .select({ roomId: rooms.id, lastSeq: rooms.lastSeq, rev: rooms.rev, indexedRev: searchCursors.rev })
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+    .leftJoin(searchCursors, eq(searchCursors.roomId, rooms.id))
     .where(and(eq(roomMembers.memberId, actor.memberId), not(roomMembers.hasLeft)));
   const roomIds = memberships.map(({ roomId }) => roomId);
-  await indexPendingMessages(context.db, MAX_INDEX_BATCHES_PER_REQUEST, roomIds);
+  const pendingIds = memberships
+    .filter(({ rev, indexedRev }) => rev !== indexedRev)
+    .map(({ roomId }) => roomId);
+  if (pendingIds.length > 0)
+    await indexPendingMessages(context.db, MAX_INDEX_BATCHES_PER_REQUEST, pendingIds);
   const messageCountByRoomId = new Map(memberships.map(({ roomId, lastSeq }) => [roomId, lastSeq]));
   return { context, actor, roomIds, messageCountByRoomId };
 }

@@ -42,3 +42,11 @@ function buildTermQuery({ text, isPrefix }: Term): string {
 export function buildTsquery(terms: Term[]): string {
   return terms.map(buildTermQuery).join(' & ');
 }
+
+/** Replaces each phrase with its bigrams. They match a superset of its rows, which GIN finds without a recheck. */
+export function splitPhrases(terms: Term[]): Term[] {
+  return terms.flatMap((term) => {
+    const bigrams = isUnspacedToken(term.text) ? listBigrams(term.text) : [];
+    return bigrams.length === 0 ? term : bigrams.map((text) => ({ text, isPrefix: false }));
+  });
+}
