@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { Highlight, TextRange } from '@/contract/search';
 import { foldText } from '@/contract/text-folding';
@@ -11,13 +12,20 @@ type Grapheme = { text: string; isMatch: boolean };
 
 const ELLIPSIS: Grapheme = { text: '…', isMatch: false };
 
+/** Only single code units are cached, which bounds the cache. */
+const foldCodeUnit = memoize(foldText);
+
+function foldGrapheme(grapheme: string): string {
+  return grapheme.length === 1 ? foldCodeUnit(grapheme) : foldText(grapheme);
+}
+
 /** Folding changes lengths, so each grapheme is folded alone and matches are mapped back through it. */
 function markMatches(text: string, terms: Term[]): Grapheme[] {
   const graphemes = Array.from(splitGraphemes(text), (grapheme) => ({ text: grapheme, isMatch: false }));
   const graphemeByFoldedOffset: Grapheme[] = [];
   let foldedText = '';
   for (const grapheme of graphemes) {
-    foldedText += foldText(grapheme.text);
+    foldedText += foldGrapheme(grapheme.text);
     while (graphemeByFoldedOffset.length < foldedText.length) graphemeByFoldedOffset.push(grapheme);
   }
   for (const term of terms) {
