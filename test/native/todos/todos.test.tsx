@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { todoEndpoints } from '@/contract/todos';
+import { TodosScreen } from '@/features/todos';
+import { renderScreen, stubEndpoint } from '../support';
+
+const TODO = {
+  id: '00000000-0000-4000-8000-000000000010',
+  title: 'Book a room',
+  status: 'open',
+  dueAt: null,
+};
+
+async function renderTodos(initialTodos) {
+  let todos = initialTodos;
+  stubEndpoint(todoEndpoints.listTodos, ({ query }) => ({
+    todos: todos.filter(({ status }) => status === (query as { status: string }).status),
+    nextOffset: null,
+  }));
+  for (const endpoint of [todoEndpoints.createTodo, todoEndpoints.updateTodo]) {
+    stubEndpoint(endpoint, ({ body }) => {
+      todos = [{ ...TODO, ...body }];
+      return { todo: todos[0] };
+    });
+  }
+  await renderScreen(<TodosScreen />);
+}
+
+test('a saved to-do appears in the open list', async () => {
+  await renderTodos([]);
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'New to-do' })[0]!);
+  await userEvent.type(await screen.findByLabelText('Title'), 'Call Mai');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('checkbox', { name: 'Call Mai' })).not.toBeChecked();
+});
+
+test('a checked to-do moves to the done list', async () => {
+  await renderTodos([TODO]);
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: TODO.title }));
+  await screen.findByText('Nothing to do');
+  await userEvent.press(screen.getByText('Done'));
+
+  expect(await screen.findByRole('checkbox', { name: TODO.title })).toBeChecked();
+});
