@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../../context';
 import { defineSubscription } from '../../events/domain-events';
 import { defineIntervalTask } from '../../jobs/interval-task';
@@ -15,6 +16,7 @@ import { waitForPushes } from './push.service';
 
 const MESSAGE_BATCH_INTERVAL_MS = 3000;
 const SCHEDULE_INTERVAL_MS = 5000;
+const PUSH_DRAIN_TIMEOUT_MS = 5000;
 
 /** Off hours come first, so that a to-do that is due when they begin is held. */
 export async function runSchedule(context: ServerContext): Promise<void> {
@@ -30,7 +32,7 @@ async function startNotifications(context: ServerContext): Promise<StopFunction>
     await flushMessageBatch(context).catch((error: unknown) =>
       context.logger.warn({ err: error }, 'The last message batch was not delivered'),
     );
-    await waitForPushes(context);
+    await Promise.race([waitForPushes(context), setTimeout(PUSH_DRAIN_TIMEOUT_MS, null, { ref: false })]);
   };
 }
 

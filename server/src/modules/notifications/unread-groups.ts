@@ -52,6 +52,9 @@ const CANDIDATE_ORDINALS = sql`
     ${NEWEST_FIRST}
   )`;
 
+/** `limit` forces one index lookup per candidate. With a plain join, the planner may scan every message. */
+const CANDIDATE_MESSAGE = sql`select * from messages where ordinal = candidate.ordinal limit 1`;
+
 const READ_SEQ = sql`case
   when messages.parent_id is null then room_members.last_read_seq
   else greatest(room_members.joined_seq, (
@@ -84,7 +87,8 @@ export async function listUnreadGroups(executor: Executor, periods: MemberPeriod
     from ${bindPeriods(periods)}
     join room_members on room_members.member_id = period.member_id and not room_members.has_left
     join rooms on rooms.id = room_members.room_id
-    join messages on messages.ordinal = any(array(${CANDIDATE_ORDINALS}))
+    cross join lateral (${CANDIDATE_ORDINALS}) as candidate
+    cross join lateral (${CANDIDATE_MESSAGE}) as messages
     where messages.created_at > period.since and messages.created_at <= period.until
       and messages.deleted_at is null
       and messages.sender_id is distinct from period.member_id
