@@ -39,11 +39,11 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-/** Returns a getter for a value that is built once per pooled connection, such as a prepared query. */
+/** Returns a getter for a value that is built once per pool or pooled connection, such as a prepared query. */
 export function definePerConnection<Value>(
   createValue: (connection: NodePgDatabase) => Value,
-): (client: pg.PoolClient) => Value {
-  const valueByClient = new WeakMap<pg.PoolClient, Value>();
+): (client: Executor['$client']) => Value {
+  const valueByClient = new WeakMap<Executor['$client'], Value>();
   return (client) => {
     if (!valueByClient.has(client)) valueByClient.set(client, createValue(drizzle(client, DRIZZLE_OPTIONS)));
     return valueByClient.get(client) as Value;

@@ -1,8 +1,9 @@
-import { and, eq, exists, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';
 import type { Call } from '@/contract/calls';
 import type { SocketActor } from '../../context';
-import type { Executor } from '../../db/database';
+import { matchIds } from '../../db/arrays';
+import { definePerConnection, type Executor } from '../../db/database';
 import { createNotFoundError } from '../../errors/api-error';
 import { matchMembership } from '../rooms/room-access';
 import { roomMembers } from '../rooms/rooms.tables';
@@ -36,9 +37,20 @@ export async function findRoomCall(executor: Executor, roomId: string): Promise<
   return call;
 }
 
-export function listMemberCalls(executor: Executor, memberId: string): Promise<StoredCall[]> {
-  const membership = executor.select().from(roomMembers).where(matchMembership(memberId, calls.roomId));
-  return listCallsInProgress(executor, exists(membership));
+/** Prepared, because every connect runs it. */
+const getMemberCallIdsQuery = definePerConnection((connection) =>
+  connection
+    .select({ id: calls.id })
+    .from(calls)
+    .innerJoin(roomMembers, matchMembership(sql.placeholder('memberId'), calls.roomId))
+    .where(isNull(calls.endedAt))
+    .prepare('list_member_call_ids'),
+);
+
+export async function listMemberCalls(executor: Executor, memberId: string): Promise<StoredCall[]> {
+  const rows = await getMemberCallIdsQuery(executor.$client).execute({ memberId });
+  const callIds = rows.map(({ id }) => id);
+  return callIds.length === 0 ? [] : listCallsInProgress(executor, matchIds(calls.id, callIds));
 }
 
 /** Finds the participant only if the actor's session created it and the actor is still in the call's room. */

@@ -72,12 +72,7 @@ async function applyReceipts(
   const isFromMember = ({ roomId, memberId }: Receipt): boolean =>
     writers.get(roomId)?.memberIds.has(memberId) ?? false;
   const movedRows = await advanceMarkers(context, tx, writers, receipts.filter(isFromMember));
-  const roomIds = bindIds(movedRows.map(({ roomId }) => roomId));
-  const memberIds = bindIds(movedRows.map(({ memberId }) => memberId));
-  const memberships = await listMemberships(
-    tx,
-    sql`(${roomMembers.roomId}, ${roomMembers.memberId}) in (select * from unnest(${roomIds}, ${memberIds}))`,
-  );
+  const memberships = await listMemberships(tx, movedRows);
   tx.afterCommit(() => memberships.forEach((membership) => publishMembership(context, membership)));
   return receipts.map((receipt) => (isFromMember(receipt) ? undefined : createNotFoundError('Room')));
 }

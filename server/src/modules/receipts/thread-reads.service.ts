@@ -67,7 +67,7 @@ export async function readThread(
     const threadRead = await saveThreadRead(tx, memberId, { roomId, parentId, lastReadSeq });
     const roomSeq = Math.min(lastReadSeq, await getMaxMarkerSeq(tx, memberId, roomId));
     await advanceMarkers(context, tx, writers, [{ roomId, memberId, seq: roomSeq }]);
-    const membership = getFirstRow(await listMemberships(tx, matchMembership(memberId, roomId)));
+    const membership = getFirstRow(await listMemberships(tx, [{ roomId, memberId }]));
     tx.afterCommit(() => publishMembership(context, membership, [threadRead]));
   }
   await runTransaction(context.db, (tx) =>

@@ -1,10 +1,11 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ThreadRead } from '@/contract/messages';
 import type { Membership, MembershipUpdate, NotificationLevel } from '@/contract/rooms';
 import { membershipChangedEvent } from '@/contract/sync';
 import { MAX_BADGE_COUNT } from '@/contract/unread';
 import type { Actor, ServerContext } from '../../context';
-import type { Executor } from '../../db/database';
+import { bindIds } from '../../db/arrays';
+import { definePerConnection, type Executor } from '../../db/database';
 import { createNotFoundError } from '../../errors/api-error';
 import { emitEvent } from '../../realtime/broadcast';
 import { messages, messageTargets } from '../messages/messages.tables';
@@ -36,9 +37,10 @@ const MENTION_COUNT = sql<number>`(
   ) as mentions
 )`;
 
-/** The current memberships that match `condition` on `room_members`, with their badge counts. */
-export function listMemberships(executor: Executor, condition: SQL | undefined): Promise<Membership[]> {
-  return executor
+const KEY_TABLE = sql`unnest(${bindIds(sql.placeholder('roomIds'))}, ${bindIds(sql.placeholder('memberIds'))}) as key(room_id, member_id)`;
+
+const getMembershipsQuery = definePerConnection((connection) =>
+  connection
     .select({
       roomId: roomMembers.roomId,
       memberId: roomMembers.memberId,
@@ -54,7 +56,19 @@ export function listMemberships(executor: Executor, condition: SQL | undefined):
     })
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
-    .where(and(condition, not(roomMembers.hasLeft)));
+    .innerJoin(KEY_TABLE, matchMembership(sql`key.member_id`, sql`key.room_id`))
+    .prepare('list_memberships'),
+);
+
+/** The current memberships among the distinct `keys`, with their badge counts. */
+export function listMemberships(
+  executor: Executor,
+  keys: Pick<Membership, 'roomId' | 'memberId'>[],
+): Promise<Membership[]> {
+  return getMembershipsQuery(executor.$client).execute({
+    roomIds: keys.map(({ roomId }) => roomId),
+    memberIds: keys.map(({ memberId }) => memberId),
+  });
 }
 
 export function publishMembership(
@@ -80,7 +94,6 @@ export async function updateMembership(
   roomId: string,
   update: MembershipUpdate,
 ): Promise<Membership> {
-  const isOwnRow = matchMembership(actor.memberId, roomId);
   await context.db
     .update(roomMembers)
     .set({
@@ -88,8 +101,8 @@ export async function updateMembership(
       isFavorite: update.isFavorite,
       membershipRev: NEXT_MEMBERSHIP_REV,
     })
-    .where(isOwnRow);
-  const [membership] = await listMemberships(context.db, isOwnRow);
+    .where(matchMembership(actor.memberId, roomId));
+  const [membership] = await listMemberships(context.db, [{ roomId, memberId: actor.memberId }]);
   if (!membership) throw createNotFoundError('Room');
   publishMembership(context, membership);
   return membership;

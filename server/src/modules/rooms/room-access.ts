@@ -4,8 +4,8 @@ import type { Executor } from '../../db/database';
 import { createNotFoundError } from '../../errors/api-error';
 import { roomMembers, type RoomRow, rooms } from './rooms.tables';
 
-/** The condition on `room_members` that `memberId` is in the room now. `roomId` may be a column. */
-export function matchMembership(memberId: string, roomId: string | SQLWrapper): SQL | undefined {
+/** The condition on `room_members` that `memberId` is in the room now. Either id may be an expression. */
+export function matchMembership(memberId: string | SQLWrapper, roomId: string | SQLWrapper): SQL | undefined {
   return and(eq(roomMembers.roomId, roomId), eq(roomMembers.memberId, memberId), not(roomMembers.hasLeft));
 }
 

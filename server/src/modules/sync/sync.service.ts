@@ -4,7 +4,7 @@ import type { ThreadRead } from '@/contract/messages';
 import type { RoomCursor, RoomPatch, SyncResponse } from '@/contract/sync';
 import { definePerServer, type ServerContext } from '../../context';
 import { matchIds } from '../../db/arrays';
-import { runTransaction, type Transaction } from '../../db/database';
+import { definePerConnection, runTransaction, type Transaction } from '../../db/database';
 import { listThreadReads } from '../messages/history.service';
 import { listMemberships } from '../rooms/memberships.service';
 import { matchMembership } from '../rooms/room-access';
@@ -38,18 +38,23 @@ const getRoomHeadsQuery = definePerServer(({ db }) =>
     .prepare('list_room_heads'),
 );
 
+const getJoinedRoomsQuery = definePerConnection((connection) =>
+  connection
+    .select({ room: rooms, membershipRev: roomMembers.membershipRev })
+    .from(rooms)
+    .innerJoin(roomMembers, matchMembership(sql.placeholder('memberId'), rooms.id))
+    .where(matchIds(rooms.id, sql.placeholder('roomIds')))
+    .orderBy(MOST_RECENT_FIRST)
+    .prepare('list_joined_rooms'),
+);
+
 async function readStaleRooms(
   tx: Transaction,
   memberId: string,
   roomIds: string[],
   cursors: Cursors,
 ): Promise<StaleRoom[]> {
-  const rows = await tx
-    .select({ room: rooms, membershipRev: roomMembers.membershipRev })
-    .from(rooms)
-    .innerJoin(roomMembers, matchMembership(memberId, rooms.id))
-    .where(matchIds(rooms.id, roomIds))
-    .orderBy(MOST_RECENT_FIRST);
+  const rows = await getJoinedRoomsQuery(tx.$client).execute({ memberId, roomIds });
   return rows.map(({ room, membershipRev }) => ({
     room,
     cursor: getUsableCursor({ rev: room.rev, membershipRev }, cursors[room.id]),
@@ -106,13 +111,10 @@ async function readChanges(
   await tx.setTransaction({ isolationLevel: 'repeatable read', accessMode: 'read only' });
   const staleRooms = await readStaleRooms(tx, memberId, roomIds, cursors);
   const results = limitBodyLength(await readPatches(tx, staleRooms));
-  const includedIds = results.map(({ room }) => room.id);
+  const membershipKeys = results.map(({ room }) => ({ roomId: room.id, memberId }));
   return {
     patches: results.flatMap(({ patch }) => patch ?? []),
-    memberships: await listMemberships(
-      tx,
-      and(eq(roomMembers.memberId, memberId), matchIds(roomMembers.roomId, includedIds)),
-    ),
+    memberships: await listMemberships(tx, membershipKeys),
     threadReads: await readThreadReads(tx, memberId, results),
     more: results.length < staleRooms.length,
   };
