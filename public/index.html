@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      textarea::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       /* Only screen readers present this live region. */
       #announcements {
         position: fixed;

@@ -42,7 +42,8 @@ export function Screen({
       style={{
         paddingTop: insets.top,
         paddingBottom: bottomInset,
-        paddingLeft: insets.left,
+        // In a wide window, the sidebar covers the left inset.
+        paddingLeft: isWide ? 0 : insets.left,
         paddingRight: insets.right,
       }}
     >

@@ -33,6 +33,7 @@ export function MemberPicker({ selectedIds, excludedIds, header, onSelect }: Mem
       title: member.name,
       subtitle: member.title || member.email,
       leading: <MemberAvatar memberId={member.id} size={40} hasPresence />,
+      isTruncated: true,
     };
     if (!selectedIds) return <ListRow {...rowProps} onPress={() => onSelect(member)} />;
     return (

@@ -30,10 +30,12 @@ export function Banner({
       style={[styles.banner, surfaceStyle, style]}
     >
       <Icon name={icon} size={18} color={textColor} />
-      <Text variant="small" color={textColor} style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button {...action} variant="text" style={styles.action} />}
+      <View style={styles.content}>
+        <Text variant="small" color={textColor} style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button {...action} variant="text" style={styles.action} />}
+      </View>
     </View>
   );
 }
@@ -46,6 +48,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.bubble,
   },
-  message: { flex: 1, padding: spacing.sm },
-  action: { maxWidth: '45%' },
+  // The action moves below the message when both do not fit on one line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: spacing.sm },
+  action: { maxWidth: '100%' },
 });

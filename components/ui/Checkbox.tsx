@@ -44,7 +44,7 @@ export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps
 }
 
 export type CheckboxRowProps = CheckedProps &
-  Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'style'>;
+  Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'isTruncated' | 'style'>;
 
 export function CheckboxRow({ isChecked, onChange, ...props }: CheckboxRowProps): ReactNode {
   return (

@@ -16,7 +16,9 @@ export function DialogFrame({ title, layout, footer, onRequestClose, children }:
         {isList ? (
           <View style={sheetStyles.list}>{children}</View>
         ) : (
-          <ScrollView contentContainerStyle={sheetStyles[layout]}>{children}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sheetStyles[layout]}>
+            {children}
+          </ScrollView>
         )}
         {footer && <View style={sheetStyles.footer}>{footer}</View>}
       </Panel>

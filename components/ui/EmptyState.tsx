@@ -13,14 +13,22 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isLoading' | 'disabled' | 'onPress'>;
+  secondaryAction?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} size={64} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="heading" align="center">
+        <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
         </Text>
         {Boolean(message) && (
@@ -30,6 +38,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         )}
       </View>
       {action && <Button {...action} style={styles.button} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
 }

@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'isFille
   trailing?: ReactNode;
   /** Buttons beside the pressable area, since controls must not nest. */
   actions?: ReactNode;
+  /** Keeps the title and the subtitle to one line each, for lists of text that members wrote. */
+  isTruncated?: boolean;
   hasChevron?: boolean;
   isSelected?: boolean;
   isDestructive?: boolean;
@@ -31,6 +33,7 @@ export function ListRow({
   value,
   trailing,
   actions,
+  isTruncated = false,
   hasChevron = false,
   isSelected = false,
   isDestructive = false,
@@ -48,11 +51,15 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} /> : leading}
       <View style={styles.fill}>
-        <Text variant="label" color={isDestructive ? 'dangerText' : 'text'} numberOfLines={2}>
+        <Text
+          variant="label"
+          color={isDestructive ? 'dangerText' : 'text'}
+          numberOfLines={isTruncated ? 1 : 2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" color="mutedText" numberOfLines={3}>
+          <Text variant="small" color="mutedText" numberOfLines={isTruncated ? 1 : 3}>
             {subtitle}
           </Text>
         )}

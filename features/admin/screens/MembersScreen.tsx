@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,8 @@ export function MembersScreen(): ReactNode {
   const seatSummary = useSeatSummary();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('current');
-  const [isInviting, setIsInviting] = useState(false);
+  const { invite } = useLocalSearchParams<{ invite?: string }>();
+  const [isInviting, setIsInviting] = useState(invite === 'open');
   const [editedMember, setEditedMember] = useState<Member | null>(null);
   const members = useMemberSearch(query, PREDICATE_BY_FILTER[filter]);
   const filterOptions = FILTERS.map((value) => ({ value, label: t(`admin.filter_${value}`) }));

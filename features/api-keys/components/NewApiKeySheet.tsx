@@ -38,6 +38,7 @@ export function NewApiKeySheet({ onCreated, onClose }: NewApiKeySheetProps): Rea
       <FormTextField
         control={control}
         name="label"
+        autoFocus
         label={t('apiKeys.label')}
         hint={t('apiKeys.labelHint')}
       />

@@ -67,14 +67,12 @@ export function DayRow({ memberId, day, today, onEditShift }: DayRowProps): Reac
   return (
     <View style={[styles.row, { borderColor: colors.divider }]}>
       <View style={styles.content}>
-        <View style={styles.heading}>
-          <Text variant="label" color={day.date === today.date ? 'accentText' : 'text'}>
-            {dateText}
-          </Text>
-          {day.workedMinutes > 0 && <Text variant="small">{formatDuration(day.workedMinutes)}</Text>}
-        </View>
+        <Text variant="label" color={day.date === today.date ? 'accentText' : 'text'}>
+          {dateText}
+        </Text>
         <DayDetails day={day} timeZone={today.timeZone} />
       </View>
+      {day.workedMinutes > 0 && <Text variant="small">{formatDuration(day.workedMinutes)}</Text>}
       <View style={styles.menu}>
         {canCorrect && (
           <MenuButton
@@ -101,13 +99,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   content: { flex: 1, paddingVertical: spacing.sm },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,13 +25,13 @@ export function AttendancePolicyScreen(): ReactNode {
               <ListRow
                 {...rowProps}
                 icon="speedometer-outline"
-                title={t('attendance.weeklyLimit')}
+                title={t('fields.weeklyLimitMinutes')}
                 subtitle={formatDuration(policy.weeklyLimitMinutes)}
               />
               <ListRow
                 {...rowProps}
                 icon="cafe-outline"
-                title={t('attendance.dailyBreak')}
+                title={t('fields.breakMinutes')}
                 subtitle={formatDuration(policy.dailyBreakMinutes)}
               />
             </Panel>

@@ -66,6 +66,7 @@ export function RoomMemberRow({ room, member }: RoomMemberRowProps): ReactNode {
   const canManage = room.managerId === currentMemberId && member.id !== currentMemberId;
   return (
     <ListRow
+      isTruncated
       title={getDisplayName(member)}
       subtitle={member.title}
       leading={<MemberAvatar memberId={member.id} size={38} hasPresence />}

@@ -3,22 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import type { RoomFilter } from '@/lib/chat';
+import { useCurrentMember, useMembersById } from '@/lib/hooks/query/members';
 import { AfterFirstSync } from '../components/AfterFirstSync';
 
 function FilterEmptyState({ filter }: { filter: RoomFilter }): ReactNode {
   const { t } = useTranslation();
+  const isAdmin = useCurrentMember().role === 'admin';
+  const isOnlyMember = useMembersById().size === 1;
   const title = t(`chats.emptyTitles.${filter}`);
   if (filter === 'unread' || filter === 'archived') return <EmptyState icon="checkmark-done" title={title} />;
   if (filter === 'channels') {
     const action = { label: t('chats.browse.title'), onPress: () => router.navigate('/chats/browse') };
     return <EmptyState icon="hash" title={title} action={action} />;
   }
+  const inviteAction = {
+    label: t('admin.invitePeople'),
+    icon: 'person-add-outline',
+    onPress: () => router.push('/admin/members?invite=open'),
+  } as const;
   return (
     <EmptyState
       icon="chatbubbles-outline"
       title={title}
       message={t('chats.emptyMessage')}
       action={{ label: t('chats.startChat'), onPress: () => router.navigate('/chats/new-direct') }}
+      secondaryAction={isAdmin && isOnlyMember ? inviteAction : undefined}
     />
   );
 }

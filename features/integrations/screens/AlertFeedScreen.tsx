@@ -11,7 +11,11 @@ import { useCurrentMember } from '@/lib/hooks/useSession';
 import { useAlertFeed } from '../hooks/useAlertFeed';
 
 function AlertRow({ message }: { message: Message }): ReactNode {
-  return <MessageLinkRow message={message} caption={useRoomTitle(message.roomId)} />;
+  const roomTitle = useRoomTitle(message.roomId);
+  // A room of private notices has its sender's name.
+  return (
+    <MessageLinkRow message={message} caption={roomTitle === message.senderLabel ? undefined : roomTitle} />
+  );
 }
 
 export function AlertFeedScreen(): ReactNode {

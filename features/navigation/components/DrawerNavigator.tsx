@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide, useTheme } from '@/theme';
 import { TABS } from '../destinations';
 import { AccountDrawer } from './AccountDrawer';
@@ -17,7 +18,7 @@ export function DrawerNavigator(): ReactNode {
   const isWide = useIsWide();
   const hasLabels = useIsWide(LABELLED_SIDEBAR_BREAKPOINT);
   const pathname = usePathname();
-  const sidebarWidth = hasLabels ? SIDEBAR_WIDTH : ICON_SIDEBAR_WIDTH;
+  const sidebarWidth = useSafeAreaInsets().left + (hasLabels ? SIDEBAR_WIDTH : ICON_SIDEBAR_WIDTH);
 
   return (
     <Drawer

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SidebarClock } from '@/components/attendance/SidebarClock';
 import { Background } from '@/components/layout';
 import { Divider, Panel, SectionTitle } from '@/components/ui';
@@ -14,6 +14,7 @@ import { SidebarSearch } from './SidebarSearch';
 
 export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const mainDestinations = useDestinations('tabs');
   const moreDestinations = [...useDestinations('tools'), ...useDestinations('workspace')];
 
@@ -22,8 +23,8 @@ export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
   }
 
   return (
-    <Background>
-      <SafeAreaView edges={['top', 'bottom']} style={styles.sidebar}>
+    <Background style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}>
+      <View style={styles.sidebar}>
         <Panel
           role="navigation"
           aria-label={t('navigation.mainMenu')}
@@ -41,7 +42,7 @@ export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
           </ScrollView>
           <SidebarClock hasLabels={hasLabels} />
         </Panel>
-      </SafeAreaView>
+      </View>
     </Background>
   );
 }

@@ -32,6 +32,7 @@ export function MemberRow({
   const hasHeadLabel = isHead && !member.title.includes(t('org.head'));
   return (
     <ListRow
+      isTruncated
       leading={<MemberAvatar memberId={memberId} size={40} hasPresence />}
       title={member.name}
       subtitle={compact([hasHeadLabel && t('org.head'), member.title]).join(' · ')}

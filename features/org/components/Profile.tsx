@@ -23,7 +23,7 @@ export function Profile({ member }: { member: Member }): ReactNode {
           <MemberAvatar memberId={member.id} size={96} hasPresence={!isOwn} />
           {isOwn && <PhotoButton hasPhoto={member.photoId !== null} />}
         </View>
-        <View>
+        <View style={styles.names}>
           <Text role="heading" aria-level={2} variant="title" align="center">
             {getDisplayName(member)}
           </Text>
@@ -44,4 +44,5 @@ export function Profile({ member }: { member: Member }): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl },
+  names: { alignSelf: 'stretch' },
 });

@@ -32,6 +32,7 @@ export function SystemLinkRow({ link, index, linkCount, onEdit }: SystemLinkRowP
 
   return (
     <ListRow
+      isTruncated
       icon="globe-outline"
       title={name}
       subtitle={url}

@@ -43,6 +43,7 @@ export function InviteeFields({
           hint={existingEmails.has(value.trim().toLowerCase()) ? t('admin.alreadyInWorkspace') : undefined}
           error={error}
           value={value}
+          autoFocus={index === 0 && value === ''}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}

@@ -3,11 +3,11 @@ export const integrations = {
   manage: 'Gestionar servicios',
   emptyFeedTitle: 'Aún no hay avisos',
   emptyFeedMessage:
-    'Aquí aparecen los avisos que calendarios, unidades y otras herramientas publican en tus salas.',
+    'Aquí aparecen los avisos que calendarios, carpetas en la nube y otras herramientas publican en tus salas.',
   connectService: 'Conectar un servicio',
   connect: 'Conectar',
   calendar: 'Calendario',
-  drive: 'Unidad',
+  drive: 'Archivos en la nube',
   custom: 'Webhook',
   calendarDescription: 'Recordatorios y cambios',
   driveDescription: 'Archivos nuevos y cambios',
