@@ -536,7 +536,7 @@ CREATE INDEX "departments_parent_index" ON "departments" USING btree ("parent_id
 CREATE INDEX "departments_head_index" ON "departments" USING btree ("head_id");--> statement-breakpoint
 CREATE INDEX "members_workspace_rev_index" ON "members" USING btree ("workspace_id","rev");--> statement-breakpoint
 CREATE INDEX "members_department_index" ON "members" USING btree ("department_id");--> statement-breakpoint
-CREATE INDEX "message_targets_ordinal_index" ON "message_targets" USING btree ("ordinal");--> statement-breakpoint
+CREATE INDEX "message_targets_ordinal_index" ON "message_targets" USING hash ("ordinal");--> statement-breakpoint
 CREATE INDEX "message_targets_room_index" ON "message_targets" USING btree ("target_id","room_id","seq");--> statement-breakpoint
 CREATE INDEX "messages_room_rev_index" ON "messages" USING btree ("room_id","rev");--> statement-breakpoint
 CREATE INDEX "messages_top_level_index" ON "messages" USING btree ("room_id","seq") WHERE "messages"."parent_id" is null;--> statement-breakpoint
