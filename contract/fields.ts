@@ -33,6 +33,13 @@ function isTimeZoneName(timeZone: string): boolean {
   }
 }
 
+/** ISO 8601 admits offsets up to 23:59 and years from 0000, which PostgreSQL rejects or `Date` misreads. */
+function isStorableInstant(instant: string): boolean {
+  const year = Number(instant.slice(0, 4));
+  const offsetHours = Number(instant.match(/[+-](\d\d):\d\d$/)?.[1] ?? 0);
+  return year >= 1970 && year <= 2999 && offsetHours <= 14;
+}
+
 /** Lower-cased, so that an id compares equal to the form that PostgreSQL returns. */
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -50,7 +57,9 @@ export const counterSchema = z.int().min(0);
 export const counterParamSchema = z.coerce.number<number>().int().min(0);
 
 export const dateSchema = z.iso.date();
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .refine(isStorableInstant, reportCode('invalid'));
 /** `HH:mm` on a 24-hour clock. */
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const timeZoneSchema = z.string().max(64).refine(isTimeZoneName, reportCode('invalid_time_zone'));
