@@ -57,6 +57,7 @@ test("a new webhook's message reaches the open feed, and opens in its room", asy
   const adminPage = await openPage(admin, '/admin/integrations', { width: PHONE_WIDTH });
   await fillNewIntegration(adminPage, 'Webhook', 'Build server');
   await adminPage.getByRole('button', { name: 'Connect', exact: true }).click();
+  await expect(adminPage.getByRole('button', { name: 'Copy the webhook address' })).toBeInViewport();
 
   await new IncomingWebhook(await adminPage.getByText('/webhooks/').innerText()).send('Build passed');
 

@@ -36,7 +36,7 @@ export function IntegrationSheet({ kind, integration, onClose }: IntegrationShee
     defaultValues: {
       kind,
       label: integration?.label ?? '',
-      targetRoomId: integration?.targetRoomId,
+      targetRoomId: integration?.targetRoomId ?? '',
       url: '',
       username: '',
       password: '',

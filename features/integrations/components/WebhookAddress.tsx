@@ -36,5 +36,5 @@ export function WebhookAddress({ url }: { url: string }): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   box: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, borderRadius: radii.md },
-  url: { flex: 1, padding: spacing.sm, fontFamily: MONOSPACE_FONT_FAMILY },
+  url: { flex: 1, minWidth: 0, padding: spacing.sm, fontFamily: MONOSPACE_FONT_FAMILY },
 });
