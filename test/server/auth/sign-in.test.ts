@@ -130,6 +130,13 @@ describe('joining a workspace', () => {
     await expect(verifyEmail(server, bob.member.email)).rejects.toMatchObject({ status: 403 });
   });
 
+  test('a member deactivated before their first sign-in gets 403', async () => {
+    const admin = await createAdmin(server);
+    const { id, email } = await inviteMember(admin);
+    await deactivateMember(admin, id);
+    await expect(verifyEmail(server, email)).rejects.toMatchObject({ status: 403 });
+  });
+
   test('a ticket is not an access token', async () => {
     const { ticket } = await verifyEmail(server, generateEmail());
     const request = createApiClient(server.url, ticket).callEndpoint(memberEndpoints.listMembers);
