@@ -58,7 +58,6 @@ export const attendanceRowSchema = attendanceRowKeySchema
 export type AttendanceRow = z.infer<typeof attendanceRowSchema>;
 
 export const vacationRowSchema = newVacationSchema.safeExtend(memberFields).superRefine(requireMember);
-export type VacationRow = z.infer<typeof vacationRowSchema>;
 
 const vacationCancellationSchema = vacationPeriodSchema.safeExtend(memberFields).superRefine(requireMember);
 export type VacationCancellation = z.infer<typeof vacationCancellationSchema>;

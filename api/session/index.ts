@@ -1,3 +1,2 @@
 export { session } from './session';
-export type { SessionClient } from './session-client';
-export type { SessionEndReason, SessionState } from './session-types';
+export type { SessionState } from './session-types';

@@ -13,16 +13,28 @@ export function ConfirmDialog(): ReactNode {
   const request = useConfirmStore((state) => state.request);
   if (!request) return null;
 
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive, settle } = request;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    isDestructive,
+    resolveRequest,
+  } = request;
   return (
-    <Sheet title={title} onClose={() => settle(false)}>
+    <Sheet title={title} onClose={() => resolveRequest(false)}>
       {Boolean(message) && <Text color="mutedText">{message}</Text>}
       <View style={styles.buttons}>
-        <Button label={cancelLabel} variant="secondary" onPress={() => settle(false)} style={styles.button} />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          onPress={() => resolveRequest(false)}
+          style={styles.button}
+        />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
-          onPress={() => settle(true)}
+          onPress={() => resolveRequest(true)}
           style={styles.button}
         />
       </View>

@@ -9,19 +9,19 @@ export interface ConfirmOptions {
 }
 
 interface ConfirmRequest extends ConfirmOptions {
-  settle: (isConfirmed: boolean) => void;
+  resolveRequest: (isConfirmed: boolean) => void;
 }
 
 export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => ({ request: null }));
 
 /** Shows the confirm dialog. Resolves to false when it is cancelled, dismissed or replaced. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
-  useConfirmStore.getState().request?.settle(false);
+  useConfirmStore.getState().request?.resolveRequest(false);
   return new Promise((resolve) => {
-    function settle(isConfirmed: boolean): void {
+    function resolveRequest(isConfirmed: boolean): void {
       useConfirmStore.setState({ request: null });
       resolve(isConfirmed);
     }
-    useConfirmStore.setState({ request: { ...options, settle } });
+    useConfirmStore.setState({ request: { ...options, resolveRequest } });
   });
 }

@@ -1,5 +1,4 @@
 export {
-  DEFAULT_ACTION_ID,
   type LocalNotification,
   type NotificationPress,
   subscribeToNotificationPresses,

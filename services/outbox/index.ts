@@ -1,8 +1,2 @@
 export { createOutbox, isEntryDelivered, type Outbox } from './outbox';
-export type {
-  AttachmentUploader,
-  OutboxEntry,
-  OutgoingMessage,
-  PendingAttachment,
-  UploadOptions,
-} from './outbox-entry';
+export type { AttachmentUploader, OutboxEntry, OutgoingMessage, PendingAttachment } from './outbox-entry';

@@ -10,8 +10,6 @@ import type {
 import type { ConnectionStatus, SocketClient } from '@/services/socket';
 import { createEventListeners } from '@/services/socket/event-listeners';
 
-export type FakeSocket = ReturnType<typeof createFakeSocket>;
-
 /** A `SocketClient` whose server is the test. An event without a stub is refused with `not_found`. */
 export function createFakeSocket() {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: 'connecting' }));

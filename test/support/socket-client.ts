@@ -7,8 +7,6 @@ import type {
   ServerEvent,
 } from '@/contract/socket-event';
 
-export type SocketClient = Awaited<ReturnType<typeof connectSocket>>;
-
 /** Opens a real socket that records every event. Rejects with `{code}` if the handshake is refused. */
 export async function connectSocket(serverUrl: string, token?: string) {
   const socket = io(serverUrl, {

@@ -5,18 +5,13 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Message } from '@/contract/messages';
 import { hasNewReplies } from '@/contract/unread';
 import { isEntryDelivered, type OutboxEntry } from '@/services/outbox';
-import { findMessage, getTimelineId, getTimelineKey } from '@/services/sync';
+import { findMessage, getTimelineKey } from '@/services/sync';
 import { chatKeys } from './keys';
 import { useRoomState, useSyncState } from './room-hooks';
 import { useChatServices } from './useChatServices';
 
 export function useMessage(roomId: string, messageId: string | null | undefined): Message | undefined {
   return useRoomState(roomId, (state) => (messageId ? findMessage(state, messageId) : undefined));
-}
-
-/** The member's read marker in the room, or in the thread of `parentId`. */
-export function useReadSeq(roomId: string, parentId?: string | null): number {
-  return useRoomState(roomId, ({ readSeqs }) => readSeqs[getTimelineId(parentId)]) ?? 0;
 }
 
 export function useHasNewReplies(parent: Message): boolean {

@@ -19,12 +19,12 @@ export async function connectJanus(config: Config): Promise<JanusClient> {
   const address = { url: config.JANUS_URL, apisecret: config.JANUS_API_SECRET };
   const connection = await Janode.connect({ address, max_retries: 1 });
   // `close` rejects only if the connection is closed already.
-  const close = (): Promise<void> => connection.close().catch(noop);
+  const closeConnection = (): Promise<void> => connection.close().catch(noop);
   try {
     const session = await connection.create();
-    return { attachHandle: () => session.attach(VideoRoomPlugin), close };
+    return { attachHandle: () => session.attach(VideoRoomPlugin), close: closeConnection };
   } catch (error) {
-    await close();
+    await closeConnection();
     throw error;
   }
 }
