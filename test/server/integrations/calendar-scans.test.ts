@@ -54,6 +54,22 @@ test('a restart does not repeat a reminder', async () => {
   expect(await calendar.listAlerts()).toHaveLength(1);
 });
 
+test('a calendar that generates new UIDs on each request does not repeat a reminder', async () => {
+  const calendar = await connectCalendar(EVENT);
+  await scanAt(calendar, '2027-03-23T08:51:00Z');
+
+  calendar.state.calendar = buildCalendar(EVENT.replace('UID:sync', 'UID:regenerated'));
+  await scanAt(calendar, '2027-03-23T08:52:00Z');
+
+  expect(await calendar.listAlerts()).toMatchObject([{ type: 'event_reminder' }]);
+});
+
+test('a calendar with NUL in a UID connects', async () => {
+  const calendar = await connectCalendar(buildEvent('UID:sync\0', 'DTSTART:20270323T090000Z'));
+
+  expect(calendar.integration.status).toBe('connected');
+});
+
 test('an occurrence moved by RECURRENCE-ID in Korea Standard Time has one reminder, at the new time', async () => {
   const calendar = await connectCalendar(
     buildSyncEvent('DTSTART;TZID=Korea Standard Time:20270301T140000', 'RRULE:FREQ=WEEKLY'),

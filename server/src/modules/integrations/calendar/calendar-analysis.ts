@@ -40,11 +40,13 @@ function indexSeries(seriesList: EventSeries[]): Map<string, EventSeries> {
 
 function listChanges(
   previousSeries: EventSeries[],
+  retainedSeries: EventSeries[],
   currentById: Map<string, EventSeries>,
   time: ScanTime,
 ): EventAlert[] {
   const previousById = indexSeries(previousSeries);
-  const ids = new Set([...previousById.keys(), ...currentById.keys()]);
+  // A series that neither scan retained is in the past, so expanding it could yield no alert.
+  const ids = new Set([...previousSeries, ...retainedSeries].map(({ id }) => id));
   const alerts = [...ids].flatMap((id) => listSeriesChanges(previousById.get(id), currentById.get(id), time));
   return sortBy(omitRecreatedEvents(alerts), ['start']);
 }
@@ -84,6 +86,6 @@ export function analyzeCalendar({
     }
     if (reminders.length > MAX_REMINDER_COUNT) throw new ScanError('too_complex');
   }
-  const changes = previousSeries ? listChanges(previousSeries, seriesById, time) : [];
+  const changes = previousSeries ? listChanges(previousSeries, retainedSeries, seriesById, time) : [];
   return { series: retainedSeries, reminders, changes };
 }

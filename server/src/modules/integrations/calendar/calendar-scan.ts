@@ -67,6 +67,11 @@ function isReminderDue({ alert: { start } }: Reminder, now: Date, timeZone: stri
   return remainingMs > 0 && remainingMs <= REMINDER_LEAD_MS;
 }
 
+/** The start and title identify a reminder too, because some calendars generate new UIDs on each request. */
+function listReminderIds({ id, alert: { start, title } }: Reminder): string[] {
+  return [id, `${start} ${title}`];
+}
+
 /** Returns the reminders to post now, and the snapshot that records them as posted. */
 export function collectDueReminders(
   snapshot: CalendarSnapshot,
@@ -74,11 +79,12 @@ export function collectDueReminders(
   timeZone: string,
 ): { snapshot: CalendarSnapshot; alerts: Alert[] } {
   const postedIds = new Set(snapshot.postedReminderIds);
+  const isPosted = (reminder: Reminder): boolean => listReminderIds(reminder).some((id) => postedIds.has(id));
   const reminders = snapshot.reminders.filter(
-    (reminder) => postedIds.has(reminder.id) || isReminderDue(reminder, now, timeZone),
+    (reminder) => isPosted(reminder) || isReminderDue(reminder, now, timeZone),
   );
   return {
-    snapshot: { ...snapshot, postedReminderIds: reminders.map(({ id }) => id) },
-    alerts: summarizeIfMany(reminders.filter(({ id }) => !postedIds.has(id)).map(({ alert }) => alert)),
+    snapshot: { ...snapshot, postedReminderIds: reminders.flatMap(listReminderIds) },
+    alerts: summarizeIfMany(reminders.filter((reminder) => !isPosted(reminder)).map(({ alert }) => alert)),
   };
 }

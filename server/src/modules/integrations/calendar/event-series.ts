@@ -113,7 +113,8 @@ function getSeriesId(event: ICAL.Component): string {
 
 /** Reduces an iCalendar document to what alerts need. Private events lose their texts here. */
 export function parseEventSeries(document: string, workspaceTimeZone: string): EventSeries[] {
-  const calendar = ICAL.Component.fromString(document);
+  // UIDs and zone definitions enter the snapshot, and PostgreSQL cannot store NUL.
+  const calendar = ICAL.Component.fromString(document.replaceAll('\0', ''));
   if (calendar.name !== 'vcalendar') throw new Error(`Expected a VCALENDAR, but found "${calendar.name}".`);
   const resolveZone = createZoneResolver(calendar, workspaceTimeZone);
   // Detached from the calendar, because ical.js would search all of it for each time with an undefined TZID.
