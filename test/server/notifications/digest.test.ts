@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { createMentionToken, EVERYONE } from '@/contract/mentions';
 import { presenceSnapshotEvent } from '@/contract/presence';
-import { queueDigests } from '@/server/src/modules/notifications/digest.service';
+import { queueDigests, sendDigestMail } from '@/server/src/modules/notifications/digest.service';
 import { addMember, createAdmin, refreshAccount } from '../../support/accounts';
 import { sendClockAction } from '../../support/attendance';
 import { connectChatMember } from '../../support/chat';
 import { setRoomLevel, updateSettings } from '../../support/notifications';
 import { setUpTestServer } from '../../support/test-server';
-import { countDigestJobs } from './digest-jobs';
+import { countDigestJobs, listDigestJobs } from './digest-jobs';
 
 const server = setUpTestServer();
 
@@ -70,6 +70,24 @@ test('a digest is held until the off hours end', async () => {
   await advanceAndScan(0);
 
   expect(await countDigestJobs(server, bob.id)).toBe(1);
+});
+
+test('a digest that is retried in off hours is queued again when they end', async () => {
+  const { bob } = await createUnreadMessage();
+  await advanceAndScan(16);
+  const [jobData] = await listDigestJobs(server, bob.id);
+  const account = await refreshAccount(bob);
+  await sendClockAction(account, 'in');
+  await sendClockAction(account, 'out');
+  await sendDigestMail(server.getContext(), jobData);
+
+  await sendClockAction(account, 'in');
+  await advanceAndScan(0);
+
+  expect(await listDigestJobs(server, bob.id)).toMatchObject([
+    { mail: jobData.mail },
+    { mail: jobData.mail },
+  ]);
 });
 
 type UnreadMessage = Awaited<ReturnType<typeof createUnreadMessage>>;

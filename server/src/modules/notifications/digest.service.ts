@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, keyBy } from 'es-toolkit';
 import type { NotificationReason } from '@/contract/notification-rule';
 import { DIGEST_DELAY_MINUTES } from '@/contract/notifications';
 import type { ServerContext } from '../../context';
@@ -12,14 +12,17 @@ import { members } from '../members/members.tables';
 import { createDigestMail, type DigestRecipient } from './digest.mail';
 import { notificationStates } from './notifications.tables';
 import { matchPushMembers } from './push.service';
-import { IS_MEMBER_STATE, IS_OFF_HOURS, lockStates, selectSetting } from './recipients';
+import { IS_MEMBER_STATE, IS_OFF_HOURS, listRecipients, lockStates, selectSetting } from './recipients';
 import { listUnreadGroups } from './unread-groups';
 
 const BATCH_SIZE = 100;
 const DIGEST_REASONS: NotificationReason[] = ['directMessage', 'mention'];
 const EPOCH = new Date(0).toISOString();
 
-export const digestMailJob = defineJob<{ memberId: string; mail: Mail }>({
+/** `since` is the member's `digestedUntil` from before this digest. */
+type DigestJobData = { memberId: string; since: string; mail: Mail };
+
+export const digestMailJob = defineJob<DigestJobData>({
   name: 'digest-mail',
   concurrency: 4,
   options: { retryDelay: 60, retryLimit: 60 },
@@ -86,15 +89,14 @@ async function queueDigestBatch(
     DIGEST_REASONS.includes(reason),
   );
   const groupsByMemberId = groupBy(groups, ({ memberId }) => memberId);
+  const candidateById = keyBy(candidates, ({ id }) => id);
 
   // Once one message is old enough, the digest covers the newer ones too.
-  const jobs = candidates.flatMap((recipient) => {
-    const memberGroups = groupsByMemberId[recipient.id] ?? [];
-    if (!memberGroups.some(({ firstSentAtMs }) => firstSentAtMs <= cutoff.valueOf())) return [];
-    return {
-      memberId: recipient.id,
-      mail: createDigestMail(context.config.PUBLIC_URL, recipient, memberGroups),
-    };
+  const jobs = periods.flatMap(({ memberId, since }) => {
+    const recipient = candidateById[memberId];
+    const memberGroups = groupsByMemberId[memberId] ?? [];
+    if (!recipient || !memberGroups.some(({ firstSentAtMs }) => firstSentAtMs <= cutoff.valueOf())) return [];
+    return { memberId, since, mail: createDigestMail(context.config.PUBLIC_URL, recipient, memberGroups) };
   });
   const mailedIds = jobs.map(({ memberId }) => memberId);
   await enqueueJobs(context, tx, digestMailJob, jobs);
@@ -106,4 +108,19 @@ export async function queueDigests(context: ServerContext): Promise<void> {
   for (const candidates of chunk(await listCandidates(context), BATCH_SIZE)) {
     await runTransaction(context.db, (tx) => queueDigestBatch(context, tx, candidates));
   }
+}
+
+/** A retry can run after the member was deactivated or their off hours began. */
+export async function sendDigestMail(
+  context: ServerContext,
+  { memberId, since, mail }: DigestJobData,
+): Promise<void> {
+  const [recipient] = await listRecipients(context.db, eq(members.id, memberId));
+  if (!recipient) return;
+  if (!recipient.isOffHours) return context.mailer.sendMail(mail);
+  // With the marker reset, the first scan after the off hours covers the messages that are still unread.
+  await context.db
+    .update(notificationStates)
+    .set({ digestedUntil: sql`least(${notificationStates.digestedUntil}, ${since})` })
+    .where(eq(notificationStates.memberId, memberId));
 }
