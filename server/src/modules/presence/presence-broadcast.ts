@@ -11,6 +11,8 @@ import { getSocketRoomName } from '../../realtime/broadcast';
 const MAX_UNSHARDED_SOCKET_COUNT = 100;
 const SHARD_COUNT = 200;
 const SOCKETS_PER_SECOND = 5000;
+/** A pause lasts at least one turn of the event loop, which is long on a busy node. */
+const MIN_SOCKETS_PER_PAUSE = 25;
 
 function getShardRoomName(workspaceId: string, shardIndex: number): string {
   return `presence:${workspaceId}:${shardIndex}`;
@@ -35,9 +37,13 @@ export async function broadcastPresence(
     context.io.to(workspaceRoomName).emit(presenceEvent.name, payload);
     return;
   }
+  let socketCountSincePause = 0;
   for (const shardIndex of range(SHARD_COUNT)) {
     const roomName = getShardRoomName(workspaceId, shardIndex);
     context.io.to(roomName).emit(presenceEvent.name, payload);
-    await sleep((1000 * countLocalSockets(context, roomName)) / SOCKETS_PER_SECOND);
+    socketCountSincePause += countLocalSockets(context, roomName);
+    if (socketCountSincePause < MIN_SOCKETS_PER_PAUSE) continue;
+    await sleep((1000 * socketCountSincePause) / SOCKETS_PER_SECOND);
+    socketCountSincePause = 0;
   }
 }
