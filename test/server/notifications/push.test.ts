@@ -126,8 +126,8 @@ test.each<[string, (app: ClosedApp) => Promise<unknown>]>([
   expect(app.browser.requests).toEqual([]);
 });
 
-test('a dead endpoint is dropped', async () => {
-  const { browser, sendAndFlush } = await createClosedApp({ status: 410 });
+test.each([403, 410])('an endpoint that answers %i is dropped', async (status) => {
+  const { browser, sendAndFlush } = await createClosedApp({ status });
   await sendAndFlush('One');
   await expect.poll(() => browser.requests).toHaveLength(1);
   await waitForPushes(defaultServer.getContext());

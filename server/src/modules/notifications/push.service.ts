@@ -20,8 +20,8 @@ const MAX_WAITING_REQUESTS = 20_000;
 const REQUEST_TIMEOUT_MS = 5000;
 const MAX_RESPONSE_BYTES = 16 * 1024;
 const TTL_SECONDS = 60 * 60;
-/** 404 and 410 mean an expired subscription, in RFC 8030 and in practice. */
-const DEAD_ENDPOINT_STATUSES = [404, 410];
+/** 401 and 403 mean that the VAPID key is refused (RFC 8292), and 404 and 410 an expired subscription. */
+const DEAD_ENDPOINT_STATUSES = [401, 403, 404, 410];
 
 type Push = { memberId: string; payload: PushPayload };
 type PushTarget = WebPushSubscription & { memberId: string; sessionId: string };
