@@ -29,13 +29,13 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, surfaceStyle, style]}
     >
-      <Icon name={icon} size={18} color={textColor} />
       <View style={styles.content}>
+        <Icon name={icon} size={18} color={textColor} />
         <Text variant="small" color={textColor} style={styles.message}>
           {message}
         </Text>
-        {action && <Button {...action} variant="text" style={styles.action} />}
       </View>
+      {action && <Button {...action} variant="text" style={styles.action} />}
     </View>
   );
 }
@@ -43,19 +43,15 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    // The action moves below the message when both do not fit on one line.
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.md,
     borderWidth: 1,
     borderRadius: radii.bubble,
   },
-  // The action moves below the message when both do not fit on one line.
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: spacing.sm },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, padding: spacing.sm },
   action: { maxWidth: '100%' },
 });

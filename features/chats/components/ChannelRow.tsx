@@ -12,7 +12,7 @@ export function ChannelRow({ channel }: { channel: Room }): ReactNode {
   const joining = useJoinChannel();
   const { id, name, topic, memberCount } = joinedRoom ?? channel;
   const subtitle = [t('rooms.memberCount', { count: memberCount }), topic].filter(Boolean).join(' · ');
-  const rowProps = { icon: 'hash', title: name ?? '', subtitle, isTruncated: true } as const;
+  const rowProps = { icon: 'hash', title: name ?? '', subtitle } as const;
 
   function openChannel(): void {
     router.push(getRoomPath(id));

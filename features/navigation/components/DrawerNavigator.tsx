@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide, useTheme } from '@/theme';
 import { TABS } from '../destinations';
@@ -14,6 +15,7 @@ const ICON_SIDEBAR_WIDTH = 80;
 
 /** A drawer on a phone, which stays open as the sidebar on a PC. */
 export function DrawerNavigator(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const isWide = useIsWide();
   const hasLabels = useIsWide(LABELLED_SIDEBAR_BREAKPOINT);
@@ -30,6 +32,7 @@ export function DrawerNavigator(): ReactNode {
         drawerType: isWide ? 'permanent' : 'front',
         // On a detail screen, the edge swipe is Back.
         swipeEnabled: TABS.some(({ name }) => pathname === `/${name}`),
+        overlayAccessibilityLabel: t('common.close'),
         overlayColor: colors.backdrop,
         drawerStyle: {
           width: isWide ? sidebarWidth : DRAWER_WIDTH,

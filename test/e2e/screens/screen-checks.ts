@@ -8,9 +8,8 @@ const CATALOGUES = { ja, th };
 
 export type NonLatinLanguage = keyof typeof CATALOGUES;
 
-/** Addresses, API key prefixes, time zone ids and product names are the same in every language. */
-const UNTRANSLATABLE_PATTERN =
-  /\S*example\.com\S*|https?:\S+|madang_\S+|Asia\/Seoul|Seoul|Chrome|Linux|Ctrl/g;
+/** Addresses, API key endings, and the names of time zones, languages and products are never translated. */
+const UNTRANSLATABLE_PATTERN = /\S*example\.com\S*|https?:\S+|••••\S+|Asia\/Seoul|English|Chrome|Linux|Ctrl/g;
 
 export async function listAxeViolations(page: Page) {
   // Legacy mode skips the second page that axe opens to merge the results of frames. The app has no frames.
