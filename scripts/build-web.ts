@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -8,8 +8,7 @@ import { getManifest } from 'workbox-build';
 
 const OUTPUT_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
-/** The maximum, 11, takes over ten times as long. */
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const FAST_BROTLI_QUALITY = 9;
 
 function exportWebApp(): void {
   const expoArguments = ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY];
@@ -40,18 +39,30 @@ async function buildServiceWorker(): Promise<void> {
 }
 
 /** Writes the `.br` and `.gz` copies that the server sends in place of `filePath`. */
-async function writeCompressedCopies(filePath: string): Promise<void> {
+async function writeCompressedCopies(filePath: string, brotliQuality: number): Promise<void> {
+  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: brotliQuality } };
   const content = await readFile(filePath);
-  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS));
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, brotliOptions));
   await writeFile(`${filePath}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+/** The maximum quality saves a tenth but takes over ten times as long, so only the first load gets it. */
+async function compressFiles(): Promise<void> {
+  const html = await readFile(join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
+  const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+  const compressibleNames = fileNames.filter((name) => COMPRESSIBLE_FILE_PATTERN.test(name));
+  await Promise.all(
+    compressibleNames.map((name) => {
+      const quality = html.includes(basename(name)) ? constants.BROTLI_MAX_QUALITY : FAST_BROTLI_QUALITY;
+      return writeCompressedCopies(join(OUTPUT_DIRECTORY, name), quality);
+    }),
+  );
 }
 
 async function buildWebApp(): Promise<void> {
   exportWebApp();
   await buildServiceWorker();
-  const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
-  const compressibleNames = fileNames.filter((name) => COMPRESSIBLE_FILE_PATTERN.test(name));
-  await Promise.all(compressibleNames.map((name) => writeCompressedCopies(join(OUTPUT_DIRECTORY, name))));
+  await compressFiles();
 }
 
 void buildWebApp();
