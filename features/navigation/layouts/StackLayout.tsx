@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/theme';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { STACK_PRESENTATION, StackScreenFrame } from '../components/StackScreenFrame';
 
 const MAX_MOUNTED_SCREEN_COUNT = 3;
 
@@ -21,10 +22,16 @@ export function StackLayout(): ReactNode {
   return (
     <View role="main" style={styles.main}>
       <Stack
-        screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          presentation: STACK_PRESENTATION,
+          animation: isWide ? 'none' : 'default',
+        }}
         screenLayout={({ route, children }) => (
           <RecentScreen routeKey={route.key}>
-            <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+            <StackScreenFrame>
+              <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+            </StackScreenFrame>
           </RecentScreen>
         )}
       />
