@@ -11,7 +11,7 @@ export class OutboundError extends Error {
 }
 
 /** Neither the agent's refusal nor axios's size limit has an error code of its own. */
-export function toOutboundError(error: AxiosError): OutboundError {
+export function convertToOutboundError(error: AxiosError): OutboundError {
   if (/^DNS lookup .* is not allowed/.test(error.message)) return new OutboundError('address_not_allowed');
   if (error.message.startsWith('maxContentLength')) return new OutboundError('too_large');
   return new OutboundError(isCancel(error) ? 'timeout' : 'unreachable');

@@ -1,7 +1,7 @@
 import axios, { type AxiosResponse, isAxiosError } from 'axios';
 import type { ServerContext } from '../context';
 import { getOutboundAgents } from './outbound-agents';
-import { OutboundError, toOutboundError } from './outbound-error';
+import { OutboundError, convertToOutboundError } from './outbound-error';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const DEFAULT_MAX_RESPONSE_BYTES = 10 * 1024 * 1024;
@@ -43,6 +43,6 @@ export async function sendOutboundRequest(
       proxy: false,
     });
   } catch (error) {
-    throw isAxiosError(error) ? toOutboundError(error) : error;
+    throw isAxiosError(error) ? convertToOutboundError(error) : error;
   }
 }
