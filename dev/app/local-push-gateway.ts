@@ -12,6 +12,9 @@ export function createLocalPushGateway(subscribeToFeed: NotificationFeed): PushG
       isRegistered = true;
       return true;
     },
+    async unregister() {
+      isRegistered = false;
+    },
     onMessage(handler) {
       return subscribeToFeed((notification) => {
         if (!isRegistered || AppState.currentState === 'active') return;

@@ -23,6 +23,11 @@ function createWebPushGateway(): PushGateway {
       await savePushSubscription(pushSubscriptionSchema.parse(subscription.toJSON()));
       return true;
     },
+    async unregister() {
+      const registration = await navigator.serviceWorker.getRegistration();
+      const subscription = await registration?.pushManager.getSubscription();
+      await subscription?.unsubscribe();
+    },
     onMessage(handler) {
       function handleMessage({ data }: MessageEvent<{ pushedNotification?: AppNotification }>): void {
         if (data.pushedNotification) handler(data.pushedNotification);

@@ -13,6 +13,8 @@ export interface PushGateway {
    * VAPID public key, or `null` if the operator has set none.
    */
   register: (token: string | null) => Promise<boolean>;
+  /** Stops deliveries to this device without contacting the server. */
+  unregister: () => Promise<void>;
   /** Calls `handler` for each notification that the gateway shows while the app's code is running. */
   onMessage: (handler: NotificationListener) => Unsubscribe;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { session } from '@/api/session';
 import { useAppServices } from '@/lib/app-services';
 import { useChatServices } from '@/lib/hooks/chat';
 import { useNotificationState } from '@/lib/hooks/query/notifications';
@@ -17,6 +18,15 @@ export function usePushGateway(feed: NotificationFeed): void {
 
   // The server pushes only to a device without a socket, so a push means that the connection is down.
   useEffect(() => gateway?.onMessage(resumeServices), [gateway, resumeServices]);
+
+  // An offline sign-out reaches the server later, and until then it would keep pushing message previews.
+  useEffect(
+    () =>
+      session.store.subscribe(({ member }) => {
+        if (!member) void gateway?.unregister();
+      }),
+    [gateway],
+  );
 
   useEffect(() => {
     if (!gateway || !isPermitted || !isOnline || token === undefined) return;

@@ -1,6 +1,7 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { session } from '@/api/session';
 import { memberEndpoints } from '@/contract/members';
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
@@ -99,6 +100,15 @@ test('a banner omits a hidden preview', async () => {
 test('Settings says that a phone without a gateway has no push', async () => {
   await renderPhone('/settings/notifications');
   expect(screen.getByText(/This app has no push/)).toBeTruthy();
+});
+
+test('signing out unregisters the device from its gateway', async () => {
+  const gateway = { register: async () => true, unregister: jest.fn(), onMessage: () => () => {} };
+  await renderPhone('/settings', { createPushGateway: () => gateway });
+
+  await act(() => session.signOut());
+
+  expect(gateway.unregister).toHaveBeenCalled();
 });
 
 describe('with the local gateway', () => {
