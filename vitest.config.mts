@@ -1,6 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
+/** `vi.mock` has no effect on a module that another file has already loaded. */
+const MODULE_MOCKING_FILES = ['test/server/security/access.test.ts'];
+
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
@@ -11,8 +14,19 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       // Server state lives in its context, so files can share one loaded copy of the server's modules.
-      { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], isolate: false } },
-      { extends: true, test: { name: 'app', include: ['test/{contract,app}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'shared',
+          include: ['test/server/**/*.test.ts'],
+          exclude: MODULE_MOCKING_FILES,
+          isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'isolated', include: ['test/{contract,app}/**/*.test.ts', ...MODULE_MOCKING_FILES] },
+      },
     ],
   },
 });
