@@ -2,6 +2,7 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Panel } from '@/components/ui';
+import { KEYBOARD_TAP_PROPS } from '@/components/ui/legend-list-props';
 import { spacing } from '@/theme';
 
 const ESTIMATED_ROW_HEIGHT = 56;
@@ -13,7 +14,7 @@ export function PanelList<Item>(props: LegendListProps<Item> & { ref?: Ref<Legen
       <LegendList
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems={false}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_TAP_PROPS}
         style={styles.list}
         contentContainerStyle={styles.content}
         {...props}

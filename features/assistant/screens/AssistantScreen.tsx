@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '@/components/layout';
 import { confirmAction, IconButton, QueryState } from '@/components/ui';
+import { KEYBOARD_TAP_PROPS } from '@/components/ui/legend-list-props';
 import { SubmitBar } from '@/components/ui/SubmitBar';
 import { type AssistantTurn, QUESTION_MAX_LENGTH } from '@/contract/assistant';
 import { useAskQuestion, useAssistantTurns, useClearAssistantHistory } from '@/lib/hooks/query/assistant';
@@ -57,7 +58,7 @@ export function AssistantScreen(): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TurnView question={item.question} answer={item.answer} />}
         onStartReached={history.loadMore}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_TAP_PROPS}
         recycleItems={false}
         alignItemsAtEnd
         initialScrollAtEnd

@@ -19,7 +19,6 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   if (roomIds.length === 0) return <EmptyRoomList filter={filter} />;
   return (
     <LegendList
-      testID="room-list"
       data={roomIds}
       extraData={selectedRoomId}
       keyExtractor={(roomId) => roomId}

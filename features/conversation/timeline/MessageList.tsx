@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { KEYBOARD_TAP_PROPS } from '@/components/ui/legend-list-props';
 import type { Message } from '@/contract/messages';
 import type { Timeline } from '@/lib/hooks/chat';
 import { MessageRow } from '../message/MessageRow';
@@ -61,6 +62,13 @@ export function MessageList({
     [highlightedId],
   );
 
+  function handleScroll(event: NativeScrollEvent): void {
+    const isAboveLatest = getDistanceFromEnd(event) > JUMP_BUTTON_MIN_DISTANCE;
+    setIsFarFromEnd(isAboveLatest);
+    // Legend List skips `onStartReached` during its initial scroll, and no later scroll event follows at the top.
+    if (isAboveLatest && event.contentOffset.y <= 0 && timeline.error === null) timeline.loadOlder();
+  }
+
   const header = (
     <>
       {parent && <MessageRow message={parent} startsGroup />}
@@ -100,10 +108,8 @@ export function MessageList({
         onViewableItemsChanged={({ viewableItems }) =>
           onVisibleRowsChange(viewableItems.map(({ item }) => item))
         }
-        onScroll={({ nativeEvent }) =>
-          setIsFarFromEnd(getDistanceFromEnd(nativeEvent) > JUMP_BUTTON_MIN_DISTANCE)
-        }
-        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        {...KEYBOARD_TAP_PROPS}
         ListHeaderComponent={header}
         ListFooterComponent={
           timeline.hasNewer ? (

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { useEffect, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { MemberPicker } from '@/components/members';
 import { memberEndpoints } from '@/contract/members';
 import { readRoomEvent } from '@/contract/messages';
@@ -68,7 +69,8 @@ describe('a room row', () => {
     const socket = await renderWithRooms(<ChatsScreen />, [{ messages: [buildMessage(1)] }]);
     // The list renders no rows until it has a size.
     const layout = { x: 0, y: 0, width: 360, height: 600 };
-    fireEvent(await screen.findByTestId('room-list'), 'layout', { nativeEvent: { layout } });
+    const list = await waitFor(() => screen.UNSAFE_getByType(ScrollView));
+    fireEvent(list, 'layout', { nativeEvent: { layout } });
     return socket;
   }
 
