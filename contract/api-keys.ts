@@ -12,7 +12,7 @@ export const apiKeySchema = z.object({
   workspaceId: idSchema,
   label: z.string(),
   scopes: scopesSchema,
-  /** The last characters of the secret, by which an admin can tell which system holds the key. */
+  /** The last characters of the secret, by which an admin identifies the system that uses the key. */
   secretSuffix: z.string(),
   createdBy: idSchema,
   createdAt: instantSchema,

@@ -19,7 +19,7 @@ export const signInCodeSchema = z
 
 const tokenSchema = z.string().min(1).max(2048);
 
-/** With `useCookie`, the refresh token travels in an HttpOnly cookie and never in a body. */
+/** With `useCookie`, the refresh token is sent in an HttpOnly cookie and never in a body. */
 const tokenTransportSchema = z.object({ useCookie: z.boolean().default(false) });
 const refreshRequestSchema = tokenTransportSchema.extend({ refreshToken: tokenSchema.optional() });
 const ticketRequestSchema = tokenTransportSchema.extend({

@@ -111,7 +111,7 @@ export const callEvents = {
 
 export const callStateEvent = defineServerEvent({ name: 'call:state', payload: callSchema });
 
-/** Requests a heartbeat. The server sets the pace because browsers throttle timers in hidden tabs. */
+/** Requests a heartbeat. The server runs the timer because browsers throttle timers in hidden tabs. */
 export const callPingEvent = defineServerEvent({ name: 'call:ping', payload: emptySchema });
 
 export function getMaxParticipantCount(call: Pick<Call, 'transport' | 'mode'>): number {

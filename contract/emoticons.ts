@@ -78,7 +78,7 @@ export const emoticonEndpoints = {
     body: newEmoticonLinkSchema,
     response: z.object({ link: emoticonLinkSchema }),
   }),
-  /** Only the app talks to the source, so only the app can report that linking it again failed. */
+  /** Only the app connects to the source, so only the app can report that linking it again failed. */
   markLinkFailed: defineEndpoint({
     method: 'post',
     path: '/emoticon-links/:id/failure',

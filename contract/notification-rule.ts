@@ -19,7 +19,7 @@ export type NotificationReason =
 /** A held notification is not delivered. It is counted in the summary that ends the off hours. */
 export type NotificationDecision = 'notify' | 'hold' | 'ignore';
 
-export type NotificationFacts = {
+export type NotificationInput = {
   /** `null` for an event that does not concern the member. */
   reason: NotificationReason | null;
   isOffHours: boolean;
@@ -30,19 +30,19 @@ export type NotificationFacts = {
   isUrgent?: boolean;
 };
 
-function isAllowedByLevel({ reason, level = 'all', isUrgent = false }: NotificationFacts): boolean {
+function isAllowedByLevel({ reason, level = 'all', isUrgent = false }: NotificationInput): boolean {
   if (level === 'all' || reason === 'directCall') return true;
   if (level === 'muted') return false;
   return isUrgent || (reason !== 'directMessage' && reason !== 'roomMessage');
 }
 
-export function decideNotification(facts: NotificationFacts): NotificationDecision {
-  if (facts.reason === null || facts.isViewingRoom || !isAllowedByLevel(facts)) return 'ignore';
-  return facts.isOffHours && !facts.isUrgent ? 'hold' : 'notify';
+export function decideNotification(input: NotificationInput): NotificationDecision {
+  if (input.reason === null || input.isViewingRoom || !isAllowedByLevel(input)) return 'ignore';
+  return input.isOffHours && !input.isUrgent ? 'hold' : 'notify';
 }
 
 /** How another sender's message relates to one member. */
-export type MessageFacts = {
+export type MessageAttributes = {
   roomType: Room['type'];
   isMissedCall: boolean;
   isMentioned: boolean;
@@ -50,24 +50,24 @@ export type MessageFacts = {
   isThreadFollower: boolean;
 };
 
-export function classifyMessage(facts: MessageFacts): NotificationReason | null {
-  if (facts.isMissedCall) return 'missedCall';
-  if (facts.isMentioned) return 'mention';
-  if (facts.roomType === 'direct') return 'directMessage';
-  if (facts.isReply) return facts.isThreadFollower ? 'threadReply' : null;
+export function classifyMessage(attributes: MessageAttributes): NotificationReason | null {
+  if (attributes.isMissedCall) return 'missedCall';
+  if (attributes.isMentioned) return 'mention';
+  if (attributes.roomType === 'direct') return 'directMessage';
+  if (attributes.isReply) return attributes.isThreadFollower ? 'threadReply' : null;
   return 'roomMessage';
 }
 
 export function getMessageReason(
   message: Message,
   memberId: string,
-  facts: Pick<MessageFacts, 'roomType' | 'isThreadFollower'>,
+  attributes: Pick<MessageAttributes, 'roomType' | 'isThreadFollower'>,
 ): NotificationReason | null {
   const isMissedCall = message.systemEvent?.type === 'call_missed';
   if (message.senderId === memberId || message.deletedAt) return null;
   if (message.kind === 'system' && !isMissedCall) return null;
   return classifyMessage({
-    ...facts,
+    ...attributes,
     isMissedCall,
     isMentioned: isMemberMentioned(message, memberId),
     isReply: message.parentId !== null,

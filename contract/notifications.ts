@@ -107,7 +107,7 @@ const notificationSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('summary'), counts: summaryCountsSchema }),
 ]);
-/** The facts of one notification. The device words them in its own language. */
+/** The data of one notification. The device formats it in its own language. */
 export type AppNotification = z.infer<typeof notificationSchema>;
 
 export function createMessageNotification(

@@ -4,7 +4,7 @@ import { messageSchema, threadReadSchema } from './messages';
 import { type Membership, membershipSchema, roomMemberSchema, roomSchema } from './rooms';
 import { defineClientEvent, defineServerEvent } from './socket-event';
 
-/** `changed {topic: SYNC_TOPIC}` tells a device to sync. It is all that a removed member receives. */
+/** `changed {topic: SYNC_TOPIC}` makes a device sync. It is all that a removed member receives. */
 export const SYNC_TOPIC = 'sync';
 
 /** The number of newest top-level messages in a reset. */

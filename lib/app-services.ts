@@ -3,7 +3,7 @@ import type { CallMedia } from '@/services/calls/call-media';
 import type { CreatePushGateway } from '@/services/push/push-gateway';
 import type { SocketClient, SocketSession } from '@/services/socket';
 
-/** What an entry point hands to `startApp`. */
+/** What an entry point passes to `startApp`. */
 export interface AppServices {
   createSocket: (session: SocketSession) => SocketClient;
   loadCallMedia: () => Promise<CallMedia>;

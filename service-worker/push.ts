@@ -24,7 +24,7 @@ async function showPush({ language, notification }: PushPayload): Promise<void> 
     interpolation: { escapeValue: false },
   });
   await showWebNotification(self.registration, formatNotification(notification, t));
-  // Only an open app knows the unread count, so this sets a badge without a number.
+  // Only an open app has the unread count, so this sets a badge without a number.
   if ('setAppBadge' in navigator) await navigator.setAppBadge().catch(noop);
 
   const tabs = await self.clients.matchAll({ type: 'window' });

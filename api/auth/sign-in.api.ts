@@ -3,7 +3,7 @@ import { session } from '@/api/session';
 import { authEndpoints, type NewWorkspace, type Verification } from '@/contract/auth';
 import type { Language } from '@/contract/languages';
 
-/** Who is signing in, and where. */
+/** The e-mail address and the server URL of a sign-in. */
 export type SignInAddress = { serverUrl: string; email: string };
 
 /** A verified e-mail address, ready to enter or create a workspace. */

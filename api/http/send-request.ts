@@ -20,7 +20,7 @@ function convertAxiosError({ code, message, response }: AxiosError): ApiError {
   if (code === AxiosError.ERR_CANCELED) return new ApiError('cancelled', { message });
   if (code === AxiosError.ETIMEDOUT) return new ApiError('timeout', { message });
   if (!response) return new ApiError('network_error', { message });
-  // A response without an error body comes from a proxy, so even its 401 says nothing about the session.
+  // A response without an error body comes from a proxy, so even its 401 does not end the session.
   const fallbackCode = response.status >= 500 ? 'unavailable' : 'unexpected_response';
   return parseErrorResponse(response.data) ?? new ApiError(fallbackCode, { message });
 }

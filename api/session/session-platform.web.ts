@@ -6,7 +6,7 @@ export const sessionPlatform: SessionPlatform = {
   usesCookie: true,
   defaultServerUrl: window.location.origin,
   deviceStorage: AsyncStorage,
-  // Scripts never see the refresh token, so this holds only the note that a sign-out is still to be sent.
+  // Scripts never see the refresh token, so this holds only the flag for a pending sign-out.
   credentialStorage: AsyncStorage,
   runExclusive,
   watchStorageKey(key, onChange) {

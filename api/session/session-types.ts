@@ -6,7 +6,7 @@ export type SessionEndReason = 'signedOut' | 'expired' | 'revoked' | 'deactivate
 
 /** What the device stores about the sign-in. It holds no token. */
 export type SessionIdentity = {
-  /** `null` on a phone that has not learned its server yet. */
+  /** `null` on a phone that has no server URL yet. */
   serverUrl: string | null;
   /** `null` while signed out. */
   member: Member | null;

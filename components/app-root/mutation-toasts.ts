@@ -5,7 +5,7 @@ import { queryClient } from '@/lib/query';
 
 const SLOW_MUTATION_THRESHOLD_MS = 8000;
 
-/** Shows a toast when a mutation is slow or fails, so that no save is lost in silence. */
+/** Shows a toast when a mutation is slow or fails, so that no save fails silently. */
 export function watchMutations(): void {
   const timersByMutationId = new Map<number, ReturnType<typeof setTimeout>>();
 

@@ -15,7 +15,7 @@ export function connectToApp({ socket, sync, resumeServices }: ChatServices): Un
 
   return combineSubscriptions(
     () => appStateSubscription.remove(),
-    // The old connection is dead after either change, and a server on this computer answers without a network.
+    // The old connection is broken after either change, and a server on this computer answers without a network.
     connectivityStore.subscribe((current, previous) => {
       if (current.isNetworkAvailable !== previous.isNetworkAvailable) socket.openConnection();
     }),

@@ -15,7 +15,7 @@ export function Backdrop({ onPress, isTransparent = false }: BackdropProps): Rea
       aria-hidden
       onStartShouldSetResponder={() => true}
       onResponderRelease={(event) => {
-        // A touch browser would otherwise click whatever the closed overlay uncovers.
+        // A touch browser would otherwise click the element below the closed overlay.
         event.preventDefault();
         onPress();
       }}

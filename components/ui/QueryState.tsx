@@ -15,7 +15,7 @@ function isEmptyArray(data: unknown): boolean {
   return Array.isArray(data) && data.length === 0;
 }
 
-/** Picks the loading, error, empty or loaded state of a query. Cached data outranks a failed refetch. */
+/** Picks the loading, error, empty or loaded state of a query. Cached data overrides a refetch error. */
 export function QueryState<Data>({
   query,
   empty,

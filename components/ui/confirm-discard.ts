@@ -1,7 +1,7 @@
 import { i18n } from '@/lib/i18n';
 import { confirmAction } from './confirm-action';
 
-/** Asks whether unsaved input may be thrown away. */
+/** Asks whether unsaved input may be discarded. */
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
     title: i18n.t('ui.discardTitle'),

@@ -26,5 +26,5 @@ export function useConversationActions(): ConversationActions {
   return actions;
 }
 
-/** Whether rows have room for shortcut buttons beside their bubbles. */
+/** Whether rows have space for shortcut buttons beside their bubbles. */
 export const IsWideTimelineContext = createContext(false);

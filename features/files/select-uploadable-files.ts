@@ -14,7 +14,7 @@ function getFreeBytes(): Promise<number> {
   );
 }
 
-/** Leaves out the files that the server would refuse, and says why, before any byte is sent. */
+/** Omits the files that the server would refuse, and shows the reason, before any byte is sent. */
 export async function selectUploadableFiles(files: LocalFile[]): Promise<LocalFile[]> {
   let freeBytes = await getFreeBytes();
   const uploadableFiles: LocalFile[] = [];

@@ -13,7 +13,7 @@ type NotificationData = Partial<
   Record<'path' | 'roomId' | 'messageId' | 'parentId' | 'seq' | 'callId', string>
 >;
 
-/** Asks the system what it shows, so this also covers what push showed while the app was closed. */
+/** Queries the displayed notifications, so this also covers those pushed while the app was closed. */
 function cancelMatching(isMatch: (data: NotificationData) => boolean): void {
   listNotifications()
     .then((shown) =>
@@ -22,7 +22,7 @@ function cancelMatching(isMatch: (data: NotificationData) => boolean): void {
     .catch(noop);
 }
 
-function isReadOrGone(
+function isReadOrRemoved(
   { rooms, status }: SyncState,
   { roomId, messageId, parentId, seq }: NotificationData,
 ): boolean {
@@ -47,7 +47,7 @@ export function cancelMemberNotifications(): void {
 /** Cancels a notification when its message is read on any device or deleted, or when its call stops ringing. */
 export function startNotificationCleanup({ socket, sync }: ChatServices, memberId: string): Unsubscribe {
   const scheduleCleanup = throttle(
-    () => cancelMatching((data) => isReadOrGone(sync.store.getState(), data)),
+    () => cancelMatching((data) => isReadOrRemoved(sync.store.getState(), data)),
     CLEANUP_INTERVAL_MS,
   );
   return combineSubscriptions(

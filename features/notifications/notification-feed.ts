@@ -40,7 +40,7 @@ function findNotification(
   const state = getNotificationState();
   if (!state) return undefined;
   const { room, membership, readSeqs } = roomState;
-  const facts = {
+  const ruleInput = {
     level: membership.notificationLevel,
     isOffHours: state.offHours !== null,
     isViewingRoom: isViewingPath(getRoomPath(room.id)),
@@ -49,12 +49,12 @@ function findNotification(
     .map((message) => findMessage(roomState, message.id) ?? message)
     .filter(({ seq, parentId }) => seq > (readSeqs[getTimelineId(parentId)] ?? 0))
     .findLast((message) => {
-      // Only the server knows a thread's followers. It sends them `notification` events.
+      // Only the server stores a thread's followers. It sends them `notification` events.
       const reason = getMessageReason(message, membership.memberId, {
         roomType: room.type,
         isThreadFollower: false,
       });
-      return decideNotification({ ...facts, reason }) === 'notify';
+      return decideNotification({ ...ruleInput, reason }) === 'notify';
     });
   return newestMessage && describeMessage(newestMessage, roomState, state.settings.showsPreviews);
 }

@@ -14,7 +14,7 @@ export function getSenderName(
   return senderLabel ?? getDisplayName(senderId ? membersById.get(senderId) : undefined);
 }
 
-/** Words a `system` message in the interface language. */
+/** Formats a `system` message in the interface language. */
 export function formatSystemMessage(message: Message, membersById: MembersById): string {
   const event = message.systemEvent;
   const actor = getSenderName(message, membersById);

@@ -19,7 +19,7 @@ export function listShortcutKeys(name: ShortcutName): string[] {
 }
 
 /** An input method and a dialog take every key. A field with text takes those without a modifier. */
-function isKeyTaken({ isComposing, target, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
+function isKeyConsumed({ isComposing, target, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
   if (isComposing || document.querySelector('[aria-modal]')) return true;
   const isTyping = target instanceof HTMLTextAreaElement && target.value !== '';
   return isTyping && !ctrlKey && !metaKey && !altKey;
@@ -28,7 +28,7 @@ function isKeyTaken({ isComposing, target, ctrlKey, metaKey, altKey }: KeyboardE
 /** Calls `onPress` for the shortcut `name` while `isEnabled` is true. */
 export function useShortcut(name: ShortcutName, onPress: () => void, isEnabled = true): void {
   const handleKeyDown = useLatestCallback((event: KeyboardEvent) => {
-    if (!isEnabled || !matchesShortcut(name, event) || isKeyTaken(event)) return;
+    if (!isEnabled || !matchesShortcut(name, event) || isKeyConsumed(event)) return;
     event.preventDefault();
     onPress();
   });

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { foldText } from '@/contract/text-folding';
 
-/** Hangul is decomposed, so that a half-typed syllable matches. */
+/** Hangul is decomposed, so that an incomplete syllable matches. */
 function decomposeText(text: string): string {
   return foldText(text).normalize('NFD');
 }

@@ -17,10 +17,10 @@ async function refreshCalls(socket: SocketClient, store: CallStore): Promise<voi
   const { calls } = await socket.emitEvent(callEvents.listCalls, {});
   const listedIds = calls.map(({ id }) => id);
   // A state that arrived during the request may be newer than the list, so it stays.
-  const keptCalls = Object.values(store.getState().callsByRoomId).filter(
+  const retainedCalls = Object.values(store.getState().callsByRoomId).filter(
     (call) => listedIds.includes(call.id) || !callsBeforeRequest.includes(call),
   );
-  store.setState({ callsByRoomId: keyBy(keptCalls, ({ roomId }) => roomId) });
+  store.setState({ callsByRoomId: keyBy(retainedCalls, ({ roomId }) => roomId) });
   calls.forEach((call) => mergeCall(store, call));
 }
 

@@ -20,7 +20,7 @@ export type JoinedCall = {
 };
 
 export type CallState = {
-  /** The latest call of each room. An ended call stays, so that a delayed state cannot revive it. */
+  /** The latest call of each room. An ended call stays, so that a delayed state cannot reactivate it. */
   callsByRoomId: Record<string, Call>;
   joinedCall: JoinedCall | null;
 };

@@ -10,7 +10,7 @@ const ROOM_PACK_TYPES = ['m.room.image_pack', 'im.ponies.room_emotes'];
 /** MSC2545 only: Matrix 1.19 has no personal pack. */
 const PERSONAL_PACK_TYPE = 'im.ponies.user_emotes';
 
-/** `mxc://<server name>/<media id>`. The strict form keeps a pack from steering the request to another path. */
+/** `mxc://<server name>/<media id>`. The strict form prevents path traversal in the media request. */
 const CONTENT_URI = /^mxc:\/\/([A-Za-z0-9[][\w.:\]-]*\/[\w-]+)$/;
 
 const enabledPacksSchema = z.object({ rooms: z.record(z.string(), z.record(z.string(), z.unknown())) });

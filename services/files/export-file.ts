@@ -68,7 +68,7 @@ export const downloadFile: ExportFile = async (file, options) => {
   });
   const localFile = await downloadTemporaryFile(file, options);
   try {
-    // iOS refuses to create a file whose name is taken, and lists names in NFD.
+    // iOS refuses to create a file whose name exists, and lists names in NFD.
     const existingNames = new Directory(directory.uri).list().map(({ name }) => name.normalize('NFC'));
     const target = directory.createFile(getDeviceFileName(file.name, existingNames), file.mime);
     copyInChunks(new File(localFile.uri), new File(target.uri));
@@ -82,7 +82,7 @@ export const shareFile: ExportFile | null = async (file, options) => {
   await openShareSheet(await downloadTemporaryFile(file, options));
 };
 
-/** Hands generated text, such as a CSV, to the share sheet, from which it can be saved or sent. */
+/** Passes generated text, such as a CSV, to the share sheet, from which it can be saved or sent. */
 export async function saveTextFile(name: string, mime: string, text: string): Promise<void> {
   await openShareSheet(createTemporaryFile(name, mime, text));
 }

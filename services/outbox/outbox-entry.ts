@@ -4,7 +4,7 @@ export const MAX_SEND_ATTEMPTS = 3;
 
 /** A file that is on the device and not yet on the server. It is stored with its entry as JSON. */
 export type PendingAttachment = {
-  /** Tells the `AttachmentUploader` where it keeps the bytes. */
+  /** The key under which the `AttachmentUploader` stores the bytes. */
   localKey: string;
   name: string;
   mime: string;
@@ -41,7 +41,7 @@ export type OutboxEntry = OutgoingMessage & {
   errorCode: ApiErrorCode | null;
 };
 
-/** A transient error uses up one attempt. Any other error is a refusal, which fails the entry at once. */
+/** A transient error consumes one attempt. Any other error is a refusal, which fails the entry at once. */
 export function recordFailedAttempt(entry: OutboxEntry, error: unknown): OutboxEntry {
   const attemptCount = entry.attemptCount + 1;
   const isRetryable = isTransientError(error) || hasErrorCode(error, 'rate_limited');

@@ -36,7 +36,7 @@ export function createOutboxUploads(
     },
     async releaseEntry({ clientId, attachment }) {
       controllerByClientId.get(clientId)?.abort();
-      // The entry is already gone, so a failure only leaves an unused local file.
+      // The entry is already deleted, so a failure only leaves an unused local file.
       if (attachment) await uploader?.releaseAttachment(attachment).catch(noop);
     },
   };

@@ -44,12 +44,12 @@ export function compactRoom(state: RoomState, maxCount: number): RoomState {
   const mainTail = getTimelineTail(state, MAIN_TIMELINE_ID, maxCount);
   if (!mainTail) return state;
   const tails = [mainTail, ...listThreadTails(state, mainTail.messages, maxCount)];
-  const keptMessages = new Set(tails.flatMap(({ messages }) => messages));
+  const retainedMessages = new Set(tails.flatMap(({ messages }) => messages));
   return {
     ...state,
     baseRev: state.rev,
     membership: countDroppedMessages(state, mainTail.range.fromSeq),
-    messages: state.messages.filter((message) => keptMessages.has(message)),
+    messages: state.messages.filter((message) => retainedMessages.has(message)),
     loadedRanges: Object.fromEntries(tails.map(({ timelineId, range }) => [timelineId, [range]])),
     readSeqs: pick(state.readSeqs, [MAIN_TIMELINE_ID, ...mainTail.messages.map(({ id }) => id)]),
   };

@@ -18,7 +18,7 @@ export function createReadMarkers(store: SyncStore, socket: SocketClient): ReadM
       if (timelineId === MAIN_TIMELINE_ID) await socket.emitEvent(readRoomEvent, { roomId, seq });
       else await socket.emitEvent(readThreadEvent, { parentId: timelineId, seq });
     } catch (error) {
-      // The marker stays queued unless its room or thread is gone.
+      // The marker stays queued unless its room or thread is not found.
       if (!hasErrorCode(error, 'not_found')) return;
     }
     updateRoomState(store, roomId, (state) => applySentRead(state, timelineId, seq));

@@ -69,18 +69,25 @@ function createRoomState(patch: RoomPatch, membership: Membership | undefined): 
 }
 
 /** A cursor ahead of the server means that the database was restored, which invalidates all local state. */
-function isCursorAhead({ rev, membershipRev = 0 }: RoomCursor, fresh: RoomState): boolean {
-  return rev > fresh.rev || membershipRev > fresh.membershipRev;
+function isCursorAhead({ rev, membershipRev = 0 }: RoomCursor, incoming: RoomState): boolean {
+  return rev > incoming.rev || membershipRev > incoming.membershipRev;
 }
 
-function applyReset(previous: RoomState | undefined, fresh: RoomState, sentCursor?: RoomCursor): RoomState {
-  if (!previous || !sentCursor || isCursorAhead(sentCursor, fresh)) return fresh;
+function applyReset(
+  previous: RoomState | undefined,
+  incoming: RoomState,
+  sentCursor?: RoomCursor,
+): RoomState {
+  if (!previous || !sentCursor || isCursorAhead(sentCursor, incoming)) return incoming;
   // Live patches passed the response's snapshot while it was in flight.
-  if (previous.rev > fresh.rev) return previous;
+  if (previous.rev > incoming.rev) return previous;
   const { membership, readSeqs, unsentReadSeqs } = previous;
-  const withMarkers = mergeMembership({ ...fresh, membership, readSeqs, unsentReadSeqs }, fresh.membership);
-  // A send's acknowledgement can overtake the response of a sync that read the database before that send.
-  const acknowledgedMessages = previous.messages.filter(({ rev }) => rev > fresh.rev);
+  const withMarkers = mergeMembership(
+    { ...incoming, membership, readSeqs, unsentReadSeqs },
+    incoming.membership,
+  );
+  // A send's acknowledgement can precede the response of a sync that read the database before that send.
+  const acknowledgedMessages = previous.messages.filter(({ rev }) => rev > incoming.rev);
   return mergeMessages(withMarkers, acknowledgedMessages);
 }
 

@@ -16,7 +16,7 @@ export function createSyncStore(): SyncStore {
   return createStore<SyncState>(() => ({ rooms: {}, status: 'restoring' }));
 }
 
-/** Does nothing, and notifies nobody, if the room is unknown or `reduceRoom` returns its argument. */
+/** Does nothing, and calls no subscriber, if the room is unknown or `reduceRoom` returns its argument. */
 export function updateRoomState(
   store: SyncStore,
   roomId: string,

@@ -15,7 +15,10 @@ test('acceptance check 12: the interface is still in Vietnamese after a restart'
   await expect(page.locator('html')).toHaveAttribute('lang', 'vi');
 });
 
-test("the browser's Back retraces the screens opened from the sidebar", async ({ admin, openPage }) => {
+test("the browser's Back returns through the screens opened from the sidebar", async ({
+  admin,
+  openPage,
+}) => {
   const titleByName = { chats: 'Chats', org: 'Org chart', systems: 'Internal systems', settings: 'Settings' };
   const names = ['chats', 'org', 'chats', 'settings', 'org', 'systems', 'settings'] as const;
   const page = await openPage(admin, '/chats');

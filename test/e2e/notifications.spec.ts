@@ -118,7 +118,7 @@ test('the service worker shows a push in the language of its payload', async ({ 
   await expect.poll(() => listDesktopNotifications(page)).toEqual(['Vence una tarea: Informe']);
 });
 
-test('Settings saves quiet hours and says that the server has no push', async ({ admin, openPage }) => {
+test('Settings saves quiet hours and shows that the server has no push', async ({ admin, openPage }) => {
   const page = await openPage(admin, '/settings/notifications');
   await expect(page.getByText('No push: it is not set up')).toBeVisible();
 

@@ -27,7 +27,7 @@ test('the link in an invitation fills in the e-mail address', async ({ server, a
   await expect(page.getByLabel('Work e-mail')).toHaveValue(email);
 });
 
-test('signing in returns to the address that was asked for', async ({ server, admin, openPage }) => {
+test('signing in returns to the requested address', async ({ server, admin, openPage }) => {
   const page = await openPage(null, '/settings?source=link');
 
   await submitEmailAndCode(page, server, admin.member.email);
@@ -36,9 +36,7 @@ test('signing in returns to the address that was asked for', async ({ server, ad
   await expect(page).toHaveURL('/app/settings?source=link');
 });
 
-test('the address that was asked for survives a slow download of the signed-in layout', async ({
-  openPage,
-}) => {
+test('the requested address survives a slow download of the signed-in layout', async ({ openPage }) => {
   const page = await openPage(null, '/manifest.webmanifest');
   await page.route('**/_layout-*.js', async (route) => {
     const response = await route.fetch();

@@ -10,7 +10,7 @@ export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox(port = 0) {
   const mailsByRecipient = new Map<string, ParsedMail[]>();
-  const arrivals = new EventEmitter().setMaxListeners(0);
+  const mailEvents = new EventEmitter().setMaxListeners(0);
   const listMails = (recipient: string) => mailsByRecipient.get(recipient) ?? [];
 
   const smtpServer = new SMTPServer({
@@ -21,7 +21,7 @@ export async function startMailbox(port = 0) {
       const mail = await simpleParser(stream);
       for (const { address } of session.envelope.rcptTo) {
         mailsByRecipient.set(address, [...listMails(address), mail]);
-        arrivals.emit(address);
+        mailEvents.emit(address);
       }
       callback();
     },
@@ -34,7 +34,7 @@ export async function startMailbox(port = 0) {
   async function waitForMail(recipient: string, pattern: RegExp): Promise<ParsedMail> {
     const mail = listMails(recipient).findLast(({ text = '' }) => pattern.test(text));
     if (mail) return mail;
-    await once(arrivals, recipient, { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) });
+    await once(mailEvents, recipient, { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) });
     return waitForMail(recipient, pattern);
   }
 

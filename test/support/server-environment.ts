@@ -5,7 +5,7 @@ import getPort from 'get-port';
 import { createTemporaryDatabase } from './database';
 import { type Mailbox, startMailbox } from './mailbox';
 
-/** What the account helpers need, whether the server runs in this process or in its own. */
+/** What the account functions need, whether the server runs in this process or in its own. */
 export type ServerAddress = { url: string; mailbox: Mailbox };
 
 export type ServerEnvironment = Awaited<ReturnType<typeof createServerEnvironment>>;

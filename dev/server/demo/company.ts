@@ -7,7 +7,7 @@ import { workspaces } from '@/server/src/modules/workspaces/workspaces.tables';
 
 type DemoMember = Pick<typeof members.$inferInsert, 'name' | 'title' | 'language' | 'timeZone' | 'phone'>;
 
-/** The invented staff of an invented tea company. */
+/** The members of a fictional tea company. */
 const DEMO_MEMBERS = {
   jiwon: { name: 'Jiwon Han', title: 'Chief Executive', language: 'en', phone: '+1 202 555 0101' },
   seoyeon: { name: '박서연', title: 'Head of Product', language: 'ko', phone: '+1 202 555 0102' },

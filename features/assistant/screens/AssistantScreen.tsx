@@ -34,12 +34,12 @@ export function AssistantScreen(): ReactNode {
   const [text, setText] = useState('');
   const listRef = useRef<LegendListRef>(null);
   const history = useAssistantTurns();
-  const asking = useAskQuestion();
-  const canAsk = useIsOnline() && !asking.isPending;
+  const askMutation = useAskQuestion();
+  const canAsk = useIsOnline() && !askMutation.isPending;
 
   function submitQuestion(question: string): void {
     setText('');
-    asking.mutate(question, { onError: () => setText((current) => current || question) });
+    askMutation.mutate(question, { onError: () => setText((current) => current || question) });
     void listRef.current?.scrollToEnd();
   }
 
@@ -49,7 +49,7 @@ export function AssistantScreen(): ReactNode {
       question: turn.question,
       answer: turn,
     }));
-    if (asking.isPending) rows.push({ id: 'pending', question: asking.variables });
+    if (askMutation.isPending) rows.push({ id: 'pending', question: askMutation.variables });
     if (rows.length === 0) return <Suggestions disabled={!canAsk} onSelect={submitQuestion} />;
     return (
       <LegendList

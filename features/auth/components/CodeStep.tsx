@@ -35,7 +35,7 @@ export function CodeStep({ address, onVerified, onRestart }: CodeStepProps): Rea
     const [workspace, ...otherWorkspaces] = verification.workspaces;
     if (!workspace || otherWorkspaces.length > 0 || verification.canCreate) return onVerified(verification);
     const ticket = { serverUrl: address.serverUrl, ticket: verification.ticket, language: getLanguage() };
-    // The code is used up by now, so a failure continues in the chooser, which can retry with the ticket.
+    // The code is already consumed, so a failure continues in the chooser, which can retry with the ticket.
     await enterWorkspace(ticket, workspace.id).catch(() => onVerified(verification));
   }
 

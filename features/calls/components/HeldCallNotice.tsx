@@ -4,7 +4,7 @@ import type { Call } from '@/contract/calls';
 import { useRoomState } from '@/lib/hooks/chat';
 import { useNotifyAnyway, usePeerOffHours } from '@/lib/hooks/query/notifications';
 
-/** Tells the caller why a direct call does not ring, and offers to ring anyway. */
+/** Shows the caller why a direct call does not ring, and offers to ring anyway. */
 export function HeldCallNotice({ call }: { call: Call }): ReactNode {
   const offHours = usePeerOffHours(call.roomId);
   const { mutate: notifyAnyway } = useNotifyAnyway();

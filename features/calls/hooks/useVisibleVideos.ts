@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { VisibleVideo } from '@/services/calls/call-transport';
 import { useCallController } from './useCallController';
 
-/** Tells the transport which remote videos are on screen. It ignores a list that has not changed. */
+/** Passes the visible remote videos to the transport, which ignores a list that has not changed. */
 export function useVisibleVideos(videos: VisibleVideo[]): void {
   const transport = useCallController().getSession()?.transport;
   useEffect(() => transport?.setVisibleVideos?.(videos), [transport, videos]);

@@ -6,7 +6,7 @@ import { chatKeys, createPagedList, type PagedList } from '@/lib/hooks/chat';
 export function useChannelSearch(searchText: string): PagedList<ChannelListing> {
   return createPagedList(
     useInfiniteQuery({
-      queryKey: chatKeys.channels(searchText),
+      queryKey: chatKeys.getChannels(searchText),
       queryFn: ({ pageParam }) => listChannels(searchText, pageParam),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: ({ nextCursor }) => nextCursor,

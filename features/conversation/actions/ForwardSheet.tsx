@@ -44,7 +44,7 @@ export function ForwardSheet({ messageId, onClose }: { messageId: string; onClos
   const [query, setQuery] = useState('');
   // One id per room, so a retry after a lost response forwards once.
   const [getClientId] = useState(() => memoize((_roomId: string) => generateId()));
-  // The order is fixed at opening, so an arriving message cannot move another room under the finger.
+  // The order is fixed at opening, so an arriving message cannot reorder the rooms during a press.
   const [orderedRoomIds] = useState(useRoomIds());
   const roomIds = useSyncState(({ rooms }) =>
     orderedRoomIds.filter((roomId) => {

@@ -50,7 +50,7 @@ function ActiveNotice({ roomId, offHours }: { roomId: string; offHours: OffHours
   );
 }
 
-/** In a direct chat, tells the sender that the other member's notifications are held. */
+/** In a direct chat, shows the sender that the other member's notifications are held. */
 export function OffHoursNotice({ roomId }: { roomId: string }): ReactNode {
   const offHours = usePeerOffHours(roomId);
   return offHours && <ActiveNotice key={roomId} roomId={roomId} offHours={offHours} />;

@@ -10,7 +10,7 @@ const MAX_SUGGESTION_COUNT = 20;
 export interface MentionSuggestion {
   target: string;
   name: string;
-  /** Tells namesakes apart. */
+  /** Distinguishes members with the same name. */
   description: string;
 }
 

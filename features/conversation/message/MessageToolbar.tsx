@@ -8,7 +8,7 @@ import { IsWideTimelineContext, useConversationActions } from '../conversation-c
 
 const BUTTON_SIZE = 30;
 
-/** A thread or a narrow pane has room only for the menu button. */
+/** A thread or a narrow pane has space only for the menu button. */
 function useHasShortcuts(): boolean {
   const { openThread } = useConversationActions();
   return use(IsWideTimelineContext) && openThread !== undefined;

@@ -30,7 +30,7 @@ export function SenderName({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   const sender = useMember(message.senderId);
   const department = useDepartmentTree().departmentsById.get(sender?.departmentId ?? '');
-  // An integration chooses its own label, so it is marked to keep it apart from a member of that name.
+  // An integration chooses its own label, so it is marked to distinguish it from a member of that name.
   const parts = message.senderLabel
     ? [message.senderLabel, t('conversation.integration')]
     : [getDisplayName(sender), department?.name];

@@ -63,7 +63,7 @@ function shiftRange(range: MentionRange, offset: number): MentionRange {
 
 /**
  * Applies the input's new `text`. A mention whose own characters changed becomes plain text.
- * `selectionStart` is where a replaced selection began, which tells adjacent namesakes apart.
+ * `selectionStart` is where a replaced selection began, which disambiguates adjacent identical names.
  */
 export function editDraft(draft: MentionDraft, text: string, selectionStart = Infinity): MentionDraft {
   const prefixLength = Math.min(getCommonPrefixLength(draft.text, text), selectionStart);

@@ -72,7 +72,7 @@ export function MessageList({
   const header = (
     <>
       {parent && <MessageRow message={parent} startsGroup />}
-      <PageEdge hasMore={timeline.hasOlder} hasFailed={timeline.error !== null} onRetry={timeline.retry}>
+      <PageEdge hasMore={timeline.hasOlder} hasFailed={timeline.error !== null} onRetry={timeline.retryLoad}>
         {parent && (
           <PillSeparator
             label={
@@ -113,7 +113,7 @@ export function MessageList({
         ListHeaderComponent={header}
         ListFooterComponent={
           timeline.hasNewer ? (
-            <PageEdge hasMore hasFailed={timeline.error !== null} onRetry={timeline.retry} />
+            <PageEdge hasMore hasFailed={timeline.error !== null} onRetry={timeline.retryLoad} />
           ) : null
         }
         style={styles.list}

@@ -7,7 +7,7 @@ import { JumpButton } from './JumpButton';
 
 interface TimelinePlaceholderProps {
   timeline: Timeline;
-  /** Offers a way out of a link whose message cannot be loaded. */
+  /** Offers a fallback for a link whose message cannot be loaded. */
   onJumpToLatest?: () => void;
 }
 
@@ -25,7 +25,7 @@ export function TimelinePlaceholder({ timeline, onJumpToLatest }: TimelinePlaceh
   }
   return (
     <View style={styles.error}>
-      <ErrorState error={timeline.error} onRetry={timeline.retry} />
+      <ErrorState error={timeline.error} onRetry={timeline.retryLoad} />
       {onJumpToLatest && (
         <JumpButton direction="down" label={t('conversation.jumpToLatest')} onPress={onJumpToLatest} />
       )}

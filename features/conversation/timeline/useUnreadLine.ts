@@ -22,7 +22,7 @@ function getUnreadRange(state: RoomState | undefined, parentId: TimelineRef['par
   return { fromSeq: readSeq + 1, toSeq: state.lastSeq };
 }
 
-/** Locates what arrived while the member was not looking. The line stays in place while they read. */
+/** Locates the messages that arrived while the room was not visible. The line stays fixed while it is. */
 export function useUnreadLine(
   { roomId, parentId }: TimelineRef,
   { messages, hasOlder }: Timeline,

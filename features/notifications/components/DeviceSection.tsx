@@ -22,7 +22,7 @@ function useClosedAppText(isPushConfigured: boolean): string {
   return t(pushStatus === 'failed' ? 'notifications.pushFailed' : 'notifications.pushConnecting');
 }
 
-/** Says what reaches this device while the app is open and while it is closed. */
+/** Shows which notifications reach this device while the app is open and while it is closed. */
 export function DeviceSection({ isPushConfigured }: { isPushConfigured: boolean }): ReactNode {
   const { t } = useTranslation();
   const needsPermission = useNeedsPermission();

@@ -30,7 +30,7 @@ export function NotificationsHost(): null {
   const isAppActive = useIsAppActive();
   const refusedPermissions = usePermissionStore(({ refusedNames }) => refusedNames);
   const unreadCount = useTotalUnreadCount();
-  // A count on the icon asks for attention just as a notification does.
+  // The icon's badge is a form of notification, so off hours suppress it.
   const badgeCount = state?.offHours ? 0 : unreadCount;
 
   const getNotificationState = useLatestCallback(() => state);

@@ -1,9 +1,9 @@
 import { CHANNELS_TOPIC } from '@/contract/rooms';
 
 export const chatKeys = {
-  channels: (searchText: string) => [CHANNELS_TOPIC, searchText] as const,
+  getChannels: (searchText: string) => [CHANNELS_TOPIC, searchText] as const,
   activity: ['activity'] as const,
   /** For a load that must run again whenever one of `inputs` changes. */
-  roomResource: (roomId: string, resource: string, inputs: object) =>
+  getRoomResource: (roomId: string, resource: string, inputs: object) =>
     ['rooms', roomId, resource, inputs] as const,
 };

@@ -76,7 +76,7 @@ export function usePinnedMessages(roomId: string): PinnedMessages {
     ),
   );
   const { isSuccess, error, refetch } = useQuery({
-    queryKey: chatKeys.roomResource(roomId, 'pins', { baseRev }),
+    queryKey: chatKeys.getRoomResource(roomId, 'pins', { baseRev }),
     queryFn: () => history.loadPinnedMessages(roomId).then(() => null),
     enabled: baseRev !== undefined,
   });

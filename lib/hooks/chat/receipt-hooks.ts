@@ -24,7 +24,7 @@ function useLargeRoomUnreadCount({ roomId, seq }: Message): number | undefined {
     state.room.isLarge ? Math.min(state.lastSeq, firstSeq + SEQS_PER_REQUEST - 1) : undefined,
   );
   return useQuery({
-    queryKey: chatKeys.roomResource(roomId, 'unread-counts', { firstSeq, lastSeq }),
+    queryKey: chatKeys.getRoomResource(roomId, 'unread-counts', { firstSeq, lastSeq }),
     queryFn: () => listUnreadCounts(roomId, range(firstSeq, Math.max(lastSeq ?? seq, seq) + 1)),
     select: (counts) => counts.find((count) => count.seq === seq)?.unreadCount,
     enabled: lastSeq !== undefined,
@@ -51,7 +51,7 @@ function useMemberIdList(
 ): PagedList<string> {
   const room = useRoom(roomId);
   const query = useInfiniteQuery({
-    queryKey: chatKeys.roomResource(roomId, 'members', { unreadSeq, roomRev: room?.rev }),
+    queryKey: chatKeys.getRoomResource(roomId, 'members', { unreadSeq, roomRev: room?.rev }),
     queryFn: ({ pageParam }) => listRoomMembers(roomId, { after: pageParam, unreadSeq }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,

@@ -29,7 +29,7 @@ export type Timeline = {
   /** Leaves the anchor and shows the newest messages. */
   jumpToLatest: () => void;
   /** Repeats whatever set `error`. */
-  retry: () => void;
+  retryLoad: () => void;
 };
 
 type PageLoader = { isLoading: boolean; error: Error | null; loadPage: () => void };
@@ -82,7 +82,7 @@ export function useTimeline({
 
   // The rows go to the sync store. The query contributes only retries and the error.
   const windowQuery = useQuery({
-    queryKey: chatKeys.roomResource(roomId, 'window', { timelineId, anchor, baseRev }),
+    queryKey: chatKeys.getRoomResource(roomId, 'window', { timelineId, anchor, baseRev }),
     queryFn: () => history.loadWindow(timeline, anchor).then(() => null),
     enabled: baseRev !== undefined && !range,
     staleTime: 0,
@@ -105,7 +105,7 @@ export function useTimeline({
     loadOlder: older.loadPage,
     loadNewer: newer.loadPage,
     jumpToLatest,
-    retry() {
+    retryLoad() {
       if (!range) void windowQuery.refetch();
       if (older.error) older.loadPage();
       if (newer.error) newer.loadPage();

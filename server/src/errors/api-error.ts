@@ -3,7 +3,7 @@ import type { ErrorCode, ErrorResponse } from '@/contract/errors';
 import type { FieldErrors } from '@/contract/field-errors';
 import { isConnectionError } from '../db/connection-errors';
 
-/** Spaces a device's three attempts at a send, so that they outlast a database restart. */
+/** The delay between a device's three send attempts, so that they span a database restart. */
 const OUTAGE_RETRY_AFTER_SECONDS = 10;
 
 type ErrorDetails = { fields?: FieldErrors; retryAfterSeconds?: number };

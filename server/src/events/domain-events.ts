@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 
-/** Tells other modules of the same node about a committed change. `payloadType` exists only for inference. */
+/** Notifies other modules on the same node of a committed change. `payloadType` exists only for inference. */
 export type DomainEvent<Payload> = { name: string; payloadType?: Payload };
 
 type EventHandler<Payload> = (context: ServerContext, payload: Payload) => Promise<void> | void;

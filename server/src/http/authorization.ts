@@ -24,7 +24,7 @@ const memberRequestLimit = defineRateLimit({
   isScaled: true,
 });
 
-/** Counted apart, so that a screen full of images cannot use up the member's other requests. */
+/** Counted separately, so that a screen full of images cannot exhaust the member's general rate limit. */
 const memberFileReadLimit = defineRateLimit({
   name: 'file-reads-per-member',
   maxCount: 3000,

@@ -4,7 +4,7 @@ import { ERROR_STATUS } from '@/contract/errors';
 import { ApiError, serializeError } from '../errors/api-error';
 import { REQUEST_ID_HEADER } from '../monitoring/request-recorder';
 
-/** Express and its static file server mark the caller's mistakes, such as a malformed URL, with a 4xx status. */
+/** Express and its static file server mark client errors, such as a malformed URL, with a 4xx status. */
 function convertExpressError(error: unknown): unknown {
   const { statusCode } = Object(error) as { statusCode?: number };
   if (statusCode === 404) return new ApiError('not_found', 'Path not found.');

@@ -4,10 +4,10 @@ import { emitEvent, type SocketScope } from './broadcast';
 
 const THROTTLE_INTERVAL_MS = 500;
 
-/** A key is present during its throttle interval. Its value says whether another change arrived in it. */
+/** A key is present during its throttle interval. Its value is whether another change arrived in it. */
 const getThrottleState = definePerServer(() => new Map<string, boolean>());
 
-/** Tells devices to refetch `topic`, at most once per interval however many rows change. Call after commit. */
+/** Makes devices refetch `topic`, at most once per interval however many rows change. Call after commit. */
 export function publishChange(context: ServerContext, scope: SocketScope, id: string, topic: string): void {
   const hasPendingChangeByKey = getThrottleState(context);
   const key = `${id}:${topic}`;

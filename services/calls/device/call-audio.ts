@@ -33,7 +33,7 @@ function followJoinedCall({ store, leaveCall }: CallController): Unsubscribe {
   return combineSubscriptions(unsubscribe, deviceCall.stopCall);
 }
 
-/** Drives the device's audio from the call state. A second incoming call does not ring into the first. */
+/** Drives the device's audio from the call state. A second incoming call plays no ringtone during the first. */
 export function followCallAudio(controller: CallController): Unsubscribe {
   const isRinging = (state: CallState): boolean =>
     !state.joinedCall && Boolean(selectIncomingCall(state, controller.memberId));

@@ -11,7 +11,7 @@ export function startRingtone(): () => void {
   return () => InCallManager.stopRingtone();
 }
 
-/** Plays the tone that a caller hears until someone answers. Returns the function that stops it. */
+/** Plays the ringback tone until the call is answered. Returns the function that stops it. */
 export function startRingback(): () => void {
   InCallManager.startRingback('_DTMF_');
   return () => InCallManager.stopRingback();

@@ -59,7 +59,7 @@ export class JanusSession {
     void this.trackQueue.addTask(() => replaceSentTracks(this.publisher, tracks));
   }
 
-  /** `listStreams` is called when the request's turn comes, so a burst of changes costs one negotiation. */
+  /** `listStreams` is called when the request is dequeued, so a burst of changes costs one negotiation. */
   updateSubscription(listStreams: () => StreamRequest[]): void {
     void this.signallingQueue.addTask(async () => {
       const streams = listStreams();

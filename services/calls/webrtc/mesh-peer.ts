@@ -7,7 +7,7 @@ type MeshPeerOptions = MeshSignalling & { isOfferer: boolean; onChange: () => vo
 
 /**
  * Keeps this device connected to one other participant. Only one of the two sends offers, so offers
- * never collide. It replaces a broken connection with a new one, which also picks up a new network.
+ * never collide. It replaces a broken connection with a new one, which also handles a network change.
  */
 export class MeshPeer {
   connection: MeshConnection | undefined;
@@ -28,7 +28,7 @@ export class MeshPeer {
 
   handleSignal(signal: PeerSignal): void {
     if (signal.type === 'offer' && !this.options.isOfferer && signal.attempt > this.getAttempt()) {
-      // A running timeout is not restarted, or the peer's retries would postpone it forever.
+      // A running timeout is not restarted, or the peer's retries would postpone it indefinitely.
       if (this.monitor.status === 'connected') this.monitor.startAttempt();
       this.replaceConnection(signal.attempt);
     }
@@ -52,7 +52,7 @@ export class MeshPeer {
   private startAttempt(): void {
     this.monitor.startAttempt();
     if (this.options.isOfferer) this.replaceConnection(this.getAttempt() + 1).sendOffer();
-    // The peer's offer may have arrived before this device knew of the peer.
+    // The peer's offer may have arrived before the call state that lists the peer.
     else this.options.sendSignal({ type: 'ready' });
   }
 

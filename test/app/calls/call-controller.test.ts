@@ -69,7 +69,7 @@ test('a device that connects during the ringing also rings', async () => {
   await expect.poll(lateDevice.getIncomingCall).toMatchObject({ roomId: target.roomId });
 });
 
-test('muting stops sending the microphone and tells the others', async () => {
+test('muting stops sending the microphone and notifies the others', async () => {
   const { caller, callee } = await createActiveCall();
 
   await callee.setMuted(true);

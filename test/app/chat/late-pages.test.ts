@@ -24,7 +24,7 @@ async function requestPage() {
   return { ...chat, deliverPage };
 }
 
-test('a slow page does not bring deleted text back', async () => {
+test('a delayed page does not restore deleted text', async () => {
   const { socket, deliverPage, getRoomState } = await requestPage();
   socket.deliverEvent(patchEvents.roomChanged, buildPatch([buildMessage(1, { rev: 5, body: '' })]));
   await deliverPage();

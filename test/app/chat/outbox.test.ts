@@ -44,14 +44,14 @@ test('an acknowledged entry becomes a message without moving the cursor', async 
   expect(getRoomState()).toMatchObject({ rev: 0, messages: [{ body: 'hello' }] });
 });
 
-test('time offline uses up no attempts', async () => {
+test('time offline consumes no attempts', async () => {
   const { enqueueBodies, listEntries } = await startOutbox({ isReachable: false });
   await enqueueBodies('hello');
   await advanceTime(600_000);
   expect(listEntries()).toMatchObject([{ status: 'pending', attemptCount: 0 }]);
 });
 
-test('a disconnect during a send uses up no attempt', async () => {
+test('a disconnect during a send consumes no attempt', async () => {
   const { socket, handleSend, enqueueBodies, listEntries } = await startOutbox();
   handleSend.mockImplementationOnce(async () => {
     socket.setReachable(false);
@@ -93,7 +93,7 @@ test('a refusal fails the entry at once with its reason', async () => {
   expect(listEntries()).toMatchObject([{ status: 'failed', attemptCount: 1, errorCode: 'forbidden' }]);
 });
 
-test('a room that waits for an acknowledgement does not hold up another room', async () => {
+test('a room that waits for an acknowledgement does not block another room', async () => {
   const { outbox, handleSend, enqueueBodies, storedBodies } = await startOutbox();
   handleSend.mockReturnValueOnce(new Promise(() => {}));
   await enqueueBodies('slow');
@@ -154,7 +154,7 @@ describe('after three failed attempts', () => {
     expect([...deviceStorage.items.keys()].join()).not.toContain(clientId);
   });
 
-  test('the entry is dropped when its message turns out to be stored', async () => {
+  test('the entry is dropped when its message is already stored', async () => {
     const { socket, outbox, listEntries, clientId } = await createFailedEntry();
     socket.deliverEvent(patchEvents.messageNew, buildPatch([buildMessage(1, { clientId })]));
     await outbox.flushEntries();
@@ -163,7 +163,7 @@ describe('after three failed attempts', () => {
 });
 
 describe('with storage full', () => {
-  test('the cache is evicted to make room for an entry', async () => {
+  test('the cache is evicted to free space for an entry', async () => {
     const deviceStorage = createMemoryDeviceStorage(12_000);
     const { sync, socket, enqueueBodies } = await startOutbox({
       deviceStorage,

@@ -18,7 +18,7 @@ async function saveRooms(...fixtures: RoomFixture[]) {
   return { cache, rooms, deviceStorage, characterCount };
 }
 
-test('a long room keeps its cursor and its newest messages, and knows that older ones exist', async () => {
+test('a long room keeps its cursor and its newest messages, and records that older ones exist', async () => {
   const { cache } = await saveRooms({ messages: buildMessages(1, 80) });
   expect((await cache.loadRooms())[ROOM_ID]).toMatchObject({
     rev: 80,

@@ -13,6 +13,6 @@ test('a long name fits in 255 bytes', () => {
   expect(Buffer.byteLength(getDeviceFileName(`${'🙂'.repeat(200)}.xlsx`))).toBeLessThanOrEqual(255);
 });
 
-test('a name that is taken gets the first free number', () => {
+test('a duplicate name gets the first unused number', () => {
   expect(getDeviceFileName('plan.pdf', ['plan.pdf', 'plan (1).pdf'])).toBe('plan (2).pdf');
 });

@@ -15,6 +15,6 @@ test.each<[string, ShortcutName, Partial<typeof NO_MODIFIERS>, boolean]>([
   ],
   ['zoom out under a Spanish layout', 'showShortcuts', { key: '-', code: 'Slash', ctrlKey: true }, false],
   ['Shift+Up', 'editLastMessage', { key: 'ArrowUp', code: 'ArrowUp', shiftKey: true }, false],
-])('matchesShortcut judges %s against %s', (_title, name, press, expected) => {
+])('matchesShortcut compares %s with %s', (_title, name, press, expected) => {
   expect(matchesShortcut(name, { ...NO_MODIFIERS, ...press })).toBe(expected);
 });

@@ -61,7 +61,7 @@ test.each(DECISIONS_BY_LEVEL)('%s at the levels all, mentions and muted gives %j
   ).toEqual(expected);
 });
 
-const factsArbitrary = fc.record({
+const inputArbitrary = fc.record({
   reason: fc.constantFrom<NotificationReason>(
     ...DECISIONS_BY_LEVEL.map(([reason]) => reason),
     'dueTodo',
@@ -72,23 +72,23 @@ const factsArbitrary = fc.record({
 });
 
 test('off hours hold exactly what would otherwise notify', () => {
-  const property = fc.property(factsArbitrary, (facts) => {
-    const expected = decideNotification({ ...facts, isOffHours: false }) === 'notify' ? 'hold' : 'ignore';
-    expect(decideNotification({ ...facts, isOffHours: true })).toBe(expected);
+  const property = fc.property(inputArbitrary, (input) => {
+    const expected = decideNotification({ ...input, isOffHours: false }) === 'notify' ? 'hold' : 'ignore';
+    expect(decideNotification({ ...input, isOffHours: true })).toBe(expected);
   });
   fc.assert(property, { seed: 1 });
 });
 
 test('nothing notifies for the room on screen', () => {
-  const property = fc.property(factsArbitrary, fc.boolean(), fc.boolean(), (facts, isOffHours, isUrgent) => {
-    expect(decideNotification({ ...facts, isOffHours, isUrgent, isViewingRoom: true })).toBe('ignore');
+  const property = fc.property(inputArbitrary, fc.boolean(), fc.boolean(), (input, isOffHours, isUrgent) => {
+    expect(decideNotification({ ...input, isOffHours, isUrgent, isViewingRoom: true })).toBe('ignore');
   });
   fc.assert(property, { seed: 1 });
 });
 
 test('an urgent message passes off hours, except in a muted chat', () => {
-  const facts = { reason: 'directMessage', isOffHours: true, isUrgent: true } as const;
-  expect(NOTIFICATION_LEVELS.map((level) => decideNotification({ ...facts, level }))).toEqual([
+  const input = { reason: 'directMessage', isOffHours: true, isUrgent: true } as const;
+  expect(NOTIFICATION_LEVELS.map((level) => decideNotification({ ...input, level }))).toEqual([
     'notify',
     'notify',
     'ignore',

@@ -89,14 +89,14 @@ test('cached messages are readable after a restart with the server unreachable',
 test('a hidden tab reads nothing until it is shown', async ({ server, openPage }) => {
   const { alice, bob, room } = await createChatGroup(server);
   const getReadSeq = async () => (await bob.syncRooms()).memberships[0]!.lastReadSeq;
-  const seen = await alice.sendMessage(room.id, 'Seen');
+  const readMessage = await alice.sendMessage(room.id, 'Seen');
   const page = await openPage(bob, `/chats/${room.id}`);
-  await expect.poll(getReadSeq).toBe(seen.seq);
+  await expect.poll(getReadSeq).toBe(readMessage.seq);
 
   await setVisibility(page, 'hidden');
   const missed = await alice.sendMessage(room.id, 'Missed');
   await getMessageRow(page, 'Missed').hover();
-  expect(await getReadSeq()).toBe(seen.seq);
+  expect(await getReadSeq()).toBe(readMessage.seq);
 
   await setVisibility(page, 'visible');
   await expect.poll(getReadSeq).toBe(missed.seq);

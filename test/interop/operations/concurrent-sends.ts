@@ -17,7 +17,7 @@ function listEntries({ outbox }: ChatDevice) {
   return outbox.store.getState().entries;
 }
 
-/** As a member does with the Retry button, after an outage that outlasted three attempts. */
+/** As a member does with the Retry button, after an outage that failed all three attempts. */
 async function retryFailedEntries(device: ChatDevice) {
   for (const { clientId, status } of listEntries(device)) {
     if (status === 'failed') await device.outbox.retryEntry(clientId);

@@ -19,7 +19,7 @@ test('sign-in reports an SMTP outage', async () => {
   });
 });
 
-test('an invitation goes out after an SMTP outage', async () => {
+test('an invitation is sent after an SMTP outage', async () => {
   const { server, admin } = await startServerWithMailOutage();
   const { email } = await inviteMember(admin);
   const retryQuery = `select from pgboss.job where name = 'invite-mail' and state = 'retry'`;

@@ -21,7 +21,7 @@ function createSetupScript(ip: string) {
     exec cat`;
 }
 
-/** Creates a network with no route to this machine or beyond. Single TCP ports cross over Unix sockets. */
+/** Creates a network with no route to any other host. Single TCP ports cross over Unix sockets. */
 export async function createNetworkNamespace() {
   const ip = findProgram('ip');
   const holder = await startProgram({
@@ -77,9 +77,9 @@ export async function createNetworkNamespace() {
     commandPrefix,
     assignAddress,
     removeAddress: () => runIpCommand('-4 address flush dev veth0'),
-    /** Makes a loopback port of this machine reachable from inside the namespace. */
+    /** Makes a loopback port of the host reachable from inside the namespace. */
     importPort: (port: number) => forwardPort(port, commandPrefix, []),
-    /** Makes a loopback port of the namespace reachable from this machine. */
+    /** Makes a loopback port of the namespace reachable from the host. */
     exportPort: (port: number) => forwardPort(port, [], commandPrefix),
     /** Returns the path of a script that runs `programPath` inside the namespace. */
     async createLauncher(programPath: string) {

@@ -44,13 +44,13 @@ test('a wrong code shows its error', async () => {
   expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
 });
 
-test('an address without an invitation is told to ask for one', async () => {
+test('an address without an invitation is prompted to request one', async () => {
   await submitCode({ ticket: 'ticket', workspaces: [], canCreate: false });
 
   expect(await screen.findByText('You need an invitation')).toBeOnTheScreen();
 });
 
-test('a deactivated member is told why sign-in is refused', async () => {
+test('a deactivated member sees why sign-in is refused', async () => {
   await submitCode({ error: { code: 'member_deactivated' } });
 
   expect(await screen.findByText('This account has been deactivated. Ask your admin.')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ test('a thumbnail is requested with the token in a header', async () => {
   });
 });
 
-test('Share hands the downloaded file to the share sheet', async () => {
+test('Share passes the downloaded file to the share sheet', async () => {
   await shareWithDownloadStatus(200);
 
   expect(createDownloadResumable).toHaveBeenCalledWith(

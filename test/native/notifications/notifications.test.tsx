@@ -97,7 +97,7 @@ test('a banner omits a hidden preview', async () => {
   expect(screen.getByText('New message')).toBeTruthy();
 });
 
-test('Settings says that a phone without a gateway has no push', async () => {
+test('Settings shows that a phone without a gateway has no push', async () => {
   await renderPhone('/settings/notifications');
   expect(screen.getByText(/This app has no push/)).toBeTruthy();
 });

@@ -4,12 +4,12 @@ import { ERROR_STATUS, type ErrorCode } from '@/contract/errors';
 
 type FakeRequest = { serverUrl?: string; url: string; query: object; body: any };
 
-let stubs: { endpoint: Endpoint; respond: (request: FakeRequest) => any }[] = [];
+let stubs: { endpoint: Endpoint; createResponse: (request: FakeRequest) => any }[] = [];
 
-/** Answers `endpoint` with what `respond` returns: a response, or `{error: {code}}`. Returns a spy. */
-export function stubEndpoint(endpoint: Endpoint, respond: (request: FakeRequest) => unknown) {
-  const spy = jest.fn(respond);
-  stubs.unshift({ endpoint, respond: spy });
+/** Answers `endpoint` with what `createResponse` returns: a response, or `{error: {code}}`. Returns a spy. */
+export function stubEndpoint(endpoint: Endpoint, createResponse: (request: FakeRequest) => unknown) {
+  const spy = jest.fn(createResponse);
+  stubs.unshift({ endpoint, createResponse: spy });
   return spy;
 }
 
@@ -22,7 +22,7 @@ axios.defaults.adapter = async (config) => {
   const stub = stubs.find(({ endpoint }) => matchesEndpoint(endpoint, config));
   if (!stub) throw new AxiosError(`No stub for ${config.url}`, AxiosError.ERR_NETWORK, config);
   const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-  const data = await stub.respond({
+  const data = await stub.createResponse({
     serverUrl: config.baseURL,
     url: config.url!,
     query: config.params,

@@ -93,18 +93,18 @@ test('a member removed with an open socket gets one notice and nothing about the
   expect(bob.listPayloads(changedEvent).filter(({ topic }) => topic === SYNC_TOPIC)).toHaveLength(1);
 });
 
-test('a public channel is closed to another workspace', async () => {
-  const [{ alice }, outsider] = await Promise.all([createChatGroup(server), createAdmin(server)]);
+test('a public channel is inaccessible to another workspace', async () => {
+  const [{ alice }, nonMember] = await Promise.all([createChatGroup(server), createAdmin(server)]);
   const { id } = await alice.createRoom('channel', [], { name: 'General', isPublic: true });
-  expect((await outsider.callEndpoint(roomEndpoints.listChannels)).channels).toEqual([]);
-  await expect(outsider.callEndpoint(roomEndpoints.joinChannel, { params: { id } })).rejects.toMatchObject({
+  expect((await nonMember.callEndpoint(roomEndpoints.listChannels)).channels).toEqual([]);
+  await expect(nonMember.callEndpoint(roomEndpoints.joinChannel, { params: { id } })).rejects.toMatchObject({
     code: 'not_found',
   });
 });
 
 test.each(['direct', 'group'])('a %s room cannot hold a member of another workspace', async (type) => {
-  const [{ alice }, outsider] = await Promise.all([createChatGroup(server), createAdmin(server)]);
-  await expect(alice.createRoom(type, [outsider])).rejects.toMatchObject({
+  const [{ alice }, nonMember] = await Promise.all([createChatGroup(server), createAdmin(server)]);
+  await expect(alice.createRoom(type, [nonMember])).rejects.toMatchObject({
     fields: { memberIds: 'invalid' },
   });
 });

@@ -25,7 +25,7 @@ async function listAllMessages(member, roomId, after = 0) {
   return page.length === 0 ? [] : [...page, ...(await listAllMessages(member, roomId, page.at(-1).seq))];
 }
 
-test('SIGKILL amid concurrent sends loses and doubles no message', async () => {
+test('SIGKILL during concurrent sends loses and duplicates no message', async () => {
   const environment = await createServerEnvironment({ RATE_LIMIT_SCALE: '1000' });
   let serverProcess = await startServerProcess(environment.settings, 'source');
   onTestFinished(async () => {

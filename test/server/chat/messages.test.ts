@@ -122,7 +122,7 @@ test('toggles sent without waiting apply in the order sent', async () => {
   expect((await getMessage(bob, message.id)).reactions).toEqual([]);
 });
 
-test('a message takes a limited number of distinct emojis', async () => {
+test('a message accepts a limited number of distinct emojis', async () => {
   const { bob, message } = await createGroupWithMessage();
   await Promise.all(
     range(MAX_EMOJIS_PER_MESSAGE).map((index) =>
@@ -142,7 +142,7 @@ test('any member pins and unpins', async () => {
   expect(await listPins(alice, room.id)).toEqual([]);
 });
 
-test('a room takes a limited number of pins', async () => {
+test('a room accepts a limited number of pins', async () => {
   const { bob, room, message } = await createGroupWithMessage();
   const others = await Promise.all(range(MAX_PINS_PER_ROOM).map(() => bob.sendMessage(room.id, 'note')));
   await Promise.all(others.map(({ id }) => pinMessage(bob, id)));

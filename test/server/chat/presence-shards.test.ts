@@ -18,12 +18,12 @@ async function countAwayUpdates(device) {
 
 test('a sharded broadcast reaches each device of the workspace once, and no other', async () => {
   const admin = await createAdmin(server);
-  const outsider = await connectChatMember(await createAdmin(server));
+  const nonMember = await connectChatMember(await createAdmin(server));
   const devices = await Promise.all(range(DEVICE_COUNT).map(() => connectChatMember(admin)));
   await broadcastPresence(server.getContext(), admin.member.workspaceId, {
     updates: [{ memberId: admin.id, attendanceStatus: 'away' }],
   });
-  expect(await Promise.all([outsider, ...devices].map(countAwayUpdates))).toEqual([
+  expect(await Promise.all([nonMember, ...devices].map(countAwayUpdates))).toEqual([
     0,
     ...devices.map(() => 1),
   ]);

@@ -38,9 +38,9 @@ test('a member is online until their last device disconnects', async () => {
 });
 
 test('presence does not cross workspaces', async () => {
-  const [{ alice }, { bob: outsider }] = await Promise.all([createOnlineGroup(), createOnlineGroup()]);
-  expect(await listOnlineIds(alice, [outsider.id])).toEqual([]);
-  expect(getReportedState(alice, outsider)).toBeUndefined();
+  const [{ alice }, { bob: nonMember }] = await Promise.all([createOnlineGroup(), createOnlineGroup()]);
+  expect(await listOnlineIds(alice, [nonMember.id])).toEqual([]);
+  expect(getReportedState(alice, nonMember)).toBeUndefined();
 });
 
 test('a crashed node takes offline only the members with no socket on another node', async () => {

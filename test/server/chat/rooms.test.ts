@@ -57,8 +57,8 @@ test('an invited member finds the room at their first sign-in', async () => {
   const { alice, room } = await createChatGroup(server);
   const invited = await inviteMember(alice);
   await addMembers(alice, room.id, [invited.id]);
-  const newcomer = await connectChatMember(await signInMember(server, invited));
-  expect((await newcomer.syncRooms()).roomIds).toEqual([room.id]);
+  const newMember = await connectChatMember(await signInMember(server, invited));
+  expect((await newMember.syncRooms()).roomIds).toEqual([room.id]);
 });
 
 test('a deactivated member cannot be added', async () => {
@@ -110,7 +110,7 @@ test('a room gets a new manager when its manager is deactivated', async () => {
   expect(await getOnlyRoom(carol)).toMatchObject({ managerId: carol.id });
 });
 
-test('the manager hands over only to a member of the room', async () => {
+test('the manager role transfers only to a member of the room', async () => {
   const { alice, bob, carol, room } = await createChatGroup(server);
   await expect(updateRoom(alice, room.id, { managerId: carol.id })).rejects.toMatchObject({
     fields: { managerId: 'invalid' },

@@ -15,7 +15,7 @@ async function syncAllPages(member, cursors = {}) {
   return [response, ...(await syncAllPages(member, { ...cursors, ...getCursors(response) }))];
 }
 
-test('a sync with no news lists the rooms and nothing else', async () => {
+test('a sync with no changes lists the rooms and nothing else', async () => {
   const { alice, bob, room } = await createChatGroup(server);
   const { seq, rev } = await alice.sendMessage(room.id, 'hello');
   expect(await bob.syncRooms({ [room.id]: { seq, rev } })).toEqual({

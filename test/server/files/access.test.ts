@@ -23,8 +23,8 @@ async function shareFileInGroup() {
 describe('reading', () => {
   test('only the members of the room can read its file', async () => {
     const { bob, carol, getReadStatus } = await shareFileInGroup();
-    const outsider = await createAdmin(server);
-    expect(await Promise.all([bob, carol, outsider].map(getReadStatus))).toEqual([200, 404, 404]);
+    const nonMember = await createAdmin(server);
+    expect(await Promise.all([bob, carol, nonMember].map(getReadStatus))).toEqual([200, 404, 404]);
   });
 
   test('a removed member loses access', async () => {

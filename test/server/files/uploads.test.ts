@@ -36,7 +36,7 @@ describe('limits', () => {
     });
   });
 
-  test('parallel uploads do not overshoot the workspace limit', async () => {
+  test('parallel uploads do not exceed the workspace limit', async () => {
     const admin = await createAdminWithLimit(3500);
     const results = await Promise.allSettled(
       range(12).map(() => uploadFile(admin, { content: Buffer.alloc(1000) })),

@@ -165,7 +165,7 @@ test('a new address does not inherit the stored credentials', async () => {
   expect(drive.state.lastAuthorization).toBeUndefined();
 });
 
-test('the job queue clears an error once the service is back', async () => {
+test('the job queue clears an error once the service recovers', async () => {
   // The servers of the earlier tests are closed.
   await server.getContext().db.update(integrations).set({ scanDueAt: null });
   const drive = await connectDrive({ state: { failureStatus: 503 } });

@@ -9,7 +9,7 @@ import { createAdmin } from '@/test/support/accounts';
 import { connectIntegration } from '@/test/support/integrations';
 import { setUpTestServer } from '@/test/support/test-server';
 
-/** A server that may reach loopback and scans only when a test tells it to. */
+/** A server that may reach loopback and scans only when a test triggers it. */
 export function setUpScanServer() {
   const server = setUpTestServer({ OUTBOUND_ALLOW: '127.0.0.1' });
   beforeAll(() => stopScheduledScans(server));

@@ -29,8 +29,8 @@ test('a member cannot edit another member', async () => {
 });
 
 test('an admin cannot edit a member of another workspace', async () => {
-  const [admin, outsider] = await Promise.all([createAdmin(server), createAdmin(server)]);
-  await expect(updateMember(admin, outsider.id, { name: 'X' })).rejects.toMatchObject({ status: 404 });
+  const [admin, nonMember] = await Promise.all([createAdmin(server), createAdmin(server)]);
+  await expect(updateMember(admin, nonMember.id, { name: 'X' })).rejects.toMatchObject({ status: 404 });
 });
 
 test('the last admin cannot be deactivated', async () => {

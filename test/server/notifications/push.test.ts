@@ -94,8 +94,8 @@ test('a hidden preview is absent from the payload', async () => {
 
 test('a preview does not name a member of another workspace', async () => {
   const { sendAndFlush, listPushed } = await createClosedApp();
-  const outsider = await createAdmin(defaultServer, { name: 'Olga Outsider' });
-  await sendAndFlush(createMentionToken(outsider.id));
+  const nonMember = await createAdmin(defaultServer, { name: 'Olga Outsider' });
+  await sendAndFlush(createMentionToken(nonMember.id));
   await expect.poll(listPushed).toMatchObject([{ preview: '@' }]);
 });
 

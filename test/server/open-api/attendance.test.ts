@@ -93,8 +93,8 @@ test.each([
 });
 
 test("a key cannot write for another workspace's member", async () => {
-  const outsider = await createAdmin(server);
-  const request = postRow({ ...buildRow(), email: null, memberId: outsider.id });
+  const nonMember = await createAdmin(server);
+  const request = postRow({ ...buildRow(), email: null, memberId: nonMember.id });
   await expect(request).rejects.toMatchObject({ fields: { memberId: 'unknown_member' } });
 });
 

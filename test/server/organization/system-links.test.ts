@@ -41,8 +41,8 @@ test.each(['javascript:alert(1)', 'ftp://files.example.com', 'wiki.example.com',
 );
 
 test('a link of another workspace is not found', async () => {
-  const [admin, outsider] = await Promise.all([createAdmin(server), createAdmin(server)]);
+  const [admin, nonMember] = await Promise.all([createAdmin(server), createAdmin(server)]);
   const { id } = await createSystemLink(admin, 'Wiki');
-  const request = outsider.callEndpoint(systemLinkEndpoints.deleteSystemLink, { params: { id } });
+  const request = nonMember.callEndpoint(systemLinkEndpoints.deleteSystemLink, { params: { id } });
   await expect(request).rejects.toMatchObject({ status: 404 });
 });

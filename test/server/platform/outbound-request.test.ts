@@ -6,8 +6,8 @@ import { startLoopbackServer } from '../../support/loopback-server';
 const defaultContext = { config: { OUTBOUND_ALLOW: [] } };
 const allowingContext = { config: { OUTBOUND_ALLOW: ['127.0.0.1'] } };
 
-async function startServer(respond = (request, response) => response.end('content'), host = undefined) {
-  const handleRequest = vi.fn(respond);
+async function startServer(sendResponse = (request, response) => response.end('content'), host = undefined) {
+  const handleRequest = vi.fn(sendResponse);
   const server = await startLoopbackServer(handleRequest, host);
   onTestFinished(server.close);
   return { ...server, handleRequest };

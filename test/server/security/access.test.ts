@@ -36,7 +36,7 @@ const ALLOWED_AUDIENCES_BY_CALLER = {
 } satisfies Record<string, Audience[]>;
 
 const REFUSAL_CODES = ['unauthorized', 'member_deactivated', 'forbidden', 'not_found', 'file_unavailable'];
-/** These are idempotent, so they treat a resource of someone else as one that is already gone. */
+/** These are idempotent, so they treat a resource of someone else as one that is already deleted. */
 const NO_OP_RESPONSES = { 'POST /usage/removals': { removedCount: 0 }, 'call:decline': {}, 'call:leave': {} };
 /** Without Janus, these answer `not_found` to a participant too. */
 const JANUS_EVENTS = ['call:publish', 'call:subscribe', 'call:subscribe-answer', 'call:candidate'];
@@ -142,7 +142,7 @@ describe('callers without access', () => {
   );
 });
 
-// Shows that the refusals above come from the access checks, and not from a mistake in an input.
+// Shows that the refusals above come from the access checks, and not from an invalid input.
 describe('the entitled caller', () => {
   let fixture: Fixture;
   beforeAll(async () => {

@@ -43,7 +43,7 @@ test('a to-do outlives its source message', async () => {
   expect(await listTodos(bob, 'open')).toMatchObject([{ title: 'Send the quote', sourceRoomId: room.id }]);
 });
 
-test('a message outside my rooms cannot be a source', async () => {
+test('a message outside the member’s rooms cannot be a source', async () => {
   const { alice, carol, room } = await createChatGroup(server);
   const { id: sourceMessageId } = await alice.sendMessage(room.id, 'Private');
   await expect(createTodo(carol, { title: 'Read', sourceMessageId })).rejects.toMatchObject({ status: 404 });

@@ -2,10 +2,11 @@ import { ATTENDANCE_TOPIC } from '@/contract/attendance';
 import { type DateRange, getWeekRange } from '@/contract/calendar-dates';
 
 export const attendanceKeys = {
-  today: (memberId: string) => [ATTENDANCE_TOPIC, 'today', memberId] as const,
-  week: (memberId: string, date: string) => [ATTENDANCE_TOPIC, 'week', memberId, getWeekRange(date)] as const,
-  vacations: (memberId: string, range: DateRange) =>
+  getToday: (memberId: string) => [ATTENDANCE_TOPIC, 'today', memberId] as const,
+  getWeek: (memberId: string, date: string) =>
+    [ATTENDANCE_TOPIC, 'week', memberId, getWeekRange(date)] as const,
+  getVacations: (memberId: string, range: DateRange) =>
     [ATTENDANCE_TOPIC, 'vacations', memberId, range] as const,
-  team: (date: string) => [ATTENDANCE_TOPIC, 'team', getWeekRange(date)] as const,
+  getTeam: (date: string) => [ATTENDANCE_TOPIC, 'team', getWeekRange(date)] as const,
   policy: [ATTENDANCE_TOPIC, 'policy'] as const,
 };

@@ -30,7 +30,7 @@ export function useClockAction(): UseMutationResult<AttendanceToday, Error, Cloc
   const memberId = useCurrentMember().id;
   return useMutation({
     mutationFn: recordClockAction,
-    onSuccess: (today) => queryClient.setQueryData(attendanceKeys.today(memberId), today),
+    onSuccess: (today) => queryClient.setQueryData(attendanceKeys.getToday(memberId), today),
     // A refusal means that the displayed state was stale, so it refetches too.
     onSettled: () => void invalidateTopic(ATTENDANCE_TOPIC),
   });

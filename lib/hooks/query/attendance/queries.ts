@@ -19,16 +19,16 @@ export function useAttendanceToday(
 ): UseQueryResult<AttendanceToday> {
   const liveStatus = useMemberPresence(memberId)?.attendanceStatus;
 
-  // Only the member gets a `changed` event. Colleagues learn of a change through `presence`.
+  // Only the member gets a `changed` event. Colleagues receive a change through `presence`.
   useEffect(() => {
-    const queryKey = attendanceKeys.today(memberId);
+    const queryKey = attendanceKeys.getToday(memberId);
     const cachedStatus = queryClient.getQueryData<AttendanceToday>(queryKey)?.status;
     if (liveStatus && cachedStatus && liveStatus !== cachedStatus)
       void queryClient.invalidateQueries({ queryKey });
   }, [memberId, liveStatus]);
 
   return useQuery({
-    queryKey: attendanceKeys.today(memberId),
+    queryKey: attendanceKeys.getToday(memberId),
     queryFn: () => getToday(memberId),
     staleTime: 0,
     refetchInterval: refetchIntervalMs,
@@ -38,7 +38,7 @@ export function useAttendanceToday(
 
 export function useAttendanceWeek(memberId: string, weekDate: string): UseQueryResult<AttendanceWeek> {
   return useQuery({
-    queryKey: attendanceKeys.week(memberId, weekDate),
+    queryKey: attendanceKeys.getWeek(memberId, weekDate),
     queryFn: () => getWeek(memberId, weekDate),
     staleTime: 0,
     refetchInterval: TOTAL_REFETCH_INTERVAL_MS,
@@ -48,7 +48,7 @@ export function useAttendanceWeek(memberId: string, weekDate: string): UseQueryR
 
 export function useVacations(memberId: string, range: DateRange): UseQueryResult<Vacation[]> {
   return useQuery({
-    queryKey: attendanceKeys.vacations(memberId, range),
+    queryKey: attendanceKeys.getVacations(memberId, range),
     queryFn: () => listVacations(memberId, range),
     placeholderData: keepPreviousData,
   });
@@ -56,7 +56,7 @@ export function useVacations(memberId: string, range: DateRange): UseQueryResult
 
 export function useTeamWeek(weekDate: string): UseQueryResult<TeamWeek> {
   return useQuery({
-    queryKey: attendanceKeys.team(weekDate),
+    queryKey: attendanceKeys.getTeam(weekDate),
     queryFn: () => getTeamWeek(weekDate),
     subscribed: useIsFocused(),
   });

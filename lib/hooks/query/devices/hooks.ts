@@ -7,7 +7,7 @@ import { deviceKeys } from './keys';
 /** A sign-in sends no `changed` event, so each mount refetches. */
 export function useDevices(memberId: string): UseQueryResult<Device[]> {
   return useQuery({
-    queryKey: deviceKeys.list(memberId),
+    queryKey: deviceKeys.getList(memberId),
     queryFn: () => listDevices(memberId),
     staleTime: 0,
   });

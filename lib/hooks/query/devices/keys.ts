@@ -1,3 +1,3 @@
 import { DEVICES_TOPIC } from '@/contract/devices';
 
-export const deviceKeys = { list: (memberId: string) => [DEVICES_TOPIC, memberId] as const };
+export const deviceKeys = { getList: (memberId: string) => [DEVICES_TOPIC, memberId] as const };

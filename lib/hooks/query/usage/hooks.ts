@@ -30,7 +30,7 @@ export function useUsage(): UseQueryResult<Usage> {
 
 export function useUsageFiles(scope: UsageScope): UseInfiniteQueryResult<UsageFile[]> {
   return useInfiniteQuery({
-    queryKey: usageKeys.files(scope),
+    queryKey: usageKeys.getFiles(scope),
     queryFn: ({ pageParam }) => listUsageFiles(scope, pageParam),
     initialPageParam: undefined as UsageFile | undefined,
     getNextPageParam: (page) => page[USAGE_FILES_PAGE_SIZE - 1],

@@ -21,7 +21,7 @@ export function useUpdateWorkspace(): UseMutationResult<void, Error, WorkspaceSe
 /** Another workspace's invite sends no `changed` event here, so each mount refetches. */
 export function useMyWorkspaces(): UseQueryResult<WorkspaceSummary[]> {
   return useQuery({
-    queryKey: workspaceKeys.mine,
+    queryKey: workspaceKeys.list,
     queryFn: listMyWorkspaces,
     staleTime: 0,
     ...PERSISTED_QUERY,

@@ -2,5 +2,5 @@ import { WORKSPACE_TOPIC } from '@/contract/workspaces';
 
 export const workspaceKeys = {
   current: [WORKSPACE_TOPIC, 'current'] as const,
-  mine: [WORKSPACE_TOPIC, 'mine'] as const,
+  list: [WORKSPACE_TOPIC, 'mine'] as const,
 };

@@ -16,7 +16,7 @@ export const assistantTurns = pgTable(
     kind: answerKindEnum().notNull(),
     answer: text().notNull(),
     citations: jsonb().$type<Citation[]>().notNull(),
-    /** Every message, post and file that the answer could draw on, including those that a model did not cite. */
+    /** Every message, post and file that the answer could use, including those that a model did not cite. */
     sourceIds: uuid().array().notNull(),
     createdAt: instant().notNull(),
   },

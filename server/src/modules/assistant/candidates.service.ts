@@ -16,7 +16,7 @@ const MAX_RARE_TERM_COUNT = 6;
 const MAX_ROWS_PER_LOOKUP = 300;
 const CANDIDATE_COUNT = 20;
 
-/** The index rows that the asker may read. */
+/** The index rows that the actor may read. */
 type Corpus = { table: typeof messageTerms | typeof documentSections; isReadable: SQL | undefined };
 
 /** `hasTerm` is parallel to the question's terms. */
@@ -99,7 +99,7 @@ async function selectOrdinals(
 
 /**
  * Weighs `questionTerms` and finds the index rows that contain the most weight. The weights come from a
- * sample of what the asker may read, so other rooms cannot influence an answer.
+ * sample of what the actor may read, so other rooms cannot influence an answer.
  */
 export async function findCandidates(scope: SearchScope, questionTerms: Term[]): Promise<Candidates> {
   const { db } = scope.context;

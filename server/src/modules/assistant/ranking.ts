@@ -57,11 +57,11 @@ export function computeMatchedWeight(text: string, terms: WeightedTerm[]): numbe
 function computeScore(text: string, terms: WeightedTerm[]): number {
   const matches = findTermMatches(text, terms);
   const windowLength = WINDOW_TERM_LENGTHS * meanBy(terms, (term) => term.text.length);
-  const evidence =
+  const rawScore =
     (1 - PROXIMITY_SHARE) * sumWeights(matches) +
     PROXIMITY_SHARE * computeWindowWeight(matches, windowLength) +
     REPETITION_BONUS * sumWeights(matches.filter(({ offsets }) => offsets.length > 1));
-  return evidence / Math.sqrt(sumWeights(terms));
+  return rawScore / Math.sqrt(sumWeights(terms));
 }
 
 /** Returns the items that answer the question, best first, or none if the best one may be a chance match. */

@@ -20,7 +20,7 @@ const codeRequestLimit = defineRateLimit({
   isScaled: true,
 });
 
-/** Counts across resends, so that requesting a new code does not give a guesser new attempts. */
+/** Counts across resends, so that requesting a new code does not reset the brute-force limit. */
 const failedAttemptLimit = defineRateLimit({
   name: 'failed-codes-per-email',
   maxCount: 10,

@@ -27,12 +27,12 @@ export function updateParticipant(
   return { ...call, participants };
 }
 
-/** Stops both the participation and the ringing of every member that `isKept` rejects. */
-export function filterMembers(call: StoredCall, isKept: (memberId: string) => boolean): StoredCall {
+/** Stops both the participation and the ringing of every member that `isRetained` rejects. */
+export function filterMembers(call: StoredCall, isRetained: (memberId: string) => boolean): StoredCall {
   return {
     ...call,
-    participants: call.participants.filter(({ memberId }) => isKept(memberId)),
-    ringingMemberIds: call.ringingMemberIds.filter(isKept),
+    participants: call.participants.filter(({ memberId }) => isRetained(memberId)),
+    ringingMemberIds: call.ringingMemberIds.filter(isRetained),
   };
 }
 

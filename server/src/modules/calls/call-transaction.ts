@@ -91,7 +91,7 @@ function publishCall(
   void publishDomainEvent(context, callRingingEvent, { call, room: serializeRoom(writer.room), memberIds });
 }
 
-/** Stops the media of removed participants at Janus, whether or not their devices cooperate. */
+/** Stops the media of removed participants at Janus, even if their devices stay connected. */
 function releaseJanusMedia(context: ServerContext, previous: StoredCall, next: StoredCall): void {
   if (next.state === 'ended') {
     void removeJanusRoom(context, next.id);

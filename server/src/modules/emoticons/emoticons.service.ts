@@ -27,7 +27,7 @@ export function listLinks(executor: Executor, memberId: string): Promise<Emotico
     .orderBy(emoticonLinks.linkedAt);
 }
 
-/** Serialises the changes to one member's links, and tells the member's devices after the commit. */
+/** Serialises the changes to one member's links, and notifies the member's devices after the commit. */
 function changeLinks<Result>(
   context: ServerContext,
   { memberId }: Actor,

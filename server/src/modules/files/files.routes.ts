@@ -6,7 +6,7 @@ import { getPreviewableFile, getReadableFile } from './file-access';
 import { listRoomFiles } from './room-files.service';
 import { createFile, createFileTooLargeError } from './uploads.service';
 
-/** Room for the boundaries, part headers and `name` field around the file. */
+/** The allowance for the boundaries, part headers and `name` field around the file. */
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 export const fileRoutes: Route[] = [

@@ -53,7 +53,7 @@ async function writeWithinLimits(
   return sizeBytes;
 }
 
-/** The signature decides for images. For other files it is vaguer than the declared type: XLSX is a ZIP. */
+/** Images are typed by signature. For other files the declared type is more specific: XLSX is a ZIP. */
 function selectMime(declaredMime: string, detectedMime: string | undefined): string {
   if (detectedMime?.startsWith('image/') || declaredMime === DEFAULT_MIME)
     return detectedMime ?? DEFAULT_MIME;

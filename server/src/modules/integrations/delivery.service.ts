@@ -14,7 +14,7 @@ import { type IntegrationRow, integrations } from './integrations.tables';
 
 type DeliveryError = Extract<ErrorCause, 'creator_left' | 'room_archived'>;
 
-/** Makes outside text storable, and breaks up its mention tokens so that it notifies nobody by name. */
+/** Makes external text storable, and breaks up its mention tokens so that it notifies nobody by name. */
 export function sanitizeBody(text: string): string {
   const body = text.replace(/[\0\p{Surrogate}]/gu, '').replaceAll('<@', '< @');
   const isWithinLimit = truncateText(body, MESSAGE_MAX_LENGTH) === body;

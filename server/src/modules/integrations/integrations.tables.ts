@@ -48,7 +48,7 @@ export const integrations = pgTable(
 
 export type IntegrationRow = typeof integrations.$inferSelect;
 
-/** What the last scan saw, for the next one to compare. Each kind defines the shape of its own. */
+/** The state at the last scan, for the next one to compare. Each kind defines its own shape. */
 export const integrationSnapshots = pgTable('integration_snapshots', {
   integrationId: uuid()
     .primaryKey()

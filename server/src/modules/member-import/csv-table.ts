@@ -5,7 +5,7 @@ import { type CsvColumn, findColumns, isHeaderRecord } from './csv-headers';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
-/** Leaves room for title rows and empty rows, and bounds the parser's work. */
+/** Allows for title rows and empty rows, and bounds the parser's work. */
 const MAX_RECORD_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
 
 export type CsvRow = { row: number; cells: Partial<Record<CsvColumn, string>> };

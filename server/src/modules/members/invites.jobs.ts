@@ -6,7 +6,7 @@ import { INVITE_MAIL_TEMPLATES } from './invites.mail';
 const RETRY_DELAY_SECONDS = 15;
 const RETRY_PERIOD_SECONDS = 3 * 24 * 60 * 60;
 
-/** The retry delay is constant, so that invitations go out soon after an SMTP outage of any length ends. */
+/** The retry delay is constant, so that invitations are sent soon after an SMTP outage of any length ends. */
 export const inviteMailJob = defineJob<{ workspaceId: string; memberId: string }>({
   name: 'invite-mail',
   concurrency: 4,

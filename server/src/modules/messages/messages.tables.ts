@@ -142,7 +142,7 @@ export const messageTargets = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.targetId, table.ordinal] }),
-    // Unordered, or the planner may walk it once per room for the activity list instead of the primary key.
+    // Unordered, or the planner may scan it once per room for the activity list instead of the primary key.
     index('message_targets_ordinal_index').using('hash', table.ordinal),
     index('message_targets_room_index').on(table.targetId, table.roomId, table.seq),
   ],

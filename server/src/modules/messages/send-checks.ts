@@ -4,7 +4,7 @@ import { matchIds } from '../../db/arrays';
 import { getFirstRow, type Transaction } from '../../db/database';
 import { messageColumns, messages } from './messages.tables';
 
-/** What a batch of sends must know, read once under the room locks. */
+/** The data that validates a batch of sends, read once under the room locks. */
 export type SendChecks = {
   messageByKey: Map<string, Message>;
   /** Among the senders and the members of direct chats. */

@@ -35,7 +35,7 @@ function matchNewTarget(targetId: SQL): SQL {
   return sql`(select created_at from messages where ordinal = (${newestOrdinal})) > ${DIGESTED_UNTIL}`;
 }
 
-/** A cheap test that keeps members without a new direct message or mention away from `listUnreadGroups`. */
+/** A cheap filter that excludes members without a new direct message or mention from `listUnreadGroups`. */
 const MAY_HAVE_NEW_MESSAGES = sql`(
   ${matchNewTarget(sql`members.id`)} or exists (
     select from room_members join rooms on rooms.id = room_id

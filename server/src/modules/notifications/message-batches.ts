@@ -32,7 +32,7 @@ export function collectMessages(context: ServerContext, changes: RoomChange[]): 
   const pendingMessages = getPendingMessages(context);
   const hasPush = isPushEnabled(context);
   for (const { room, patch, newMessages } of changes) {
-    // A message that is edited or deleted before its batch must not go out with the old text.
+    // A message that is edited or deleted before its batch must not be sent with the old text.
     for (const message of patch.messages) {
       if (pendingMessages.has(message.id)) pendingMessages.set(message.id, { room, message });
     }

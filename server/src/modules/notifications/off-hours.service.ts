@@ -66,7 +66,7 @@ function computeState({ state, schedule }: MemberSchedule, now: Date): Notificat
   return { ...state, offHours, heldSince, expiresAt: getOffHoursExpiry(schedule, now) };
 }
 
-/** Tells the devices of `memberIds`, and of everyone who has a direct chat with one of them, after the commit. */
+/** Notifies the devices of `memberIds`, and of everyone who has a direct chat with one of them, after the commit. */
 async function publishOffHours(context: ServerContext, tx: Transaction, memberIds: string[]): Promise<void> {
   if (memberIds.length === 0) return;
   const peers = alias(roomMembers, 'peers');

@@ -3,7 +3,7 @@ import { createMentionToken, EVERYONE } from '@/contract/mentions';
 import {
   classifyMessage,
   decideNotification,
-  type MessageFacts,
+  type MessageAttributes,
   type NotificationReason,
 } from '@/contract/notification-rule';
 import type { NotificationLevel } from '@/contract/rooms';
@@ -27,7 +27,7 @@ export type UnreadGroup = {
 };
 
 type GroupRow = Omit<UnreadGroup, 'reason'> &
-  Omit<MessageFacts, 'isThreadFollower'> & { level: NotificationLevel };
+  Omit<MessageAttributes, 'isThreadFollower'> & { level: NotificationLevel };
 
 /** A table named `period`, with the columns `member_id`, `since` and `until`. */
 export function bindPeriods(periods: MemberPeriod[]): SQL {

@@ -26,7 +26,7 @@ export function joinPresenceShard(socket: MemberSocket): void {
   void socket.join(getShardRoomName(socket.data.actor.workspaceId, randomInt(SHARD_COUNT)));
 }
 
-/** This node's sockets set the pace for all nodes. Await one broadcast before the next, to keep their order. */
+/** This node's sockets set the rate for all nodes. Await one broadcast before the next, to keep their order. */
 export async function broadcastPresence(
   context: ServerContext,
   workspaceId: string,

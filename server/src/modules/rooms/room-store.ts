@@ -7,7 +7,7 @@ import { messageColumns } from '../messages/messages.tables';
 import { roomMemberColumns, roomMembers, type RoomRow, rooms } from './rooms.tables';
 
 // Every send runs these statements, so they are prepared once per connection. `(select $1)` hides an array's
-// length from the planner, which otherwise plans each execution anew and doubles its cost.
+// length from the planner, which otherwise replans each execution and doubles its cost.
 
 const LIST_MEMBER_IDS = {
   name: 'list_room_member_ids',

@@ -45,7 +45,7 @@ function publishAfterCommit(tx: Transaction, publishPatches: () => void): void {
   tx.afterCommit(() => process.nextTick(publishPatches));
 }
 
-/** Deferred receipts go out ahead of any other patch of the room, or devices would see a gap. */
+/** Deferred receipts are published before any other patch of the room, or devices would see a gap. */
 async function releaseReceipts(context: ServerContext, { tx, room, memberIds }: RoomWriter): Promise<void> {
   const patch = await readReceiptPatch(tx, room);
   publishAfterCommit(tx, () => emitEvent(context, 'member', [...memberIds], patchEvents.receiptRead, patch));

@@ -24,7 +24,7 @@ export function matchSenderAndDate(
   );
 }
 
-/** Newest first. The `+ 0` stops the planner from walking the column's index instead of the GIN index. */
+/** Newest first. The `+ 0` stops the planner from scanning the column's index instead of the GIN index. */
 export function orderAfterFiltering(ordinalColumn: PgColumn): SQL {
   return sql`${ordinalColumn} + 0 desc`;
 }

@@ -13,7 +13,7 @@ const MAX_INDEX_BATCHES_PER_REQUEST = 5;
 /** Above this, reading the rooms' index entries costs more than the row reads that it saves. */
 const MAX_ROOM_INDEX_MESSAGE_COUNT = 50_000;
 
-/** Who searches, and the rooms that they belong to now. */
+/** The actor of a search, and their current rooms. */
 export type SearchScope = {
   context: ServerContext;
   actor: Actor;
@@ -21,7 +21,7 @@ export type SearchScope = {
   messageCountByRoomId: Map<string, number>;
 };
 
-/** Asks one group for its results from index `offset` up to, but excluding, `limit`. */
+/** Requests one group's results from index `offset` up to, but excluding, `limit`. */
 export type GroupRequest = { terms: QueryTerms; filters: SearchFilters; offset: number; limit: number };
 
 /** Also indexes what is pending in the actor's rooms, so results do not wait for the background indexer. */

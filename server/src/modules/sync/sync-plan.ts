@@ -5,7 +5,7 @@ export const MAX_PATCH_MESSAGE_COUNT = 200;
 const MAX_ROOMS_PER_RESPONSE = 100;
 const MAX_ROWS_PER_RESPONSE = 3000;
 
-/** Where one of the member's rooms stands on the server. */
+/** The server's current revisions of one of the member's rooms. */
 export type RoomHead = {
   roomId: string;
   rev: number;

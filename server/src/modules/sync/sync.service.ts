@@ -21,7 +21,7 @@ type StaleRoom = { room: RoomRow; cursor?: RoomCursor };
 /** `patch` is absent when only the membership changed. */
 type RoomResult = StaleRoom & { patch?: RoomPatch };
 
-/** Prepared, because it is all that a sync with no news costs. */
+/** Prepared, because it is the only query of a sync with no changes. */
 const getRoomHeadsQuery = definePerServer(({ db }) =>
   db
     .select({

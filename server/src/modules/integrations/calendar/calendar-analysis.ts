@@ -51,7 +51,7 @@ function listChanges(
   return sortBy(omitRecreatedEvents(alerts), ['start']);
 }
 
-/** Most of a calendar is past single events, and this check spares each a time zone conversion. */
+/** Most of a calendar is past single events, and this check skips their time zone conversion. */
 function isSingleEventBefore({ master, overrides }: EventSeries, date: string): boolean {
   if (!master || overrides.length > 0) return false;
   return master.rules.length === 0 && master.extraStarts.length === 0 && master.start.wallClock < date;

@@ -3,7 +3,7 @@ import { createAccount, fetchCalendarObjects, fetchCalendars, propfind } from 't
 import { createStatusError } from '../scan-error';
 import type { Source } from '../source';
 
-/** An event that is moved out of the queried period looks cancelled, so the period is generous. */
+/** An event that is moved out of the queried period looks cancelled, so the period is long. */
 const QUERIED_PAST_DAY_COUNT = 60;
 const QUERIED_FUTURE_YEAR_COUNT = 10;
 

@@ -30,7 +30,7 @@ async function runAnalysis(input: CalendarInput): Promise<CalendarAnalysis> {
   return result;
 }
 
-function summarizeIfMany(alerts: EventAlert[]): Alert[] {
+function collapseAlerts(alerts: EventAlert[]): Alert[] {
   return alerts.length > MAX_SEPARATE_ALERT_COUNT
     ? [{ type: 'calendar_summary', ...summarizeAlerts(alerts) }]
     : alerts;
@@ -54,7 +54,7 @@ export async function scanCalendar(
   const { series, reminders, changes } = await runAnalysis(input);
   return {
     snapshot: { series, reminders, inputHash, postedReminderIds: previous?.postedReminderIds ?? [] },
-    alerts: summarizeIfMany(changes),
+    alerts: collapseAlerts(changes),
   };
 }
 
@@ -85,6 +85,6 @@ export function collectDueReminders(
   );
   return {
     snapshot: { ...snapshot, postedReminderIds: reminders.flatMap(listReminderIds) },
-    alerts: summarizeIfMany(reminders.filter((reminder) => !isPosted(reminder)).map(({ alert }) => alert)),
+    alerts: collapseAlerts(reminders.filter((reminder) => !isPosted(reminder)).map(({ alert }) => alert)),
   };
 }

@@ -50,7 +50,7 @@ async function searchWindow(
 }
 
 /**
- * The GIN index has no order, so it reads every match, and the planner cannot tell how many there are. This
+ * The GIN index has no order, so it reads every match, and the planner cannot estimate the match count. This
  * scans a small window of the newest rows, which fills the page for a frequent term. The match rate so far then
  * sizes each older window for the index. With no match yet, that window is all of the remaining history.
  */
