@@ -9,7 +9,7 @@ import { resetDirectory } from '@/lib/hooks/query/members';
 import { applyPreferredLanguage } from '@/lib/i18n/language-preference';
 import { queryClient } from '@/lib/query';
 import { startQueryPersistence } from '@/lib/query/query-persistence';
-import { watchMutations } from './mutation-toasts';
+import { watchMutations, watchRefetches } from './request-toasts';
 
 /** A catalogue that cannot be downloaded leaves the interface in its current language. */
 function refreshLanguage(): Promise<void> {
@@ -57,6 +57,7 @@ export async function prepareApp(): Promise<void> {
   watchPendingSignOuts();
   watchSession();
   watchMutations();
+  watchRefetches();
   startFileCleanup();
   await session.restoreSession();
   await refreshLanguage();

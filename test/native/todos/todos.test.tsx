@@ -1,6 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { todoEndpoints } from '@/contract/todos';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { todoEndpoints, TODOS_TOPIC } from '@/contract/todos';
 import { TodosScreen } from '@/features/todos';
+import { i18n } from '@/lib/i18n';
+import { invalidateTopic } from '@/lib/query';
 import { renderScreen, stubEndpoint } from '../support';
 
 const TODO = {
@@ -43,4 +45,15 @@ test('a checked to-do moves to the done list', async () => {
   await userEvent.press(screen.getByText('Done'));
 
   expect(await screen.findByRole('checkbox', { name: TODO.title })).toBeChecked();
+});
+
+test('a failed refetch shows a toast over the cached list', async () => {
+  await renderTodos([TODO]);
+  await screen.findByText(TODO.title);
+  stubEndpoint(todoEndpoints.listTodos, () => ({ error: { code: 'unavailable' } }));
+
+  act(() => void invalidateTopic(TODOS_TOPIC));
+
+  expect(await screen.findByText(i18n.t('errors.unavailable'), {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(screen.getByText(TODO.title)).toBeOnTheScreen();
 });

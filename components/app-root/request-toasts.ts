@@ -1,9 +1,12 @@
-import { hasErrorCode } from '@/api/http';
+import { onlineManager } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { hasErrorCode, isTransientError } from '@/api/http/api-error';
 import { showToast } from '@/components/ui';
 import { i18n, translateError } from '@/lib/i18n';
 import { queryClient } from '@/lib/query';
 
 const SLOW_MUTATION_THRESHOLD_MS = 8000;
+const REFETCH_TOAST_INTERVAL_MS = 30_000;
 
 /** Shows a toast when a mutation is slow or fails, so that no save fails silently. */
 export function watchMutations(): void {
@@ -22,5 +25,19 @@ export function watchMutations(): void {
     if (state.status === 'error' && !meta?.isErrorHandled && !hasErrorCode(state.error, 'cancelled')) {
       showToast(translateError(state.error), { tone: 'danger' });
     }
+  });
+}
+
+/** A failed refetch leaves the cached data on screen. Offline the banner says so; online, this toast does. */
+export function watchRefetches(): void {
+  const showRefetchError = throttle(
+    (error: unknown) => showToast(translateError(error), { tone: 'danger' }),
+    REFETCH_TOAST_INTERVAL_MS,
+    { edges: ['leading'] },
+  );
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    const { error, data } = event.query.state;
+    if (data !== undefined && isTransientError(error) && onlineManager.isOnline()) showRefetchError(error);
   });
 }
