@@ -18,7 +18,12 @@ export async function createDeviceContext(
   account: TestAccount | null,
   { width = PC_WIDTH, language, ...contextOptions }: DeviceOptions,
 ) {
-  const identity = { serverUrl, member: account?.member ?? null, endReason: null };
+  const identity = {
+    serverUrl,
+    member: account?.member ?? null,
+    historyId: account?.historyId,
+    endReason: null,
+  };
   const localStorage = [{ name: 'session', value: JSON.stringify(identity) }];
   if (language) localStorage.push({ name: 'language', value: language });
 
