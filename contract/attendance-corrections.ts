@@ -6,7 +6,7 @@ import { convertToInstant, getLocalDate, getLocalTime } from './zoned-time';
 
 type StoredTimes = Partial<Pick<AttendanceRecord, 'clockIn' | 'clockOut'>> & { date: string };
 
-/** Converts the local times of `correction` to instants on `stored.date`. */
+/** Converts the local times of `correction` to instants on the day on which `stored` starts. */
 export function resolveShiftTimes(
   { clockInTime, clockOutTime }: Omit<ShiftCorrection, 'reason'>,
   stored: StoredTimes,
@@ -21,9 +21,11 @@ export function resolveShiftTimes(
     return isUnchanged ? storedInstant : convertToInstant(date, time, timeZone);
   }
 
-  const clockIn = resolveInstant(stored.date, clockInTime, stored.clockIn);
+  // After a change of time zone, the stored clock-in can fall on another local date than `stored.date`.
+  const clockInDate = stored.clockIn ? getLocalDate(stored.clockIn, timeZone) : stored.date;
+  const clockIn = resolveInstant(clockInDate, clockInTime, stored.clockIn);
   if (clockOutTime === null) return { clockIn, clockOut: null };
-  const clockOutDate = clockOutTime < clockInTime ? addDays(stored.date, 1) : stored.date;
+  const clockOutDate = clockOutTime < clockInTime ? addDays(clockInDate, 1) : clockInDate;
   return { clockIn, clockOut: resolveInstant(clockOutDate, clockOutTime, stored.clockOut) };
 }
 

@@ -127,3 +127,13 @@ test('a correction keeps an unchanged time in the hour that daylight saving repe
   const times = resolveShiftTimes({ clockInTime: '21:00', clockOutTime: '02:30' }, stored, 'Europe/Madrid');
   expect(times.clockOut).toBe(stored.clockOut);
 });
+
+test('a correction after a change of time zone does not move the shift to another day', () => {
+  const stored = buildShift('2027-03-08T09:00:00+09:00', '2027-03-08T13:00:00+09:00', 'Asia/Seoul');
+  const times = resolveShiftTimes(
+    { clockInTime: '16:00', clockOutTime: '21:00' },
+    stored,
+    'America/Los_Angeles',
+  );
+  expect(times.clockIn).toBe(stored.clockIn);
+});
