@@ -1,14 +1,32 @@
+import { noop } from 'es-toolkit';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { createJobConnection, type JobWorker } from './job';
+import type { JobWorker } from './job';
 
 const POLLING_INTERVAL_SECONDS = 1;
 const STOP_TIMEOUT_MS = 10_000;
 
+/**
+ * `PgBoss.stop` does not wait for a fetch in progress, and nothing handles a rejection of the statement that
+ * completes its jobs. After the pool has closed, such a statement stays pending; its jobs expire and are retried.
+ */
+function createQueueConnection({ $client: pool }: Database): PgBoss.Db {
+  return {
+    async executeSql(text, values) {
+      try {
+        return await pool.query(text, values);
+      } catch (error) {
+        if (pool.ending) return new Promise<never>(noop);
+        throw error;
+      }
+    },
+  };
+}
+
 export function createJobQueue(db: Database, logger: Logger): PgBoss {
-  const jobQueue = new PgBoss({ db: createJobConnection(db) });
+  const jobQueue = new PgBoss({ db: createQueueConnection(db) });
   jobQueue.on('error', (error) => logger.warn({ reason: error.message }, 'Job queue error'));
   return jobQueue;
 }

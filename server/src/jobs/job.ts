@@ -26,7 +26,7 @@ export function defineJobWorker<Data extends object>(job: Job<Data>, runJob: Job
   return { job, runJob: runJob as JobHandler<object> };
 }
 
-export function createJobConnection(executor: Executor): PgBoss.Db {
+function createJobConnection(executor: Executor): PgBoss.Db {
   return { executeSql: (text, values) => executor.$client.query(text, values) };
 }
 
