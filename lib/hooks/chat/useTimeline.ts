@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Message } from '@/contract/messages';
 import {
   findAnchorRange,
@@ -37,15 +37,22 @@ type PageLoader = { isLoading: boolean; error: Error | null; loadPage: () => voi
 /** `anchor` is `null` when there is no further page. */
 function usePageLoader(timeline: TimelineRef, anchor: PageAnchor | null): PageLoader {
   const { history } = useChatServices();
+  // One scroll event can call `loadPage` twice before `isPending` has rendered.
+  const isRequestedRef = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (pageAnchor: PageAnchor) => history.loadPage(timeline, pageAnchor),
+    onSettled() {
+      isRequestedRef.current = false;
+    },
     meta: { isErrorHandled: true },
   });
   return {
     isLoading: isPending,
     error: anchor && error,
     loadPage() {
-      if (anchor && !isPending) mutate(anchor);
+      if (!anchor || isPending || isRequestedRef.current) return;
+      isRequestedRef.current = true;
+      mutate(anchor);
     },
   };
 }
