@@ -5,6 +5,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
 export { Button, type ButtonProps } from './Button';
+export { CardHeading } from './CardHeading';
 export { Checkbox, CheckboxRow } from './Checkbox';
 export { confirmAction } from './confirm-action';
 export { EmptyState } from './EmptyState';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, confirmAction, IconTile, Panel, StatusChip, Text } from '@/components/ui';
+import { Button, CardHeading, confirmAction, Panel, StatusChip, Text } from '@/components/ui';
 import type { ApiKey } from '@/contract/api-keys';
 import { useRevokeApiKey } from '@/lib/hooks/query/api-keys';
 import { useDisplayName } from '@/lib/hooks/query/members';
@@ -14,7 +14,6 @@ export function ApiKeyCard({ apiKey }: { apiKey: ApiKey }): ReactNode {
   const creatorName = useDisplayName(apiKey.createdBy);
   const revokeApiKey = useRevokeApiKey();
   const isRevoked = apiKey.revokedAt !== null;
-  const tone = isRevoked ? 'neutral' : 'accent';
 
   async function revokeAfterConfirmation(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -28,16 +27,12 @@ export function ApiKeyCard({ apiKey }: { apiKey: ApiKey }): ReactNode {
 
   return (
     <Panel role="group" aria-label={apiKey.label} style={styles.card}>
-      <View style={styles.heading}>
-        <IconTile icon="key-outline" tone={tone} />
-        <View style={styles.title}>
-          <Text variant="label" color={isRevoked ? 'mutedText' : 'text'}>
-            {apiKey.label}
-          </Text>
-          <Text variant="caption" color="mutedText">
-            ••••{apiKey.secretSuffix}
-          </Text>
-        </View>
+      <CardHeading
+        icon="key-outline"
+        title={apiKey.label}
+        caption={`••••${apiKey.secretSuffix}`}
+        isInactive={isRevoked}
+      >
         {isRevoked ? (
           <StatusChip label={t('apiKeys.revoked')} tone="danger" />
         ) : (
@@ -48,10 +43,14 @@ export function ApiKeyCard({ apiKey }: { apiKey: ApiKey }): ReactNode {
             onPress={revokeAfterConfirmation}
           />
         )}
-      </View>
+      </CardHeading>
       <View style={styles.scopes}>
         {apiKey.scopes.map((scope) => (
-          <StatusChip key={scope} label={t(LABEL_KEY_BY_SCOPE[scope])} tone={tone} />
+          <StatusChip
+            key={scope}
+            label={t(LABEL_KEY_BY_SCOPE[scope])}
+            tone={isRevoked ? 'neutral' : 'accent'}
+          />
         ))}
       </View>
       <View>
@@ -70,7 +69,5 @@ export function ApiKeyCard({ apiKey }: { apiKey: ApiKey }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
   scopes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

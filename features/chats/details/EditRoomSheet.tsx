@@ -3,7 +3,8 @@ import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormTextField, Sheet } from '@/components/ui';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField } from '@/components/ui';
 import { type Room, roomUpdateSchema } from '@/contract/rooms';
 import { useUpdateRoom } from '@/lib/hooks/chat';
 
@@ -31,10 +32,11 @@ export function EditRoomSheet({ title, room, canRename, onClose }: EditRoomSheet
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      hasUnsavedChanges={isDirty}
-      footer={<Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />}
+      isDirty={isDirty}
+      isSaving={update.isPending}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       {canRename && (
@@ -51,6 +53,6 @@ export function EditRoomSheet({ title, room, canRename, onClose }: EditRoomSheet
         label={t('chats.create.topic')}
         onSubmitEditing={submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, confirmAction, IconTile, Panel, StatusChip, Text } from '@/components/ui';
+import { Button, CardHeading, confirmAction, Panel, StatusChip, Text } from '@/components/ui';
 import type { Device } from '@/contract/devices';
 import { useSignOutDevice } from '@/lib/hooks/query/devices';
 import { formatDate, formatDateTime } from '@/lib/i18n';
@@ -25,11 +25,7 @@ export function DeviceCard({ memberId, device }: { memberId: string; device: Dev
 
   return (
     <Panel role="group" aria-label={name} style={styles.card}>
-      <View style={styles.heading}>
-        <IconTile icon={device.isMobile ? 'phone-portrait-outline' : 'desktop-outline'} />
-        <Text variant="label" style={styles.name}>
-          {name}
-        </Text>
+      <CardHeading icon={device.isMobile ? 'phone-portrait-outline' : 'desktop-outline'} title={name}>
         {device.isCurrent ? (
           <StatusChip label={t('devices.current')} tone="accent" />
         ) : (
@@ -40,7 +36,7 @@ export function DeviceCard({ memberId, device }: { memberId: string; device: Dev
             onPress={signOutAfterConfirmation}
           />
         )}
-      </View>
+      </CardHeading>
       <View>
         <Text variant="small">{t('devices.lastActive', { time: formatDateTime(device.lastActiveAt) })}</Text>
         <Text variant="caption" color="mutedText">
@@ -51,8 +47,4 @@ export function DeviceCard({ memberId, device }: { memberId: string; device: Dev
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

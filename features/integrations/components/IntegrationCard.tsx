@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, IconTile, Panel, StatusChip, Text, type Tone } from '@/components/ui';
+import { Banner, CardHeading, Panel, StatusChip, Text, type Tone } from '@/components/ui';
 import type { Integration } from '@/contract/integrations';
 import { useRoomTitle } from '@/lib/hooks/chat';
 import { useDisplayName } from '@/lib/hooks/query/members';
@@ -31,18 +31,14 @@ export function IntegrationCard({ integration, onEdit }: IntegrationCardProps): 
 
   return (
     <Panel role="group" aria-label={label} style={styles.card}>
-      <View style={styles.heading}>
-        <IconTile icon={ICON_BY_KIND[kind]} tone={isRevoked ? 'neutral' : 'accent'} />
-        <View style={styles.title}>
-          <Text variant="label" color={isRevoked ? 'mutedText' : 'text'}>
-            {label}
-          </Text>
-          <Text variant="caption" color="mutedText" numberOfLines={1}>
-            {host ?? t(`integrations.${kind}`)}
-          </Text>
-        </View>
+      <CardHeading
+        icon={ICON_BY_KIND[kind]}
+        title={label}
+        caption={host ?? t(`integrations.${kind}`)}
+        isInactive={isRevoked}
+      >
         <StatusChip label={t(`integrations.status_${status}`)} tone={TONE_BY_STATUS[status]} />
-      </View>
+      </CardHeading>
       {errorCause && (
         <Banner tone="danger" icon="alert-circle-outline" message={t(`integrations.cause_${errorCause}`)} />
       )}
@@ -65,8 +61,4 @@ export function IntegrationCard({ integration, onEdit }: IntegrationCardProps): 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

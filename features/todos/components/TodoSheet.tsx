@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormTextField, Sheet, useFieldErrorText } from '@/components/ui';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { FormTextField, useFieldErrorText } from '@/components/ui';
 import { DateField } from '@/components/ui/date/DateField';
 import { TimeField } from '@/components/ui/date/TimeField';
 import type { TodoFields } from '@/contract/todos';
@@ -35,11 +36,12 @@ export function TodoSheet({ title, initialFields, isSaving, onSave, onClose }: T
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      hasUnsavedChanges={formState.isDirty}
+      isDirty={formState.isDirty}
+      isSaving={isSaving}
+      onSubmit={submitForm}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
@@ -63,6 +65,6 @@ export function TodoSheet({ title, initialFields, isSaving, onSave, onClose }: T
           onChange={dueTime.onChange}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
