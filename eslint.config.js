@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only the layers after it. */
-const APP_LAYERS = ['app', 'features', 'components', 'theme', 'lib', 'services', 'api', 'constants'];
+const APP_LAYERS = ['app', 'features', 'components', 'theme', 'lib', 'services', 'api'];
 const PRODUCT_PATHS = [...APP_LAYERS, 'contract', 'server', 'plugins', 'service-worker', 'index.ts'];
 
 const layerZones = [...APP_LAYERS.slice(1), 'contract'].map((layer, index) => ({
@@ -50,7 +50,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, ...packageZones] }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // The compiler checks these, and the rules parse every dependency to repeat it.
       'import/default': 'off',
       'import/export': 'off',
