@@ -27,6 +27,18 @@ export const workspaceSettingsSchema = z.object({
 });
 export type WorkspaceSettings = z.infer<typeof workspaceSettingsSchema>;
 
+const timeZoneNamesSchema = z.object({
+  /** The IANA name, such as "America/Chicago". */
+  timeZone: z.string(),
+  /** "Japan", or "United States (Chicago)" in a country with several zones. */
+  locationName: z.string(),
+  /** "Central Time". */
+  genericName: z.string(),
+  /** The English names of the country and its main cities. */
+  keywords: z.string(),
+});
+export type TimeZoneNames = z.infer<typeof timeZoneNamesSchema>;
+
 export const workspaceEndpoints = {
   getWorkspace: defineEndpoint({
     method: 'get',
@@ -40,5 +52,13 @@ export const workspaceEndpoints = {
     access: 'admin',
     body: workspaceSettingsSchema.partial(),
     response: z.object({ workspace: workspaceSchema }),
+  }),
+  /** The server names the zones, because Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`. */
+  listTimeZones: defineEndpoint({
+    method: 'get',
+    path: '/time-zones',
+    access: 'member',
+    query: z.object({ language: languageSchema }),
+    response: z.object({ timeZones: z.array(timeZoneNamesSchema) }),
   }),
 };

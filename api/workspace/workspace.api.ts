@@ -1,6 +1,8 @@
 import { callEndpoint } from '@/api/http';
 import { authEndpoints } from '@/contract/auth';
+import type { Language } from '@/contract/languages';
 import {
+  type TimeZoneNames,
   type Workspace,
   type WorkspaceSettings,
   workspaceEndpoints,
@@ -20,4 +22,9 @@ export async function updateWorkspace(settings: WorkspaceSettings): Promise<void
 export async function listMyWorkspaces(): Promise<WorkspaceSummary[]> {
   const { workspaces } = await callEndpoint(authEndpoints.listWorkspaces);
   return workspaces;
+}
+
+export async function listTimeZones(language: Language): Promise<TimeZoneNames[]> {
+  const { timeZones } = await callEndpoint(workspaceEndpoints.listTimeZones, { query: { language } });
+  return timeZones;
 }

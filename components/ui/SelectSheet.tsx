@@ -15,6 +15,8 @@ export interface SelectOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Text that the search field matches and the row does not display. */
+  keywords?: string;
   leading?: ReactNode;
 }
 
@@ -69,7 +71,9 @@ export function SelectSheet<Value extends string | number | null>({
     <Sheet title={title} layout="list" onClose={onClose}>
       <SearchField value={query} onChangeText={setQuery} autoFocus={isWide} style={styles.search} />
       <FlatList
-        data={options.filter((option) => matchesQuery(`${option.label} ${option.description ?? ''}`, query))}
+        data={options.filter(({ label, description, keywords }) =>
+          matchesQuery([label, description, keywords].join(' '), query),
+        )}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"

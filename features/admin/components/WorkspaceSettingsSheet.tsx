@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect } from '@/components/forms/FormSelect';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { useTimeZoneOptions } from '@/components/forms/select-options';
 import { FormTextField } from '@/components/ui';
 import { LANGUAGES } from '@/contract/languages';
 import { type Workspace, workspaceSettingsSchema } from '@/contract/workspaces';
 import { useUpdateWorkspace } from '@/lib/hooks/query/workspace';
 import { LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
-import { useTimeZoneOptions } from '@/lib/time-zones';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 

@@ -1,11 +1,18 @@
 import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getWorkspace, listMyWorkspaces, updateWorkspace } from '@/api/workspace/workspace.api';
 import {
+  getWorkspace,
+  listMyWorkspaces,
+  listTimeZones,
+  updateWorkspace,
+} from '@/api/workspace/workspace.api';
+import {
+  type TimeZoneNames,
   type Workspace,
   WORKSPACE_TOPIC,
   type WorkspaceSettings,
   type WorkspaceSummary,
 } from '@/contract/workspaces';
+import { getLanguage } from '@/lib/i18n';
 import { PERSISTED_QUERY } from '@/lib/query';
 import { useTopicMutation } from '../useTopicMutation';
 import { workspaceKeys } from './keys';
@@ -25,5 +32,14 @@ export function useMyWorkspaces(): UseQueryResult<WorkspaceSummary[]> {
     queryFn: listMyWorkspaces,
     staleTime: 0,
     ...PERSISTED_QUERY,
+  });
+}
+
+export function useTimeZones(): UseQueryResult<TimeZoneNames[]> {
+  const language = getLanguage();
+  return useQuery({
+    queryKey: workspaceKeys.timeZones(language),
+    queryFn: () => listTimeZones(language),
+    staleTime: Infinity,
   });
 }
