@@ -14,6 +14,7 @@ import {
 import { messageSchema } from './messages';
 
 export const INTEGRATIONS_TOPIC = 'integrations';
+export const UNREAD_ALERTS_TOPIC = 'unread-alerts';
 export const MAX_ACTIVE_INTEGRATIONS = 100;
 /** The longest that a request which scans a calendar or drive can take. */
 export const SCAN_REQUEST_TIMEOUT_MS = 60_000;
@@ -89,8 +90,12 @@ export type NewIntegration = z.infer<typeof newIntegrationSchema>;
 
 const integrationResponseSchema = z.object({ integration: integrationSchema });
 
-const alertPageSchema = z.object({ messages: z.array(messageSchema), nextCursor: counterSchema.nullable() });
+const alertPageSchema = z.object({
+  items: z.array(z.object({ message: messageSchema, isUnread: z.boolean() })),
+  nextCursor: counterSchema.nullable(),
+});
 export type AlertPage = z.infer<typeof alertPageSchema>;
+export type AlertItem = AlertPage['items'][number];
 
 export const integrationEndpoints = {
   /** The active integrations, newest first, and then the most recently revoked ones. */
@@ -139,6 +144,21 @@ export const integrationEndpoints = {
     access: 'member',
     query: z.object({ before: counterParamSchema.optional() }),
     response: alertPageSchema,
+  }),
+  /** The alerts that the caller has read neither in the feed nor in their room, up to `MAX_BADGE_COUNT`. */
+  countUnreadAlerts: defineEndpoint({
+    method: 'get',
+    path: '/integrations/feed/unread-count',
+    access: 'member',
+    response: z.object({ unreadCount: z.int() }),
+  }),
+  /** Marks the feed read up to `messageId`. The rooms' read markers do not move. */
+  markAlertsRead: defineEndpoint({
+    method: 'put',
+    path: '/integrations/feed/read-marker',
+    access: 'member',
+    body: z.object({ messageId: idSchema }),
+    response: z.object({}),
   }),
   /** Takes Slack's incoming-webhook payload, as JSON or as the form field `payload`, and responds `ok`. */
   receiveWebhook: defineEndpoint({

@@ -39,3 +39,12 @@ export async function revokeIntegration(id: string): Promise<void> {
 export function listAlerts(before: number | undefined): Promise<AlertPage> {
   return callEndpoint(integrationEndpoints.listAlerts, { query: { before } });
 }
+
+export async function countUnreadAlerts(): Promise<number> {
+  const { unreadCount } = await callEndpoint(integrationEndpoints.countUnreadAlerts);
+  return unreadCount;
+}
+
+export async function markAlertsRead(messageId: string): Promise<void> {
+  await callEndpoint(integrationEndpoints.markAlertsRead, { body: { messageId } });
+}

@@ -1,7 +1,7 @@
 import { useTotalUnreadCount } from '@/lib/hooks/chat';
 import { useOpenTodoCount } from '@/lib/hooks/query/todos';
 import type { Destination } from './destination';
-import { useOpenTodoText, useUsageText } from './hooks/useDestinationValues';
+import { useOpenTodoText, useUnreadAlertText, useUsageText } from './hooks/useDestinationValues';
 
 /** The tab bar, the More screen and the PC sidebar all show this list, in this order. */
 export const DESTINATIONS: Destination[] = [
@@ -18,7 +18,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'attendance', icon: 'time', section: 'tools' },
   { name: 'assistant', icon: 'sparkles', section: 'tools' },
   { name: 'systems', icon: 'apps', section: 'tools' },
-  { name: 'integrations', icon: 'extension-puzzle', section: 'tools' },
+  { name: 'integrations', icon: 'extension-puzzle', section: 'tools', useValueText: useUnreadAlertText },
   { name: 'usage', icon: 'pie-chart', section: 'workspace', useValueText: useUsageText },
   { name: 'settings', icon: 'settings', section: 'workspace' },
   { name: 'admin', icon: 'shield-checkmark', section: 'workspace', isAdminOnly: true },

@@ -19,6 +19,6 @@ export async function testIntegration(admin, { id }) {
 
 /** The first page of the member's feed, oldest first. */
 export async function listFeedMessages(account) {
-  const { messages } = await account.callEndpoint(integrationEndpoints.listAlerts, { query: {} });
-  return messages.reverse();
+  const { items } = await account.callEndpoint(integrationEndpoints.listAlerts, { query: {} });
+  return items.map(({ message }) => message).reverse();
 }

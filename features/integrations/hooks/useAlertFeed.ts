@@ -1,32 +1,19 @@
-import { throttle } from 'es-toolkit';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import type { Message } from '@/contract/messages';
-import { patchEvents } from '@/contract/sync';
-import { type PagedList, useChatServices } from '@/lib/hooks/chat';
-import { useAlerts } from '@/lib/hooks/query/integrations';
-import { combineSubscriptions } from '@/services/socket';
+import { useEffect } from 'react';
+import type { AlertItem } from '@/contract/integrations';
+import { useAlerts, useMarkAlertsRead } from '@/lib/hooks/query/integrations';
+import type { PagedList } from '@/lib/hooks/query/paged-list';
+import { useIsViewing } from '@/lib/hooks/useIsViewing';
 
-const REFETCH_THROTTLE_MS = 2000;
-
-/** The alerts of the member's rooms, kept current while the screen has focus. */
-export function useAlertFeed(): PagedList<Message> {
-  const { socket } = useChatServices();
+/** Marks the alerts read while the screen is visible. Their `isUnread` changes only at the next load. */
+export function useAlertFeed(): PagedList<AlertItem> {
   const alerts = useAlerts();
-  const { refetch } = alerts;
+  const isViewing = useIsViewing();
+  const { mutate: markAlertsRead } = useMarkAlertsRead();
+  const newestUnreadId = alerts.data?.find(({ isUnread }) => isUnread)?.message.id;
 
-  useFocusEffect(
-    useCallback(() => {
-      const scheduleRefetch = throttle(() => void refetch(), REFETCH_THROTTLE_MS);
-      scheduleRefetch();
-      return combineSubscriptions(
-        scheduleRefetch.cancel,
-        socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
-          if (messages.some(({ kind }) => kind === 'integration')) scheduleRefetch();
-        }),
-      );
-    }, [socket, refetch]),
-  );
+  useEffect(() => {
+    if (isViewing && newestUnreadId) markAlertsRead(newestUnreadId);
+  }, [isViewing, newestUnreadId, markAlertsRead]);
 
   return alerts;
 }

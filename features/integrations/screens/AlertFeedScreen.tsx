@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '@/components/layout';
 import { PanelList } from '@/components/layout/PanelList';
 import { ErrorState, IconButton, QueryState } from '@/components/ui';
-import type { Message } from '@/contract/messages';
+import type { AlertItem } from '@/contract/integrations';
 import { MessageLinkRow } from '@/features/chats';
 import { useRoomTitle } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { useAlertFeed } from '../hooks/useAlertFeed';
 
-function AlertRow({ message }: { message: Message }): ReactNode {
+function AlertRow({ message, isUnread }: AlertItem): ReactNode {
   const roomTitle = useRoomTitle(message.roomId);
   // A room of private notices has its sender's name.
   return (
-    <MessageLinkRow message={message} caption={roomTitle === message.senderLabel ? undefined : roomTitle} />
+    <MessageLinkRow
+      message={message}
+      caption={roomTitle === message.senderLabel ? undefined : roomTitle}
+      isUnread={isUnread}
+    />
   );
 }
 
@@ -46,11 +50,11 @@ export function AlertFeedScreen(): ReactNode {
           action: manageAction,
         }}
       >
-        {(messages) => (
+        {(items) => (
           <PanelList
-            data={messages}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <AlertRow message={item} />}
+            data={items}
+            keyExtractor={({ message }) => message.id}
+            renderItem={({ item }) => <AlertRow {...item} />}
             onEndReached={feed.loadMore}
             ListFooterComponent={feed.error && <ErrorState error={feed.error} onRetry={feed.refetch} />}
           />

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_BADGE_COUNT } from '@/contract/unread';
+import { useUnreadAlertCount } from '@/lib/hooks/query/integrations';
 import { useOpenTodoCount } from '@/lib/hooks/query/todos';
 import { useUsage } from '@/lib/hooks/query/usage';
 
@@ -7,6 +9,14 @@ export function useOpenTodoText(): string | undefined {
   const { t } = useTranslation();
   const count = useOpenTodoCount();
   return count > 0 ? t('todos.openCount', { count }) : undefined;
+}
+
+/** "2 new". */
+export function useUnreadAlertText(): string | undefined {
+  const { t } = useTranslation();
+  const count = useUnreadAlertCount();
+  if (count === 0) return undefined;
+  return count < MAX_BADGE_COUNT ? t('integrations.newCount', { count }) : t('integrations.newOverMaximum');
 }
 
 /** "38%": the used share of the storage or of the seats, whichever is higher. */

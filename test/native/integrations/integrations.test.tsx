@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { integrationEndpoints } from '@/contract/integrations';
 import { AlertBubble } from '@/features/conversation/message/AlertBubble';
 import { AlertFeedScreen, IntegrationsScreen } from '@/features/integrations';
@@ -12,6 +12,12 @@ jest.mock('@legendapp/list/react-native', () => ({
 }));
 
 const FILE_ALERT = { type: 'file_added', path: 'plan.txt', url: 'https://drive.example/plan.txt' };
+const ALERT_MESSAGE = createMessage(1, '', {
+  kind: 'integration',
+  senderId: null,
+  senderLabel: 'Team drive',
+  alert: FILE_ALERT,
+});
 const DRIVE = {
   id: randomUUID(),
   kind: 'drive',
@@ -31,6 +37,14 @@ const DRIVE = {
 function renderConsole(integrations) {
   stubEndpoint(integrationEndpoints.listIntegrations, () => ({ integrations }));
   return renderScreen(<IntegrationsScreen />);
+}
+
+function renderFeed({ isUnread }) {
+  stubEndpoint(integrationEndpoints.listAlerts, () => ({
+    items: [{ message: ALERT_MESSAGE, isUnread }],
+    nextCursor: null,
+  }));
+  return renderScreen(<AlertFeedScreen />);
 }
 
 test('a failing integration shows its cause', async () => {
@@ -56,17 +70,18 @@ test('a calendar requires a name, a room and an address', async () => {
 });
 
 test('the feed describes an alert', async () => {
-  const message = createMessage(1, '', {
-    kind: 'integration',
-    senderId: null,
-    senderLabel: 'Team drive',
-    alert: FILE_ALERT,
-  });
-  stubEndpoint(integrationEndpoints.listAlerts, () => ({ messages: [message], nextCursor: null }));
-
-  await renderScreen(<AlertFeedScreen />);
+  await renderFeed({ isUnread: false });
 
   expect(await screen.findByText('New file: plan.txt')).toBeOnTheScreen();
+});
+
+test('opening the feed marks its newest alert read', async () => {
+  const markAlertsRead = stubEndpoint(integrationEndpoints.markAlertsRead, () => ({}));
+
+  await renderFeed({ isUnread: true });
+
+  await waitFor(() => expect(markAlertsRead).toHaveBeenCalledTimes(1));
+  expect(markAlertsRead.mock.calls[0][0].body).toEqual({ messageId: ALERT_MESSAGE.id });
 });
 
 test('a file alert in a room is a link', async () => {

@@ -95,6 +95,6 @@ test('the feed pages from the newest alert to the oldest', async () => {
     query: { before: firstPage.nextCursor },
   });
 
-  expect([...firstPage.messages, ...lastPage.messages].map(({ body }) => body)).toEqual(texts.reverse());
+  expect([...firstPage.items, ...lastPage.items].map(({ message }) => message.body)).toEqual(texts.reverse());
   expect(lastPage.nextCursor).toBeNull();
 });

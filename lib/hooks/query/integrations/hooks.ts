@@ -1,20 +1,12 @@
-import {
-  useInfiniteQuery,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createIntegration,
-  listAlerts,
   listIntegrations,
   revokeIntegration,
   testIntegration,
   updateIntegration,
 } from '@/api/integrations/integrations.api';
 import { type Integration, INTEGRATIONS_TOPIC, type NewIntegration } from '@/contract/integrations';
-import type { Message } from '@/contract/messages';
-import { createPagedList, type PagedList } from '../paged-list';
 import { useTopicMutation } from '../useTopicMutation';
 import { integrationKeys } from './keys';
 
@@ -38,15 +30,4 @@ export function useTestIntegration(): UseMutationResult<Integration, Error, stri
 
 export function useRevokeIntegration(): UseMutationResult<void, Error, string> {
   return useTopicMutation(INTEGRATIONS_TOPIC, revokeIntegration);
-}
-
-export function useAlerts(): PagedList<Message> {
-  const query = useInfiniteQuery({
-    queryKey: integrationKeys.feed,
-    queryFn: ({ pageParam }) => listAlerts(pageParam),
-    initialPageParam: undefined as number | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ messages }) => messages),
-  });
-  return createPagedList(query);
 }

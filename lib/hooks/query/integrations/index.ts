@@ -1,1 +1,2 @@
+export * from './feed-hooks';
 export * from './hooks';

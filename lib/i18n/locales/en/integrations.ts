@@ -47,4 +47,7 @@ export const integrations = {
   cause_creator_left:
     'The person who connected it left the room. An admin in the room can edit and save it to take over.',
   cause_room_archived: 'The room is archived. Alerts resume when it is unarchived.',
+  newCount_one: '{{count}} new',
+  newCount_other: '{{count}} new',
+  newOverMaximum: '99+ new',
 };

@@ -51,4 +51,8 @@ export const integrations = {
   cause_creator_left:
     'Quien lo conectó salió de la sala. Un administrador de la sala puede editarlo y guardarlo para hacerse cargo.',
   cause_room_archived: 'La sala está archivada. Los avisos volverán al desarchivarla.',
+  newCount_one: '{{count}} nuevo',
+  newCount_many: '{{count}} nuevos',
+  newCount_other: '{{count}} nuevos',
+  newOverMaximum: '99+ nuevos',
 };

@@ -47,4 +47,6 @@ export const integrations = {
   cause_creator_left:
     'Orang yang menghubungkannya telah keluar. Admin di ruang itu dapat mengedit dan menyimpannya untuk mengambil alih.',
   cause_room_archived: 'Ruang diarsipkan. Notifikasi berlanjut setelah arsip dibatalkan.',
+  newCount_other: '{{count}} baru',
+  newOverMaximum: '99+ baru',
 };

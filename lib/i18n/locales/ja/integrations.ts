@@ -46,4 +46,6 @@ export const integrations = {
     'サーバーの秘密鍵が変更されました。アドレスとパスワードを再入力してください。',
   cause_creator_left: '接続した人がルームを退出しました。ルーム内の管理者が編集して保存すると引き継げます。',
   cause_room_archived: 'ルームはアーカイブされています。解除すると通知が再開します。',
+  newCount_other: '新着{{count}}件',
+  newOverMaximum: '新着99+件',
 };

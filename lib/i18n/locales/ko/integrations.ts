@@ -46,4 +46,6 @@ export const integrations = {
   cause_creator_left:
     '연결한 사람이 채팅방을 나갔습니다. 채팅방에 있는 관리자가 수정 후 저장하면 이어받습니다.',
   cause_room_archived: '채팅방이 보관되었습니다. 보관을 해제하면 알림이 재개됩니다.',
+  newCount_other: '새 알림 {{count}}개',
+  newOverMaximum: '새 알림 99+',
 };

@@ -45,4 +45,6 @@ export const integrations = {
   cause_credentials_unreadable: 'Khóa bí mật của máy chủ đã đổi. Hãy nhập lại địa chỉ và mật khẩu.',
   cause_creator_left: 'Người kết nối đã rời phòng. Quản trị viên trong phòng có thể sửa và lưu để tiếp quản.',
   cause_room_archived: 'Phòng đã được lưu trữ. Thông báo sẽ tiếp tục khi bỏ lưu trữ.',
+  newCount_other: '{{count}} tin mới',
+  newOverMaximum: '99+ tin mới',
 };

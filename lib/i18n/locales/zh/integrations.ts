@@ -44,4 +44,6 @@ export const integrations = {
   cause_credentials_unreadable: '服务器密钥已更改。请重新输入地址和密码。',
   cause_creator_left: '连接者已离开聊天室。聊天室内的管理员编辑并保存即可接管。',
   cause_room_archived: '聊天室已归档。取消归档后提醒会恢复。',
+  newCount_other: '{{count}} 条新提醒',
+  newOverMaximum: '99+ 条新提醒',
 };

@@ -1,7 +1,7 @@
 import { integrationEndpoints } from '@/contract/integrations';
 import { defineRoute, type Route } from '../../http/route';
 import { defineRateLimit } from '../../rate-limits/rate-limit';
-import { listAlerts } from './feed.service';
+import { countUnreadAlerts, listAlerts, markAlertsRead } from './feed.service';
 import { listIntegrations } from './integration-access';
 import {
   createIntegration,
@@ -44,6 +44,13 @@ export const integrationRoutes: Route[] = [
   defineRoute(integrationEndpoints.listAlerts, ({ context, actor, query }) =>
     listAlerts(context.db, actor.memberId, query.before),
   ),
+  defineRoute(integrationEndpoints.countUnreadAlerts, async ({ context, actor }) => ({
+    unreadCount: await countUnreadAlerts(context.db, actor.memberId),
+  })),
+  defineRoute(integrationEndpoints.markAlertsRead, async ({ context, actor, body }) => {
+    await markAlertsRead(context, actor.memberId, body.messageId);
+    return {};
+  }),
   defineRoute(integrationEndpoints.receiveWebhook, async ({ context, params, request, response }) => {
     const integrationId = await authorizeWebhook(context, params.token);
     await postWebhookMessage(context, integrationId, await readSlackPayload(request, response));

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ERROR_CAUSES, INTEGRATION_KINDS } from '@/contract/integrations';
 import { instant } from '../../db/columns';
 import { members } from '../members/members.tables';
@@ -54,4 +54,13 @@ export const integrationSnapshots = pgTable('integration_snapshots', {
     .primaryKey()
     .references(() => integrations.id),
   snapshot: jsonb().notNull(),
+});
+
+/** A member has a row once they have opened a feed with an unread alert. */
+export const alertFeedReads = pgTable('alert_feed_reads', {
+  memberId: uuid()
+    .primaryKey()
+    .references(() => members.id),
+  /** The `ordinal` of the newest message that the feed has displayed. */
+  lastReadOrdinal: bigint({ mode: 'number' }).notNull(),
 });
