@@ -65,7 +65,11 @@ export function calculateWorkedMinutes(
   return Math.max(0, totalMinutes - policy.dailyBreakMinutes);
 }
 
-export function getLimitLevel(weekMinutes: number, { weeklyLimitMinutes }: AttendancePolicy): LimitLevel {
-  if (weekMinutes > weeklyLimitMinutes) return 'over';
-  return weekMinutes >= weeklyLimitMinutes * NEAR_LIMIT_RATIO ? 'near' : 'within';
+export function getNearLimitMinutes({ weeklyLimitMinutes }: AttendancePolicy): number {
+  return weeklyLimitMinutes * NEAR_LIMIT_RATIO;
+}
+
+export function getLimitLevel(weekMinutes: number, policy: AttendancePolicy): LimitLevel {
+  if (weekMinutes > policy.weeklyLimitMinutes) return 'over';
+  return weekMinutes >= getNearLimitMinutes(policy) ? 'near' : 'within';
 }

@@ -8,6 +8,7 @@ import {
   idParamsSchema,
   idSchema,
   instantSchema,
+  NAME_MAX_LENGTH,
   timeOfDaySchema,
 } from './fields';
 import { attendanceDateSchema, RECORD_SOURCES, vacationSchema } from './vacations';
@@ -16,6 +17,7 @@ export const ATTENDANCE_TOPIC = 'attendance';
 export const CORRECTION_REASON_MAX_LENGTH = 200;
 export const MAX_WEEKLY_LIMIT_HOURS = 168;
 export const MAX_DAILY_BREAK_MINUTES = 240;
+export const TEAM_PAGE_SIZE = 50;
 
 export const ATTENDANCE_STATUSES = ['working', 'away', 'vacation', 'off'] as const;
 export const attendanceStatusSchema = z.enum(ATTENDANCE_STATUSES);
@@ -103,13 +105,29 @@ export const teamMemberWeekSchema = z.object({
   memberId: idSchema,
   /** The live status, whichever week is requested. */
   status: attendanceStatusSchema,
+  /** Monday to Sunday. */
+  dailyMinutes: z.array(z.int()),
   workedMinutes: z.int(),
   missingClockOutCount: z.int(),
 });
 export type TeamMemberWeek = z.infer<typeof teamMemberWeekSchema>;
 
+export const STATUS_FILTERS = ['all', 'in', 'out', 'onLeave'] as const;
+export type StatusFilter = (typeof STATUS_FILTERS)[number];
+
+export const STATUSES_BY_FILTER: Record<StatusFilter, AttendanceStatus[]> = {
+  all: [...ATTENDANCE_STATUSES],
+  in: ['working', 'away'],
+  out: ['off'],
+  onLeave: ['vacation'],
+};
+
 export const teamWeekSchema = z.object({
+  /** One page, by name. */
   members: z.array(teamMemberWeekSchema),
+  nextCursor: idSchema.nullable(),
+  /** Counts all pages. */
+  countByFilter: z.record(z.enum(STATUS_FILTERS), z.int()),
   policy: attendancePolicySchema,
 });
 export type TeamWeek = z.infer<typeof teamWeekSchema>;
@@ -120,6 +138,17 @@ export function getTeamExportFileName(weekDate: string): string {
 
 /** `week` is any date of the week. It defaults to today. */
 const weekQuerySchema = z.object({ week: attendanceDateSchema.optional() });
+
+/** `q` narrows the team to the members that a search for it finds. */
+const teamQuerySchema = weekQuerySchema.extend({ q: createLineSchema(NAME_MAX_LENGTH).default('') });
+export type TeamQuery = z.infer<typeof teamQuerySchema>;
+
+const teamPageQuerySchema = teamQuerySchema.extend({
+  filter: z.enum(STATUS_FILTERS).default('all'),
+  after: idSchema.optional(),
+});
+export type TeamPageQuery = z.infer<typeof teamPageQuerySchema>;
+
 const recordResponseSchema = z.object({ record: attendanceRecordSchema });
 const policyResponseSchema = z.object({ policy: attendancePolicySchema });
 
@@ -173,8 +202,15 @@ export const attendanceEndpoints = {
     method: 'get',
     path: '/attendance/team',
     access: 'member',
-    query: weekQuerySchema,
+    query: teamPageQuerySchema,
     response: teamWeekSchema,
+  }),
+  listMembersNearLimit: defineEndpoint({
+    method: 'get',
+    path: '/attendance/team/near-limit',
+    access: 'member',
+    query: teamQuerySchema,
+    response: z.object({ members: z.array(teamMemberWeekSchema) }),
   }),
   exportTeamWeek: defineEndpoint({
     method: 'get',

@@ -6,6 +6,9 @@ import {
   type AttendanceWeek,
   type ClockAction,
   type ShiftCorrection,
+  type TeamMemberWeek,
+  type TeamPageQuery,
+  type TeamQuery,
   type TeamWeek,
 } from '@/contract/attendance';
 
@@ -36,8 +39,13 @@ export async function deleteShift(recordId: string): Promise<void> {
   await callEndpoint(attendanceEndpoints.deleteShift, { params: { id: recordId } });
 }
 
-export function getTeamWeek(week: string): Promise<TeamWeek> {
-  return callEndpoint(attendanceEndpoints.getTeamWeek, { query: { week } });
+export function getTeamWeek(query: TeamPageQuery): Promise<TeamWeek> {
+  return callEndpoint(attendanceEndpoints.getTeamWeek, { query });
+}
+
+export async function listMembersNearLimit(query: TeamQuery): Promise<TeamMemberWeek[]> {
+  const { members } = await callEndpoint(attendanceEndpoints.listMembersNearLimit, { query });
+  return members;
 }
 
 /** Returns the CSV with the byte-order mark that Excel needs, which text decoding may have removed. */

@@ -1,37 +1,29 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PanelList } from '@/components/layout/PanelList';
-import { EmptyState, FilterChips } from '@/components/ui';
-import type { TeamWeek } from '@/contract/attendance';
+import { FilterChips, QueryState } from '@/components/ui';
 import { formatNumber } from '@/lib/i18n';
 import { spacing } from '@/theme';
-import { useTeamRows } from '../hooks/useTeamRows';
-import { filterTeamRows, TEAM_FILTERS, type TeamFilter } from '../team-filters';
+import { useTeam } from '../hooks/useTeam';
+import { TEAM_FILTERS, type TeamFilter } from '../team-filters';
 import { TeamRow } from './TeamRow';
 
 interface TeamListProps {
-  team: TeamWeek;
   weekDate: string;
   searchText: string;
   filter: TeamFilter;
   onFilterChange: (filter: TeamFilter) => void;
 }
 
-export function TeamList({
-  team: { members, policy },
-  weekDate,
-  searchText,
-  filter,
-  onFilterChange,
-}: TeamListProps): ReactNode {
+export function TeamList({ weekDate, searchText, filter, onFilterChange }: TeamListProps): ReactNode {
   const { t } = useTranslation();
-  const rows = useTeamRows(members, useDeferredValue(searchText));
-  const filteredRows = filterTeamRows(rows, filter, policy);
-  const filterOptions = TEAM_FILTERS.map((value) => ({
-    value,
-    label: `${t(`attendance.filter_${value}`)} ${formatNumber(filterTeamRows(rows, value, policy).length)}`,
-  }));
+  const teamQuery = useTeam({ week: weekDate, q: searchText.trim() }, filter);
+  const filterOptions = TEAM_FILTERS.map((value) => {
+    const name = t(`attendance.filter_${value}`);
+    const memberCount = teamQuery.data?.countByFilter[value];
+    return { value, label: memberCount === undefined ? name : `${name} ${formatNumber(memberCount)}` };
+  });
 
   return (
     <>
@@ -42,20 +34,25 @@ export function TeamList({
         onChange={onFilterChange}
         style={styles.filters}
       />
-      {filteredRows.length === 0 ? (
-        <EmptyState
-          icon="people-outline"
-          title={t('attendance.noTeamMembers')}
-          message={t('attendance.noTeamMembersHint')}
-        />
-      ) : (
-        <PanelList
-          data={filteredRows}
-          extraData={policy}
-          keyExtractor={(row) => row.memberId}
-          renderItem={({ item }) => <TeamRow row={item} policy={policy} weekDate={weekDate} />}
-        />
-      )}
+      <QueryState
+        query={teamQuery}
+        isEmpty={({ members }) => members.length === 0}
+        empty={{
+          icon: 'people-outline',
+          title: t('attendance.noTeamMembers'),
+          message: t('attendance.noTeamMembersHint'),
+        }}
+      >
+        {({ members, policy, loadMore }) => (
+          <PanelList
+            data={members}
+            extraData={policy}
+            keyExtractor={(row) => row.memberId}
+            renderItem={({ item }) => <TeamRow row={item} policy={policy} weekDate={weekDate} />}
+            onEndReached={loadMore}
+          />
+        )}
+      </QueryState>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, QueryState, SearchField } from '@/components/ui';
-import { useTeamWeek } from '@/lib/hooks/query/attendance';
+import { Button, SearchField } from '@/components/ui';
+import { NAME_MAX_LENGTH } from '@/contract/fields';
 import { spacing } from '@/theme';
 import { useExportTeamWeek } from '../hooks/useExportTeamWeek';
 import { useWeekParam } from '../hooks/useWeekParam';
@@ -15,7 +15,6 @@ export function TeamWeekView({ todayDate }: { todayDate: string }): ReactNode {
   const { weekDate, setWeekDate } = useWeekParam(todayDate);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<TeamFilter>('all');
-  const teamQuery = useTeamWeek(weekDate);
   const exportTeamWeek = useExportTeamWeek();
 
   return (
@@ -23,29 +22,30 @@ export function TeamWeekView({ todayDate }: { todayDate: string }): ReactNode {
       <View style={styles.controls}>
         <WeekNavigator weekDate={weekDate} todayDate={todayDate} onChange={setWeekDate} />
         <View style={styles.searchRow}>
-          <SearchField value={searchText} onChangeText={setSearchText} style={styles.search} />
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            maxLength={NAME_MAX_LENGTH}
+            style={styles.search}
+          />
           <Button
             label="CSV"
             aria-label={t('attendance.exportCsv')}
             icon="download-outline"
             variant="secondary"
-            disabled={!teamQuery.data}
             isLoading={exportTeamWeek.isPending}
             onPress={() => exportTeamWeek.mutate(weekDate)}
           />
         </View>
       </View>
-      <QueryState query={teamQuery}>
-        {(team) => (
-          <TeamList
-            team={team}
-            weekDate={weekDate}
-            searchText={searchText}
-            filter={filter}
-            onFilterChange={setFilter}
-          />
-        )}
-      </QueryState>
+      {/* The key keeps one week's hours from standing in for the next while it loads. */}
+      <TeamList
+        key={weekDate}
+        weekDate={weekDate}
+        searchText={searchText}
+        filter={filter}
+        onFilterChange={setFilter}
+      />
     </>
   );
 }

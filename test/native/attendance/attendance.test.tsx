@@ -99,13 +99,20 @@ test('a vacation from the open API has no cancel button', async () => {
   expect(screen.queryByRole('button', { name: /Cancel vacation/ })).toBeNull();
 });
 
-test('the team view counts a member who is away as in', async () => {
+test('the team view shows the number of members in each filter', async () => {
   stubAttendance();
   const members = [{ memberId: 'member', status: 'away', workedMinutes: 60, missingClockOutCount: 0 }];
-  stubEndpoint(attendanceEndpoints.getTeamWeek, () => ({ members, policy: DEFAULT_ATTENDANCE_POLICY }));
+  stubEndpoint(attendanceEndpoints.getTeamWeek, () => ({
+    members,
+    nextCursor: null,
+    countByFilter: { all: 1, in: 1, out: 0, onLeave: 0 },
+    policy: DEFAULT_ATTENDANCE_POLICY,
+  }));
+  stubEndpoint(attendanceEndpoints.listMembersNearLimit, () => ({ members: [] }));
   await renderScreen(<TeamAttendanceScreen />);
 
   expect(await screen.findByRole('radio', { name: 'In now 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Near or over the limit 0' })).toBeOnTheScreen();
 });
 
 test('the rules screen shows the weekly limit', async () => {

@@ -82,7 +82,13 @@ test("another workspace's admin cannot find the member", async () => {
 test("a head's team is the departments below them", async () => {
   const team = await accounts.head.callEndpoint(attendanceEndpoints.getTeamWeek, { query: {} });
   expect(team.members).toEqual([
-    { memberId: accounts.worker.id, status: 'off', workedMinutes: 510, missingClockOutCount: 0 },
+    {
+      memberId: accounts.worker.id,
+      status: 'off',
+      dailyMinutes: [510, 0, 0, 0, 0, 0, 0],
+      workedMinutes: 510,
+      missingClockOutCount: 0,
+    },
   ]);
 });
 
@@ -91,7 +97,7 @@ test("an admin's team is the workspace", async () => {
   expect(team.members).toHaveLength(4);
 });
 
-test.each(['getTeamWeek', 'exportTeamWeek'] as const)(
+test.each(['getTeamWeek', 'listMembersNearLimit', 'exportTeamWeek'] as const)(
   'a member who heads nothing is refused %s',
   async (name) => {
     await expect(

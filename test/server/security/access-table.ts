@@ -93,6 +93,7 @@ function buildAccessTable({ ids, admin }: Fixture): Record<Audience, Record<stri
       'POST /api-keys': { body: { label: 'Label', scopes: ['message:write'] } },
       'PUT /attendance/policy': { body: { weeklyLimitMinutes: 2400, dailyBreakMinutes: 60 } },
       'GET /attendance/team': {},
+      'GET /attendance/team/near-limit': {},
       'GET /attendance/team/export': {},
       'GET /audit-log': {},
       'GET /integrations': {},

@@ -1,4 +1,4 @@
-import { ATTENDANCE_TOPIC } from '@/contract/attendance';
+import { ATTENDANCE_TOPIC, type StatusFilter, type TeamQuery } from '@/contract/attendance';
 import { type DateRange, getWeekRange } from '@/contract/calendar-dates';
 
 export const attendanceKeys = {
@@ -7,6 +7,8 @@ export const attendanceKeys = {
     [ATTENDANCE_TOPIC, 'week', memberId, getWeekRange(date)] as const,
   getVacations: (memberId: string, range: DateRange) =>
     [ATTENDANCE_TOPIC, 'vacations', memberId, range] as const,
-  getTeam: (date: string) => [ATTENDANCE_TOPIC, 'team', getWeekRange(date)] as const,
+  team: [ATTENDANCE_TOPIC, 'team'] as const,
+  getTeam: ({ week, q }: Required<TeamQuery>, filter: StatusFilter | 'nearLimit') =>
+    [ATTENDANCE_TOPIC, 'team', getWeekRange(week).startDate, q, filter] as const,
   policy: [ATTENDANCE_TOPIC, 'policy'] as const,
 };

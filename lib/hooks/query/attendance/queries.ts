@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getPolicy, getTeamWeek, getToday, getWeek } from '@/api/attendance/attendance.api';
+import { getPolicy, getToday, getWeek } from '@/api/attendance/attendance.api';
 import { listVacations } from '@/api/attendance/vacations.api';
-import type { AttendancePolicy, AttendanceToday, AttendanceWeek, TeamWeek } from '@/contract/attendance';
+import type { AttendancePolicy, AttendanceToday, AttendanceWeek } from '@/contract/attendance';
 import type { DateRange } from '@/contract/calendar-dates';
 import type { Vacation } from '@/contract/vacations';
 import { useMemberPresence } from '@/lib/hooks/chat/presence-hooks';
@@ -51,14 +51,6 @@ export function useVacations(memberId: string, range: DateRange): UseQueryResult
     queryKey: attendanceKeys.getVacations(memberId, range),
     queryFn: () => listVacations(memberId, range),
     placeholderData: keepPreviousData,
-  });
-}
-
-export function useTeamWeek(weekDate: string): UseQueryResult<TeamWeek> {
-  return useQuery({
-    queryKey: attendanceKeys.getTeam(weekDate),
-    queryFn: () => getTeamWeek(weekDate),
-    subscribed: useIsFocused(),
   });
 }
 

@@ -1,15 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { attendanceEndpoints } from '@/contract/attendance';
 import { vacationEndpoints } from '@/contract/vacations';
 import { defineRoute, type Route } from '../../http/route';
-import { members } from '../members/members.tables';
 import { getMemberWithHistory } from './attendance-access.service';
 import { recordClockAction } from './clock.service';
 import { addShift, correctShift, deleteShift } from './corrections.service';
 import { getPolicy, updatePolicy } from './policy.service';
 import { getToday, getWeek } from './summaries.service';
 import { exportTeamWeek } from './team-export.service';
-import { getTeamWeek } from './team.service';
+import { prepareTeamScope } from './team-report.service';
+import { getTeamWeek, listMembersNearLimit } from './team.service';
 import { listVacations } from './timesheets.service';
 import { cancelVacation, createVacation } from './vacations.service';
 
@@ -36,11 +35,14 @@ export const attendanceRoutes: Route[] = [
     return {};
   }),
 
-  defineRoute(attendanceEndpoints.getTeamWeek, ({ context, actor, query }) =>
-    getTeamWeek(context, actor, query.week),
+  defineRoute(attendanceEndpoints.getTeamWeek, async ({ context, actor, query }) =>
+    getTeamWeek(await prepareTeamScope(context, actor, query), query),
   ),
+  defineRoute(attendanceEndpoints.listMembersNearLimit, async ({ context, actor, query }) => ({
+    members: await listMembersNearLimit(await prepareTeamScope(context, actor, query)),
+  })),
   defineRoute(attendanceEndpoints.exportTeamWeek, async ({ context, actor, query, response }) => {
-    const { fileName, csv } = await exportTeamWeek(context, actor, query.week);
+    const { fileName, csv } = await exportTeamWeek(await prepareTeamScope(context, actor, query));
     response.attachment(fileName).send(csv);
   }),
 
@@ -54,7 +56,7 @@ export const attendanceRoutes: Route[] = [
 
   defineRoute(vacationEndpoints.listVacations, async ({ context, actor, params, query }) => {
     const member = await getMemberWithHistory(context.db, actor, params.id);
-    return { vacations: await listVacations(context.db, eq(members.id, member.id), query) };
+    return { vacations: await listVacations(context.db, [member.id], query) };
   }),
   defineRoute(vacationEndpoints.createVacation, async ({ context, actor, body }) => ({
     vacation: await createVacation(context, actor, body),

@@ -50,11 +50,7 @@ async function refreshLiveStatuses(
   if (lockedRows.length === 0) return;
   const now = context.clock.now();
   const rowByMemberId = keyBy(lockedRows, (row) => row.memberId);
-  const timesheets = await loadTimesheets(
-    tx,
-    inArray(members.id, Object.keys(rowByMemberId)),
-    getLiveRange(now),
-  );
+  const timesheets = await loadTimesheets(tx, Object.keys(rowByMemberId), getLiveRange(now));
   const changes = timesheets.flatMap((timesheet) => {
     const previous = rowByMemberId[timesheet.memberId];
     return previous ? { previous, next: computeLiveStatus(previous, timesheet, now) } : [];

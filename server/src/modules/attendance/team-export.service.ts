@@ -1,59 +1,56 @@
 import { stringify } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
-import { keyBy, round } from 'es-toolkit';
-import { getTeamExportFileName } from '@/contract/attendance';
+import { chunk, round } from 'es-toolkit';
+import { type AttendancePolicy, getTeamExportFileName } from '@/contract/attendance';
 import { getLimitLevel } from '@/contract/attendance-hours';
-import type { Actor, ServerContext } from '../../context';
 import { departments, members } from '../members/members.tables';
-import { isInTeamOf } from './attendance-access.service';
-import { buildTeamReport } from './team.service';
+import { addWeekTotals, REPORT_BATCH_SIZE, type TeamReportRow, type TeamScope } from './team-report.service';
 
 const MEMBER_COLUMNS = ['name', 'email', 'department', 'time_zone'];
 const TOTAL_COLUMNS = ['total_hours', 'total_minutes', 'weekly_limit', 'vacation_days', 'missing_clock_outs'];
 
-/** Excel reads UTF-8 only after a byte-order mark, and evaluates a cell that starts with `=`, `+`, `-` or `@`. */
-const SPREADSHEET_OPTIONS = {
-  bom: true,
-  escape_formulas: true,
-  quoted_string: true,
-  record_delimiter: 'windows',
-};
+/** Excel evaluates a cell that starts with `=`, `+`, `-` or `@`. */
+const SPREADSHEET_OPTIONS = { escape_formulas: true, quoted_string: true, record_delimiter: 'windows' };
+
+type ExportRow = TeamReportRow & { name: string; email: string; department: string | null };
 
 function convertToHours(minutes: number): number {
   return round(minutes / 60, 2);
 }
 
-/** Returns one row per member of the actor's team, with the decimal hours of each date. */
-export async function exportTeamWeek(
-  context: ServerContext,
-  actor: Actor,
-  requestedDate: string | undefined,
-): Promise<{ fileName: string; csv: string }> {
-  const { range, dates, policy, rows } = await buildTeamReport(context, actor, requestedDate);
-  const rowByMemberId = keyBy(rows, (row) => row.memberId);
-  const teamMembers = await context.db
-    .select({ id: members.id, name: members.name, email: members.email, department: departments.name })
+function listCells(row: ExportRow, policy: AttendancePolicy): (string | number | null)[] {
+  return [
+    row.name,
+    row.email,
+    row.department,
+    row.timeZone,
+    ...row.dailyMinutes.map(convertToHours),
+    convertToHours(row.workedMinutes),
+    row.workedMinutes,
+    getLimitLevel(row.workedMinutes, policy),
+    row.vacationDays,
+    row.missingClockOutCount,
+  ];
+}
+
+/** Returns one row per member of the team, with the decimal hours of each date. */
+export async function exportTeamWeek(scope: TeamScope): Promise<{ fileName: string; csv: string }> {
+  const teamMembers = await scope.db
+    .select({ memberId: members.id, name: members.name, email: members.email, department: departments.name })
     .from(members)
     .leftJoin(departments, eq(departments.id, members.departmentId))
-    .where(isInTeamOf(actor))
+    .where(scope.isTeamMember)
     .orderBy(members.name, members.email);
 
-  const csvRows: (string | number | null)[][] = [[...MEMBER_COLUMNS, ...dates, ...TOTAL_COLUMNS]];
-  for (const { id, name, email, department } of teamMembers) {
-    const row = rowByMemberId[id];
-    if (!row) continue;
-    csvRows.push([
-      name,
-      email,
-      department,
-      row.timeZone,
-      ...row.dailyMinutes.map(convertToHours),
-      convertToHours(row.workedMinutes),
-      row.workedMinutes,
-      getLimitLevel(row.workedMinutes, policy),
-      row.vacationDays,
-      row.missingClockOutCount,
-    ]);
+  const header = [...MEMBER_COLUMNS, ...scope.dates, ...TOTAL_COLUMNS];
+  // Excel reads UTF-8 only after a byte-order mark.
+  let csv = stringify([header], { ...SPREADSHEET_OPTIONS, bom: true });
+  for (const batch of chunk(teamMembers, REPORT_BATCH_SIZE)) {
+    const rows = await addWeekTotals(scope, batch);
+    csv += stringify(
+      rows.map((row) => listCells(row, scope.policy)),
+      SPREADSHEET_OPTIONS,
+    );
   }
-  return { fileName: getTeamExportFileName(range.startDate), csv: stringify(csvRows, SPREADSHEET_OPTIONS) };
+  return { fileName: getTeamExportFileName(scope.range.startDate), csv };
 }

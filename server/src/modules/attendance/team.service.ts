@@ -1,106 +1,111 @@
-import { and, between, eq, exists, inArray, or, type SQL } from 'drizzle-orm';
-import { chunk, sum, sumBy } from 'es-toolkit';
-import type { AttendancePolicy, TeamMemberWeek, TeamWeek } from '@/contract/attendance';
-import { calculateWorkedMinutes, isClockOutMissing } from '@/contract/attendance-hours';
-import { listRecordsOnDate, listVacationHalves, type Timesheet } from '@/contract/attendance-status';
-import { type DateRange, getWeekRange, listDates } from '@/contract/calendar-dates';
-import { getLocalDate } from '@/contract/zoned-time';
-import type { Actor, ServerContext } from '../../context';
-import type { Executor } from '../../db/database';
-import { ApiError } from '../../errors/api-error';
+import { and, count, eq, gte, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { mapValues, omit, orderBy, sumBy } from 'es-toolkit';
+import {
+  type AttendanceStatus,
+  STATUSES_BY_FILTER,
+  TEAM_PAGE_SIZE,
+  type TeamMemberWeek,
+  type TeamPageQuery,
+  type TeamWeek,
+} from '@/contract/attendance';
+import { getLimitLevel, getNearLimitMinutes } from '@/contract/attendance-hours';
+import { splitPage } from '../../db/pages';
 import { members } from '../members/members.tables';
-import { getWorkspace } from '../workspaces/workspaces.service';
-import { canViewTeam, isInTeamOf } from './attendance-access.service';
-import { attendanceRecords } from './attendance.tables';
-import { getLiveStatuses } from './live-status.service';
-import { getPolicy } from './policy.service';
-import { loadTimesheets } from './timesheets.service';
+import { attendanceRecords, liveStatuses } from './attendance.tables';
+import { addWeekTotals, type TeamScope } from './team-report.service';
+import { matchRecordDates } from './timesheets.service';
 
-/** Bounds how long a large team's report blocks the event loop at a time. */
-const REPORT_BATCH_SIZE = 500;
+/** `LIVE_STATUS` requires a left join of `liveStatuses` to `members` on this condition. */
+const IS_MEMBER_STATUS = and(
+  eq(liveStatuses.workspaceId, members.workspaceId),
+  eq(liveStatuses.memberId, members.id),
+  ne(liveStatuses.status, 'off'),
+);
+const LIVE_STATUS = sql<AttendanceStatus>`coalesce(${liveStatuses.status}, 'off')`;
+const SORT_NAME = sql`lower(${members.name})`;
 
-export type TeamReportRow = Omit<TeamMemberWeek, 'status'> & {
-  timeZone: string;
-  dailyMinutes: number[];
-  vacationDays: number;
-};
-export type TeamReport = {
-  range: DateRange;
-  dates: string[];
-  policy: AttendancePolicy;
-  rows: TeamReportRow[];
-};
+type MemberStatus = Pick<TeamMemberWeek, 'memberId' | 'status'>;
 
-/** A condition on `members`. An invited or deactivated member appears only in weeks with records. */
-function isReportedIn(executor: Executor, { startDate, endDate }: DateRange): SQL | undefined {
-  const recordsInRange = executor
-    .select({ id: attendanceRecords.id })
-    .from(attendanceRecords)
-    .where(
-      and(eq(attendanceRecords.memberId, members.id), between(attendanceRecords.date, startDate, endDate)),
-    );
-  return or(eq(members.status, 'active'), exists(recordsInRange));
+async function buildMemberWeeks(scope: TeamScope, teamMembers: MemberStatus[]): Promise<TeamMemberWeek[]> {
+  const rows = await addWeekTotals(scope, teamMembers);
+  return rows.map((row) => omit(row, ['timeZone', 'vacationDays']));
 }
 
-function buildReportRow(
-  timesheet: Timesheet,
-  dates: string[],
-  policy: AttendancePolicy,
-  now: Date,
-): TeamReportRow {
-  const dailyMinutes = dates.map((date) =>
-    calculateWorkedMinutes(listRecordsOnDate(timesheet, date), policy, now),
-  );
-  return {
-    memberId: timesheet.memberId,
-    timeZone: timesheet.timeZone,
-    dailyMinutes,
-    workedMinutes: sum(dailyMinutes),
-    vacationDays: sumBy(dates, (date) => listVacationHalves(timesheet, date).length / 2),
-    missingClockOutCount: timesheet.records.filter((record) => isClockOutMissing(record, now)).length,
-  };
-}
-
-/** Reports the week of `requestedDate`, which defaults to today in the workspace's time zone. */
-export async function buildTeamReport(
-  { db, clock }: ServerContext,
-  actor: Actor,
-  requestedDate: string | undefined,
-): Promise<TeamReport> {
-  if (!(await canViewTeam(db, actor))) {
-    throw new ApiError('forbidden', 'The team view requires an admin or a department head.');
-  }
-  const now = clock.now();
-  const { timeZone } = await getWorkspace(db, actor.workspaceId);
-  const range = getWeekRange(requestedDate ?? getLocalDate(now, timeZone));
-  const dates = listDates(range.startDate, range.endDate);
-  const policy = await getPolicy(db, actor.workspaceId);
-  const teamMembers = await db
-    .select({ id: members.id })
+async function countByFilter({ db, isTeamMember }: TeamScope): Promise<TeamWeek['countByFilter']> {
+  const rows = await db
+    .select({ status: LIVE_STATUS, memberCount: count() })
     .from(members)
-    .where(and(isInTeamOf(actor), isReportedIn(db, range)));
-  const memberIds = teamMembers.map(({ id }) => id);
-
-  const rows: TeamReportRow[] = [];
-  for (const batchIds of chunk(memberIds, REPORT_BATCH_SIZE)) {
-    const timesheets = await loadTimesheets(db, inArray(members.id, batchIds), range);
-    rows.push(...timesheets.map((timesheet) => buildReportRow(timesheet, dates, policy, now)));
-  }
-  return { range, dates, policy, rows };
+    .leftJoin(liveStatuses, IS_MEMBER_STATUS)
+    .where(isTeamMember)
+    .groupBy(liveStatuses.status);
+  return mapValues(STATUSES_BY_FILTER, (statuses) =>
+    sumBy(rows, ({ status, memberCount }) => (statuses.includes(status) ? memberCount : 0)),
+  );
 }
 
-export async function getTeamWeek(
-  context: ServerContext,
-  actor: Actor,
-  requestedDate: string | undefined,
-): Promise<TeamWeek> {
-  const { policy, rows } = await buildTeamReport(context, actor, requestedDate);
-  const statusByMemberId = await getLiveStatuses(context.db, actor.workspaceId);
-  const teamMembers = rows.map(({ memberId, workedMinutes, missingClockOutCount }) => ({
-    memberId,
-    status: statusByMemberId[memberId] ?? 'off',
-    workedMinutes,
-    missingClockOutCount,
-  }));
-  return { policy, members: teamMembers };
+async function readPage(
+  scope: TeamScope,
+  { filter, after }: TeamPageQuery,
+): Promise<Pick<TeamWeek, 'members' | 'nextCursor'>> {
+  const isAfterCursor = sql`(${SORT_NAME}, ${members.id}) > (
+    select ${SORT_NAME}, ${members.id} from ${members}
+    where ${members.workspaceId} = ${scope.workspaceId} and ${members.id} = ${after})`;
+  const rows = await scope.db
+    .select({ memberId: members.id, status: LIVE_STATUS })
+    .from(members)
+    .leftJoin(liveStatuses, IS_MEMBER_STATUS)
+    .where(
+      and(
+        scope.isTeamMember,
+        inArray(LIVE_STATUS, STATUSES_BY_FILTER[filter]).if(filter !== 'all'),
+        isAfterCursor.if(after),
+      ),
+    )
+    .orderBy(SORT_NAME, members.id)
+    .limit(TEAM_PAGE_SIZE + 1);
+  const { page, nextCursor } = splitPage(rows, TEAM_PAGE_SIZE, ({ memberId }) => memberId);
+  return { members: await buildMemberWeeks(scope, page), nextCursor };
+}
+
+/** One page of the team, by name. */
+export async function getTeamWeek(scope: TeamScope, query: TeamPageQuery): Promise<TeamWeek> {
+  const [page, counts] = await Promise.all([readPage(scope, query), countByFilter(scope)]);
+  return { ...page, countByFilter: counts, policy: scope.policy };
+}
+
+/**
+ * Selects by an upper bound of `calculateWorkedMinutes`, so that most timesheets are never loaded. The bound
+ * includes overlapping, overridden and forgotten shifts, and a minute per shift for the rounding.
+ */
+function listLimitCandidates({ db, isTeamMember, range, policy, now }: TeamScope): Promise<MemberStatus[]> {
+  const { memberId, date, clockIn, clockOut } = attendanceRecords;
+  const shiftDuration = sql`greatest(coalesce(${clockOut}, ${now}), ${clockIn}) - ${clockIn} + interval '1 minute'`;
+  const dayDuration = sql`greatest(sum(${shiftDuration}) - ${policy.dailyBreakMinutes} * interval '1 minute', interval '0')`;
+  const days = db
+    .select({ memberId, duration: dayDuration.as('duration') })
+    .from(attendanceRecords)
+    .innerJoin(members, eq(members.id, memberId))
+    .where(and(isTeamMember, matchRecordDates(range), isNotNull(clockIn)))
+    .groupBy(memberId, date)
+    .as('days');
+  const candidateIds = db
+    .select({ memberId: days.memberId })
+    .from(days)
+    .groupBy(days.memberId)
+    .having(gte(sql`sum(${days.duration})`, sql`${getNearLimitMinutes(policy)} * interval '1 minute'`));
+  return db
+    .select({ memberId: members.id, status: LIVE_STATUS })
+    .from(members)
+    .leftJoin(liveStatuses, IS_MEMBER_STATUS)
+    .where(inArray(members.id, candidateIds));
+}
+
+/** The members who are near or over the weekly limit, most hours first. */
+export async function listMembersNearLimit(scope: TeamScope): Promise<TeamMemberWeek[]> {
+  const candidates = await buildMemberWeeks(scope, await listLimitCandidates(scope));
+  return orderBy(
+    candidates.filter(({ workedMinutes }) => getLimitLevel(workedMinutes, scope.policy) !== 'within'),
+    ['workedMinutes', 'memberId'],
+    ['desc', 'asc'],
+  );
 }

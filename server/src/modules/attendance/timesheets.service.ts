@@ -1,10 +1,11 @@
-import { and, between, eq, getTableColumns, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { selectEffectiveRecords } from '@/contract/attendance-hours';
 import type { Timesheet } from '@/contract/attendance-status';
 import { addDays, type DateRange } from '@/contract/calendar-dates';
 import type { Vacation } from '@/contract/vacations';
 import { getLocalDate } from '@/contract/zoned-time';
+import { matchIds } from '../../db/arrays';
 import { type Executor, getFirstRow } from '../../db/database';
 import { members } from '../members/members.tables';
 import { workspaces } from '../workspaces/workspaces.tables';
@@ -19,40 +20,46 @@ export function getLiveRange(now: Date): DateRange {
   return { startDate: addDays(utcDate, -3), endDate: addDays(utcDate, 1) };
 }
 
-/** Returns the vacations that overlap `range`, earliest first. `memberCondition` filters `members`. */
+export function matchRecordDates({ startDate, endDate }: DateRange): SQL {
+  return between(attendanceRecords.date, startDate, endDate);
+}
+
+/** Returns the vacations that overlap `range`, earliest first. */
 export function listVacations(
   executor: Executor,
-  memberCondition: SQL | undefined,
+  memberIds: string[],
   range: DateRange,
 ): Promise<Vacation[]> {
   return executor
-    .select(getTableColumns(vacations))
+    .select()
     .from(vacations)
-    .innerJoin(members, eq(members.id, vacations.memberId))
     .where(
-      and(memberCondition, gte(vacations.endDate, range.startDate), lte(vacations.startDate, range.endDate)),
+      and(
+        matchIds(vacations.memberId, memberIds),
+        gte(vacations.endDate, range.startDate),
+        lte(vacations.startDate, range.endDate),
+      ),
     )
     .orderBy(vacations.startDate, vacations.part);
 }
 
-/** Loads `range` for all members that match `memberCondition`, in three queries. */
+/** Loads `range` for each of `memberIds`, in three queries. */
 export async function loadTimesheets(
   executor: Executor,
-  memberCondition: SQL | undefined,
+  memberIds: string[],
   range: DateRange,
 ): Promise<Timesheet[]> {
   const memberRows = await executor
     .select({ memberId: members.id, timeZone: MEMBER_TIME_ZONE, workHours: members.workHours })
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(memberCondition);
+    .where(matchIds(members.id, memberIds));
   const records = await executor
-    .select(getTableColumns(attendanceRecords))
+    .select()
     .from(attendanceRecords)
-    .innerJoin(members, eq(members.id, attendanceRecords.memberId))
-    .where(and(memberCondition, between(attendanceRecords.date, range.startDate, range.endDate)))
+    .where(and(matchIds(attendanceRecords.memberId, memberIds), matchRecordDates(range)))
     .orderBy(attendanceRecords.clockIn);
-  const vacationRows = await listVacations(executor, memberCondition, range);
+  const vacationRows = await listVacations(executor, memberIds, range);
 
   const recordsByMemberId = groupBy(records, (record) => record.memberId);
   const vacationsByMemberId = groupBy(vacationRows, (vacation) => vacation.memberId);
@@ -68,5 +75,5 @@ export async function loadTimesheet(
   memberId: string,
   range: DateRange,
 ): Promise<Timesheet> {
-  return getFirstRow(await loadTimesheets(executor, eq(members.id, memberId), range));
+  return getFirstRow(await loadTimesheets(executor, [memberId], range));
 }

@@ -3,7 +3,6 @@ import type { NewVacation, Vacation, VacationPeriod } from '@/contract/vacations
 import type { Actor, ServerContext } from '../../context';
 import { getFirstRow } from '../../db/database';
 import { createFieldError, createNotFoundError } from '../../errors/api-error';
-import { members } from '../members/members.tables';
 import { vacations } from './attendance.tables';
 import { createManagedByApiError } from './clock.service';
 import { writeAttendance } from './live-status.service';
@@ -25,7 +24,7 @@ export function createVacation(
 ): Promise<Vacation> {
   const { workspaceId, memberId } = actor;
   return writeAttendance(context, workspaceId, [memberId], async (tx) => {
-    const storedVacations = await listVacations(tx, eq(members.id, memberId), vacation);
+    const storedVacations = await listVacations(tx, [memberId], vacation);
     const duplicate = storedVacations.find((stored) => isSameVacation(stored, vacation));
     if (duplicate) return duplicate;
     if (storedVacations.some((stored) => haveCommonPart(stored, vacation))) {

@@ -32,13 +32,13 @@ async function loadSchedules(
   now: Date,
 ): Promise<MemberSchedule[]> {
   const stateByMemberId = keyBy(states, ({ memberId }) => memberId);
-  const isListed = matchIds(members.id, Object.keys(stateByMemberId));
+  const memberIds = Object.keys(stateByMemberId);
   const today = getLocalDate(now, 'UTC');
   const range = {
     startDate: addDays(today, -PAST_VACATION_DAYS),
     endDate: addDays(today, FUTURE_VACATION_DAYS),
   };
-  const vacationsByMemberId = groupBy(await listVacations(tx, isListed, range), ({ memberId }) => memberId);
+  const vacationsByMemberId = groupBy(await listVacations(tx, memberIds, range), ({ memberId }) => memberId);
   const rows = await tx
     .select({
       id: members.id,
@@ -50,7 +50,7 @@ async function loadSchedules(
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
     .leftJoin(liveStatuses, eq(liveStatuses.memberId, members.id))
-    .where(isListed);
+    .where(matchIds(members.id, memberIds));
   return rows.flatMap(({ id, action, at, ...calendar }) => {
     const state = stateByMemberId[id];
     if (!state) return [];

@@ -2,14 +2,15 @@ import { eq } from 'drizzle-orm';
 import { isCancelledInvite, type Member } from '@/contract/members';
 import type { SearchResults } from '@/contract/search';
 import { foldText, normalizeText } from '@/contract/text-folding';
-import { definePerServer } from '../../../context';
+import { definePerServer, type ServerContext } from '../../../context';
 import { getKnownHistoryId } from '../../auth/history.service';
 import { listMembers } from '../../members/directory.service';
 import { departments } from '../../members/members.tables';
 import type { GroupRequest, SearchScope } from '../search-scope';
 import { highlightText } from '../text/highlights';
 import { convertToInitials } from '../text/korean-initials';
-import { findExactThenRelaxed } from '../text/query-terms';
+import type { Term } from '../text/lexemes';
+import { findExactThenRelaxed, parseQuery } from '../text/query-terms';
 import { findTermOffsets } from '../text/term-matching';
 
 type Entry<Item> = { item: Item; searchText: string };
@@ -30,11 +31,11 @@ function compareMembers({ item: left }: Entry<Member>, { item: right }: Entry<Me
   return statusOrder || nameCollator.compare(left.name, right.name);
 }
 
-async function loadMemberEntries({ context, actor }: SearchScope): Promise<Entry<Member>[]> {
+async function loadMemberEntries(context: ServerContext, workspaceId: string): Promise<Entry<Member>[]> {
   const indexes = getMemberIndexes(context);
-  const cacheKey = `${getKnownHistoryId(context)}:${actor.workspaceId}`;
+  const cacheKey = `${getKnownHistoryId(context)}:${workspaceId}`;
   const cached = indexes.get(cacheKey) ?? { rev: 0, entries: [] };
-  const changedMembers = await listMembers(context.db, actor.workspaceId, cached.rev);
+  const changedMembers = await listMembers(context.db, workspaceId, cached.rev);
   const newestMember = changedMembers.at(-1);
   if (!newestMember) return cached.entries;
 
@@ -50,6 +51,22 @@ async function loadMemberEntries({ context, actor }: SearchScope): Promise<Entry
   return entries;
 }
 
+function filterEntries<Item>(entries: Entry<Item>[], terms: Term[]): Item[] {
+  return entries
+    .filter(({ searchText }) => terms.every((term) => findTermOffsets(searchText, term).length > 0))
+    .map(({ item }) => item);
+}
+
+/** Every member that a search for `query` finds. */
+export async function findMemberIds(
+  context: ServerContext,
+  workspaceId: string,
+  query: string,
+): Promise<string[]> {
+  const entries = await loadMemberEntries(context, workspaceId);
+  return filterEntries(entries, parseQuery(query).relaxed).map(({ id }) => id);
+}
+
 /** The filters describe content, so a filtered search has no directory results. */
 async function searchEntries<Item extends { id: string; name: string }>(
   entries: Entry<Item>[],
@@ -57,18 +74,16 @@ async function searchEntries<Item extends { id: string; name: string }>(
 ): Promise<(Item & Pick<SearchResults['members'][number], 'heading'>)[]> {
   if (Object.keys(filters).length > 0) return [];
   const matches = await findExactThenRelaxed(terms, limit, (requiredTerms) =>
-    entries
-      .filter(({ searchText }) => requiredTerms.every((term) => findTermOffsets(searchText, term).length > 0))
-      .map(({ item }) => item),
+    filterEntries(entries, requiredTerms),
   );
   return matches.slice(offset).map((item) => ({ ...item, heading: highlightText(item.name, terms.relaxed) }));
 }
 
 export async function searchMembers(
-  scope: SearchScope,
+  { context, actor }: SearchScope,
   request: GroupRequest,
 ): Promise<SearchResults['members']> {
-  return searchEntries(await loadMemberEntries(scope), request);
+  return searchEntries(await loadMemberEntries(context, actor.workspaceId), request);
 }
 
 export async function searchDepartments(
