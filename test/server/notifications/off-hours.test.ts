@@ -5,6 +5,7 @@ import { postEndpoints } from '@/contract/posts';
 import { changedEvent } from '@/contract/realtime';
 import { todoEndpoints } from '@/contract/todos';
 import { runSchedule } from '@/server/src/modules/notifications/notifications.module';
+import { pinnedPostJob } from '@/server/src/modules/notifications/pinned-posts.jobs';
 import type { TestAccount } from '../../support/accounts';
 import { addVacation, sendClockAction, setServerTime } from '../../support/attendance';
 import { getLastCallState, joinCall } from '../../support/calls';
@@ -138,6 +139,8 @@ test('to-dos, pins and comments are held until the one summary', async () => {
     body: { body: 'Agreed' },
   });
   await alice.callEndpoint(postEndpoints.pinPost, { params: { id: post.id }, body: { pinned: true } });
+  const { jobQueue } = server.getContext();
+  await expect.poll(() => jobQueue.getQueueSize(pinnedPostJob.name, { before: 'completed' })).toBe(0);
   server.clock.advanceMinutes(6);
   await runSchedule(server.getContext());
 

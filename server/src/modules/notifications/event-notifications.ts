@@ -11,10 +11,14 @@ import { getMember } from '../members/directory.service';
 import { members } from '../members/members.tables';
 import type { PostRow } from '../posts/posts.tables';
 import { deliverNotifications } from './delivery';
-import { postPins } from './notifications.tables';
 import { listRecipients } from './recipients';
 
-type PostActivity = { type: 'pinnedPost' | 'comment'; post: PostRow; senderId: string; preview: string };
+export type PostActivity = {
+  type: 'pinnedPost' | 'comment';
+  post: PostRow;
+  senderId: string;
+  preview: string;
+};
 
 /** `memberIds` have already passed the rule, in `selectMembersToRing` or `notifyAnyway`. */
 export async function notifyOfCall(
@@ -34,7 +38,7 @@ export async function notifyOfCall(
   deliverNotifications(context, deliveries);
 }
 
-async function notifyOfPostActivity(
+export async function notifyOfPostActivity(
   context: ServerContext,
   { type, post, senderId, preview }: PostActivity,
   memberCondition: SQL,
@@ -45,16 +49,6 @@ async function notifyOfPostActivity(
     .filter(({ isOffHours }) => decideNotification({ reason: type, isOffHours }) === 'notify')
     .map((recipient) => ({ recipient, notification: { type, postId: post.id, senderName, preview } }));
   deliverNotifications(context, deliveries);
-}
-
-export async function notifyOfPinnedPost(
-  context: ServerContext,
-  { post, adminId }: { post: PostRow; adminId: string },
-): Promise<void> {
-  const pin = { postId: post.id, adminId, pinnedAt: context.clock.now().toISOString() };
-  await context.db.insert(postPins).values(pin).onConflictDoUpdate({ target: postPins.postId, set: pin });
-  const activity: PostActivity = { type: 'pinnedPost', post, senderId: adminId, preview: post.title };
-  await notifyOfPostActivity(context, activity, eq(members.workspaceId, post.workspaceId));
 }
 
 export function notifyOfComment(

@@ -8,10 +8,11 @@ import { commentCreatedEvent, postPinnedEvent } from '../posts/posts.events';
 import { roomsChangedEvent } from '../rooms/rooms.events';
 import { digestWorkers } from './digest.jobs';
 import { notifyOfDueTodos } from './due-todos.service';
-import { notifyOfCall, notifyOfComment, notifyOfPinnedPost } from './event-notifications';
+import { notifyOfCall, notifyOfComment } from './event-notifications';
 import { collectMessages, flushMessageBatch } from './message-batches';
 import { notificationRoutes } from './notifications.routes';
 import { refreshExpiredOffHours } from './off-hours.service';
+import { pinnedPostWorker, queuePinNotifications } from './pinned-posts.jobs';
 import { waitForPushes } from './push.service';
 
 const MESSAGE_BATCH_INTERVAL_MS = 3000;
@@ -41,9 +42,9 @@ export const notificationsModule: ServerModule = {
   subscriptions: [
     defineSubscription(roomsChangedEvent, collectMessages),
     defineSubscription(callRingingEvent, notifyOfCall),
-    defineSubscription(postPinnedEvent, notifyOfPinnedPost),
+    defineSubscription(postPinnedEvent, queuePinNotifications),
     defineSubscription(commentCreatedEvent, notifyOfComment),
   ],
-  jobWorkers: digestWorkers,
+  jobWorkers: [...digestWorkers, pinnedPostWorker],
   backgroundTasks: [startNotifications],
 };
