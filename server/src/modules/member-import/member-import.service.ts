@@ -3,15 +3,22 @@ import { buildDepartmentTree, formatDepartmentPath } from '@/contract/department
 import type { ImportResult } from '@/contract/member-import';
 import type { Actor, ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
+import { enqueueJobs } from '../../jobs/job';
 import { recordAuditEntry } from '../audit/audit.service';
 import { listDepartments, publishDepartmentChange } from '../departments/department-tree.service';
-import { assertSeatsAvailable, listMembers, lockDirectory } from '../members/directory.service';
+import { assertSeatsAvailable, listMembersByEmail, lockDirectory } from '../members/directory.service';
 import { insertInvites, upsertMembers } from '../members/invites.service';
-import { departments } from '../members/members.tables';
+import { departments, type MemberRow } from '../members/members.tables';
+import { mentionIndexJob } from '../search/indexing/mention-index.jobs';
 import { lockWorkspace } from '../workspaces/workspaces.service';
 import { readCsvTable } from './csv-table';
 import { type ImportPlan, planImport } from './import-plan';
 import { validateRows } from './import-rows';
+
+function listRenames({ changes }: ImportPlan, updatedMembers: MemberRow[]): { memberId: string }[] {
+  const renamedEmails = new Set(changes.filter(({ values }) => values.name).map(({ email }) => email));
+  return updatedMembers.filter(({ email }) => renamedEmails.has(email)).map(({ id }) => ({ memberId: id }));
+}
 
 async function applyPlan(
   context: ServerContext,
@@ -25,7 +32,8 @@ async function applyPlan(
     publishDepartmentChange(context, tx, workspace.id);
   }
   await insertInvites(context, tx, workspace, plan.created);
-  await upsertMembers(tx, workspace, plan.updated);
+  const updatedMembers = await upsertMembers(tx, workspace, plan.updated);
+  await enqueueJobs(context, tx, mentionIndexJob, listRenames(plan, updatedMembers));
   await recordAuditEntry(context, tx, actor, {
     action: 'members_imported',
     values: { createdCount: plan.created.length, updatedCount: plan.updated.length },
@@ -41,9 +49,10 @@ export async function importMembers(
 ): Promise<ImportResult> {
   const table = readCsvTable(fileBytes);
   const { rows, errors: cellErrors } = validateRows(table.rows);
+  const emails = rows.map(({ values }) => values.email);
   return runTransaction(context.db, async (tx) => {
     const workspace = await lockWorkspace(tx, actor.workspaceId);
-    const storedMembers = await listMembers(tx, workspace.id, 0);
+    const storedMembers = await listMembersByEmail(tx, workspace.id, emails);
     const storedDepartments = await listDepartments(tx, workspace.id);
     const plan = planImport(workspace.id, rows, storedMembers, buildDepartmentTree(storedDepartments));
     await assertSeatsAvailable(tx, workspace, plan.created.length);

@@ -26,6 +26,17 @@ export async function listMembers(
   return rows.map(serializeMember);
 }
 
+export function listMembersByEmail(
+  executor: Executor,
+  workspaceId: string,
+  emails: string[],
+): Promise<MemberRow[]> {
+  return executor
+    .select()
+    .from(members)
+    .where(and(eq(members.workspaceId, workspaceId), sql`${members.email} = any(${sql.param(emails)})`));
+}
+
 /** Returns the member if it belongs to `workspaceId`, and throws `not_found` otherwise. */
 export async function getMember(
   executor: Executor,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { chunk, uniqBy } from 'es-toolkit';
 import type { Language } from '@/contract/languages';
 import { type Invite, isCancelledInvite, type Member } from '@/contract/members';
@@ -11,7 +11,13 @@ import { defineRateLimit } from '../../rate-limits/rate-limit';
 import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service';
 import { assertDepartmentExists, loadDepartmentTree } from '../departments/department-tree.service';
 import type { WorkspaceRow } from '../workspaces/workspaces.tables';
-import { assertSeatsAvailable, getMember, lockDirectory, serializeMember } from './directory.service';
+import {
+  assertSeatsAvailable,
+  getMember,
+  listMembersByEmail,
+  lockDirectory,
+  serializeMember,
+} from './directory.service';
 import { inviteMailJob } from './invites.jobs';
 import { createStatusEntry } from './member-audit';
 import { memberStatusChangedEvent } from './members.events';
@@ -90,10 +96,7 @@ export async function createInvites(
     const workspace = await lockDirectory(context, tx, actor.workspaceId);
     const tree = await loadDepartmentTree(tx, workspace.id);
     for (const invite of uniqueInvites) assertDepartmentExists(tree, invite.departmentId);
-    const storedRows = await tx
-      .select()
-      .from(members)
-      .where(and(eq(members.workspaceId, workspace.id), inArray(members.email, emails)));
+    const storedRows = await listMembersByEmail(tx, workspace.id, emails);
     const existingRows = storedRows.filter((row) => !isCancelledInvite(row));
     const existingEmails = new Set(existingRows.map((row) => row.email));
     const newInvites = uniqueInvites.filter((invite) => !existingEmails.has(invite.email));

@@ -1,9 +1,7 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
-import { EVERYONE, formatMentions, listMentionTargets } from '@/contract/mentions';
 import type { Message } from '@/contract/messages';
-import { matchIds } from '../../db/arrays';
-import { members } from '../members/members.tables';
 import { messageColumns, messages } from '../messages/messages.tables';
+import { addNamedBodies } from './mention-names';
 import type { SearchScope } from './search-scope';
 import { messageTerms } from './search.tables';
 
@@ -26,19 +24,13 @@ export async function addPlainText(
   { context, actor }: SearchScope,
   sourceMessages: Message[],
 ): Promise<(Message & { plainText: string })[]> {
-  const memberIds = sourceMessages
-    .flatMap(({ body }) => listMentionTargets(body))
-    .filter((id) => id !== EVERYONE);
-  const mentioned = await context.db
-    .select({ id: members.id, name: members.name })
-    .from(members)
-    .where(and(eq(members.workspaceId, actor.workspaceId), matchIds(members.id, memberIds)));
-  const nameById = new Map(mentioned.map(({ id, name }) => [id, name])).set(EVERYONE, EVERYONE);
-  return sourceMessages.map((message) => ({
+  const items = sourceMessages.map((message) => ({
+    message,
+    body: message.body,
+    workspaceId: actor.workspaceId,
+  }));
+  return (await addNamedBodies(context.db, items)).map(({ message, namedBody }) => ({
     ...message,
-    plainText: formatMentions(message.body, (id) => nameById.get(id) ?? '').replace(
-      /(\*\*|`{1,3})([^*`]+)\1/g,
-      '$2',
-    ),
+    plainText: namedBody.replace(/(\*\*|`{1,3})([^*`]+)\1/g, '$2'),
   }));
 }

@@ -4,6 +4,7 @@ import { defineRoute } from '../../http/route';
 import { defineIntervalTask } from '../../jobs/interval-task';
 import type { ServerModule } from '../../server-module';
 import { fileTextWorker } from './indexing/file-index.jobs';
+import { mentionIndexWorker } from './indexing/mention-index.jobs';
 import { indexPendingMessages } from './indexing/message-index.service';
 import { searchWorkspace } from './search.service';
 
@@ -22,6 +23,6 @@ export const searchModule: ServerModule = {
       searchWorkspace(context, actor, query),
     ),
   ],
-  jobWorkers: [fileTextWorker],
+  jobWorkers: [fileTextWorker, mentionIndexWorker],
   backgroundTasks: [defineIntervalTask(INDEX_INTERVAL_MS, indexAllRooms)],
 };

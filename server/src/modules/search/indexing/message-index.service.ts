@@ -1,23 +1,17 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
-import { formatMentions } from '@/contract/mentions';
 import { matchIds } from '../../../db/arrays';
 import type { Database } from '../../../db/database';
 import { messages } from '../../messages/messages.tables';
 import { rooms } from '../../rooms/rooms.tables';
-import { messageTerms, searchCursors } from '../search.tables';
-import { buildTsvector } from '../text/lexemes';
+import { searchCursors } from '../search.tables';
+import { type IndexableMessage, storeTerms } from './message-terms.service';
 
 const BATCH_SIZE = 1000;
-/** About a millisecond of tokenising. A whole batch would delay every delivery that arrives meanwhile. */
-const MESSAGES_PER_YIELD = 20;
 
 type RoomCursor = typeof searchCursors.$inferSelect;
-type ChangedMessage = { ordinal: number; rev: number; body: string };
-type TermsRow = { ordinal: number; rev: number; terms: string };
+type ChangedMessage = Omit<IndexableMessage, 'workspaceId'>;
 /** `message` is `null` for a room whose new revisions changed no message, such as receipts. */
-type PendingRow = { roomId: string; roomRev: number; message: ChangedMessage | null };
+type PendingRow = { workspaceId: string; roomId: string; roomRev: number; message: ChangedMessage | null };
 
 /** One statement, so that a room's `rev` and its changed messages come from the same snapshot. */
 function listPendingRows(db: Database, roomCondition: SQL | undefined): Promise<PendingRow[]> {
@@ -31,6 +25,7 @@ function listPendingRows(db: Database, roomCondition: SQL | undefined): Promise<
     .as('changed');
   return db
     .select({
+      workspaceId: rooms.workspaceId,
       roomId: rooms.id,
       roomRev: rooms.rev,
       message: { ordinal: changed.ordinal, rev: changed.rev, body: changed.body },
@@ -41,30 +36,6 @@ function listPendingRows(db: Database, roomCondition: SQL | undefined): Promise<
     .where(and(gt(rooms.rev, cursorRev), roomCondition))
     .orderBy(rooms.id, changed.rev)
     .limit(BATCH_SIZE);
-}
-
-async function tokenizeMessages(changedMessages: ChangedMessage[]): Promise<TermsRow[]> {
-  const rows: TermsRow[] = [];
-  for (const batch of chunk(changedMessages, MESSAGES_PER_YIELD)) {
-    await yieldToEventLoop();
-    for (const { ordinal, rev, body } of batch) {
-      rows.push({ ordinal, rev, terms: buildTsvector(formatMentions(body, () => '')) });
-    }
-  }
-  return rows;
-}
-
-/** Concurrent indexers are safe: rows are locked in ordinal order, and only a higher `rev` overwrites. */
-async function storeTerms(db: Database, changedMessages: ChangedMessage[]): Promise<void> {
-  const rows = await tokenizeMessages(changedMessages);
-  await db.execute(sql`
-    insert into ${messageTerms} (ordinal, rev, room_id, sender_id, created_at, terms)
-    select ordinal, input.rev, room_id, sender_id, created_at, input.terms
-    from json_to_recordset(${JSON.stringify(rows)}) as input (ordinal bigint, rev bigint, terms tsvector)
-    join ${messages} using (ordinal)
-    order by ordinal
-    on conflict (ordinal) do update set rev = excluded.rev, terms = excluded.terms
-    where ${messageTerms.rev} < excluded.rev`);
 }
 
 /** A full batch may end in the middle of its last room, whose cursor then stops at its last message. */
@@ -84,7 +55,7 @@ async function indexMessageBatch(db: Database, roomIds?: string[]): Promise<bool
   if (rows.length === 0) return false;
   await storeTerms(
     db,
-    rows.flatMap(({ message }) => message ?? []),
+    rows.flatMap(({ workspaceId, message }) => (message ? { ...message, workspaceId } : [])),
   );
   const newRev = sql`excluded.rev`;
   await db

@@ -3,6 +3,8 @@ import { isUnspacedToken, listBigrams, splitTokens } from './tokens';
 
 /** PostgreSQL refuses a lexeme over 2,046 bytes. A longer word is indexed and queried by its start. */
 const WORD_MAX_LENGTH = 100;
+/** Folding is half the cost of indexing a word, and changes no word without one of these. */
+const NON_ASCII_CHARACTER = /\P{ASCII}/u;
 
 /** One normalised token to look for. `isPrefix` has no effect on unspaced scripts, which match anywhere. */
 export type Term = { text: string; isPrefix: boolean };
@@ -26,10 +28,16 @@ export function buildTsvector(text: string): string {
       // The gap keeps a phrase from matching across two runs.
       position += 1;
     } else {
-      lexemes.add(quoteWord(token)).add(quoteWord(foldText(token)));
+      lexemes.add(quoteWord(token));
+      if (NON_ASCII_CHARACTER.test(token)) lexemes.add(quoteWord(foldText(token)));
     }
   }
   return [...lexemes].join(' ');
+}
+
+/** Marks the messages that mention a member. No query can match it, because no token starts with `@`. */
+export function buildMentionLexeme(memberId: string): string {
+  return `'@${memberId}'`;
 }
 
 function buildTermQuery({ text, isPrefix }: Term): string {
