@@ -1,11 +1,11 @@
 import type { Redis } from 'ioredis';
-import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Member } from '@/contract/members';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { Subscription } from './events/domain-events';
+import type { JobQueue } from './jobs/job-queue';
 import type { Mailer } from './mail/mailer';
 import type { FileStorage } from './storage/file-storage';
 
@@ -32,7 +32,7 @@ export type ServerContext = ServerServices & {
   logger: Logger;
   db: Database;
   io: SocketServer;
-  jobQueue: PgBoss;
+  jobQueue: JobQueue;
   subscriptions: Subscription[];
   fileStorage: FileStorage;
   /** Present when `REDIS_URL` is set. */

@@ -33,7 +33,7 @@ export async function startServer(config: Config, services: ServerServices): Pro
       await Promise.all([httpServer.closePort(), drainSockets()]);
       await context.io.close();
       await Promise.all(stopFunctions.map((stopTask) => stopTask()));
-      await stopJobQueue(context.jobQueue);
+      await stopJobQueue(context.jobQueue, jobWorkers);
       await closeContext(context);
     },
   };

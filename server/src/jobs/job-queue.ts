@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
@@ -8,27 +8,31 @@ import type { JobWorker } from './job';
 const POLLING_INTERVAL_SECONDS = 1;
 const STOP_TIMEOUT_MS = 10_000;
 
-/**
- * `PgBoss.stop` does not wait for a fetch in progress, and nothing handles a rejection of the statement that
- * completes its jobs. After the pool has closed, such a statement stays pending; its jobs expire and are retried.
- */
-function createQueueConnection({ $client: pool }: Database): PgBoss.Db {
-  return {
-    async executeSql(text, values) {
-      try {
-        return await pool.query(text, values);
-      } catch (error) {
-        if (pool.ending) return new Promise<never>(noop);
-        throw error;
-      }
-    },
-  };
-}
+export type JobQueue = PgBoss & {
+  /** Resolves once pg-boss has no statement in flight. */
+  waitForStatements: () => Promise<void>;
+};
 
-export function createJobQueue(db: Database, logger: Logger): PgBoss {
-  const jobQueue = new PgBoss({ db: createQueueConnection(db) });
-  jobQueue.on('error', (error) => logger.warn({ reason: error.message }, 'Job queue error'));
-  return jobQueue;
+export function createJobQueue(db: Database, logger: Logger): JobQueue {
+  const pendingStatements = new Set<Promise<unknown>>();
+
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) => {
+    const statement = db.$client.query(text, values);
+    pendingStatements.add(statement);
+    return statement.finally(() => pendingStatements.delete(statement));
+  };
+
+  async function waitForStatements(): Promise<void> {
+    while (pendingStatements.size > 0) {
+      await Promise.allSettled(pendingStatements);
+      // Lets pg-boss issue the statements that follow from these results.
+      await yieldToEventLoop();
+    }
+  }
+
+  const boss = new PgBoss({ db: { executeSql } });
+  boss.on('error', (error) => logger.warn({ reason: error.message }, 'Job queue error'));
+  return Object.assign(boss, { waitForStatements });
 }
 
 /** Creates the queue tables and cron schedules. The caller holds the schema lock. */
@@ -63,6 +67,10 @@ export async function startJobWorker(context: ServerContext, worker: JobWorker):
   });
 }
 
-export async function stopJobQueue(jobQueue: PgBoss): Promise<void> {
+/** `PgBoss.stop` waits for running jobs, but neither for a fetch nor for the statement that completes a job. */
+export async function stopJobQueue(jobQueue: JobQueue, workers: JobWorker[]): Promise<void> {
+  await Promise.all(workers.map(({ job }) => jobQueue.offWork(job.name)));
+  await jobQueue.waitForStatements();
   await jobQueue.stop({ timeout: STOP_TIMEOUT_MS });
+  await jobQueue.waitForStatements();
 }

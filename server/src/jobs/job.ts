@@ -26,10 +26,6 @@ export function defineJobWorker<Data extends object>(job: Job<Data>, runJob: Job
   return { job, runJob: runJob as JobHandler<object> };
 }
 
-function createJobConnection(executor: Executor): PgBoss.Db {
-  return { executeSql: (text, values) => executor.$client.query(text, values) };
-}
-
 /** Enqueues one job per item. When `executor` is a transaction, the jobs commit or roll back with it. */
 export async function enqueueJobs<Data extends object>(
   context: ServerContext,
@@ -39,5 +35,6 @@ export async function enqueueJobs<Data extends object>(
 ): Promise<void> {
   if (items.length === 0) return;
   const jobs = items.map((data) => ({ name: job.name, data }));
-  await context.jobQueue.insert(jobs, { db: createJobConnection(executor) });
+  const db: PgBoss.Db = { executeSql: (text, values) => executor.$client.query(text, values) };
+  await context.jobQueue.insert(jobs, { db });
 }

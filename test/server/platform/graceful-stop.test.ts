@@ -1,4 +1,7 @@
+import { asyncNoop } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { defineJob, defineJobWorker } from '@/server/src/jobs/job';
+import { createJobQueue, installJobQueues, startJobWorker, stopJobQueue } from '@/server/src/jobs/job-queue';
 import { changeRoom } from '@/server/src/modules/rooms/room-transaction';
 import { createChatGroup } from '@/test/support/chat';
 import { setUpTestServer } from '@/test/support/test-server';
@@ -16,6 +19,20 @@ test('a stop commits and acknowledges the sends that are still queued', async ()
   });
   const [acknowledgedMessages] = await Promise.all([sends, restart]);
   expect(await alice.listMessages(room.id)).toEqual(acknowledgedMessages);
+});
+
+test('a stop completes the job that a worker is still fetching', async () => {
+  const context = server.getContext();
+  const jobQueue = createJobQueue(context.db, context.logger);
+  const worker = defineJobWorker(defineJob({ name: 'fetched-during-stop' }), asyncNoop);
+  await installJobQueues(jobQueue, [worker]);
+  const jobId = await jobQueue.send(worker.job.name, {});
+
+  // A worker sends its first fetch when it starts.
+  await startJobWorker({ ...context, jobQueue }, worker);
+  await stopJobQueue(jobQueue, [worker]);
+
+  expect(await jobQueue.getJobById(worker.job.name, jobId!)).toMatchObject({ state: 'completed' });
 });
 
 test('the request timeout admits a 300 MB upload at 128 kbit/s', () => {
