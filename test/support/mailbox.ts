@@ -16,6 +16,7 @@ export async function startMailbox(port = 0) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     async onData(stream, session, callback) {
       const mail = await simpleParser(stream);
