@@ -4,7 +4,7 @@ import { type Logger, pino } from 'pino';
 import type { Config } from './config';
 
 /** Logs an allowlist of properties: database and HTTP errors carry query parameters, row values and headers. */
-function serializeLoggedError(error: unknown): object {
+export function serializeLoggedError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return { ...serializeLoggedError(error.cause), query: error.query };
   if (error instanceof pg.DatabaseError) {
     // PostgreSQL quotes the offending value in `message`, and `stack` repeats it.
@@ -12,8 +12,14 @@ function serializeLoggedError(error: unknown): object {
     return { name: 'DatabaseError', code, routine, table, constraint };
   }
   if (!(error instanceof Error)) return { message: String(error) };
-  const { name, message, stack, code } = error as NodeJS.ErrnoException;
-  return { name, message, stack, code };
+  const { name, message, stack, code, cause } = error as NodeJS.ErrnoException;
+  return {
+    name,
+    message,
+    stack,
+    code,
+    cause: cause instanceof Error ? serializeLoggedError(cause) : undefined,
+  };
 }
 
 export function createLogger(config: Config): Logger {
