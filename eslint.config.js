@@ -1,10 +1,20 @@
 const { readdirSync } = require('node:fs');
+const { basename } = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only the layers after it. */
 const APP_LAYERS = ['app', 'features', 'components', 'theme', 'lib', 'services', 'api'];
-const PRODUCT_PATHS = [...APP_LAYERS, 'contract', 'server', 'plugins', 'service-worker', 'index.ts'];
+const APP_FILES = `{${APP_LAYERS.join(',')},contract}/**/*.{ts,tsx}`;
+const PRODUCT_PATHS = [
+  ...APP_LAYERS,
+  'contract',
+  'tree-shaken',
+  'server',
+  'plugins',
+  'service-worker',
+  'index.ts',
+];
 
 const layerZones = [...APP_LAYERS.slice(1), 'contract'].map((layer, index) => ({
   target: layer,
@@ -43,6 +53,12 @@ const hermesRestrictions = [
   ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property })),
 ].map((restriction) => ({ ...restriction, message: 'It is missing or unreliable in Hermes.' }));
 
+const treeShakenLibraries = readdirSync('tree-shaken').map((fileName) => ({
+  name: basename(fileName, '.ts'),
+  allowTypeImports: true,
+  message: `Import it through tree-shaken/${fileName}, or the bundle holds the whole library.`,
+}));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'android', 'ios', 'test-results']),
   expoConfig,
@@ -70,9 +86,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: [APP_FILES], rules: { 'no-restricted-imports': ['error', { paths: treeShakenLibraries }] } },
   {
     // The code that runs on a phone.
-    files: [`{${APP_LAYERS.join(',')},contract}/**/*.{ts,tsx}`],
+    files: [APP_FILES],
     ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],

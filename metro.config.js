@@ -1,9 +1,14 @@
+const { hash } = require('node:crypto');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('woff2');
-// Metro's cache key leaves out the Babel options, so a change to them would reuse stale output.
-config.cacheVersion = JSON.stringify(require('./babel.config'));
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
+// Metro's cache key leaves out the Babel options and the versions of the libraries that the transformer inlines.
+config.cacheVersion = hash(
+  'sha1',
+  JSON.stringify([require('./babel.config'), require('./package-lock.json')]),
+);
 
 module.exports = config;

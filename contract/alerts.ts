@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { counterSchema, dateSchema, instantSchema } from './fields';
 
 /** An instant, or the date of an all-day event. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from '@/tree-shaken/es-toolkit';
 import type { AttendanceDay, AttendancePolicy, AttendanceWeek } from './attendance';
 import { calculateWorkedMinutes, getLimitLevel, isClockOutMissing } from './attendance-hours';
 import { getDayStatus, listRecordsOnDate, listVacationsOnDate, type Timesheet } from './attendance-status';

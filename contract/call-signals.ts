@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { MAX_PARTICIPANT_COUNTS, participantRequestSchema } from './calls';
 import { emptySchema, idSchema } from './fields';
 import { defineClientEvent, defineServerEvent } from './socket-event';

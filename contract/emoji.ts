@@ -1,5 +1,5 @@
 import createEmojiRegex from 'emoji-regex';
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { reportCode } from './field-errors';
 
 const EMOJI_MAX_LENGTH = 32;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { defineEndpoint } from './endpoint';
 import { createLineSchema, emptySchema, idParamsSchema, idSchema, instantSchema, nameSchema } from './fields';
 import { FILE_NAME_MAX_LENGTH, type FileSummary } from './files';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 
 /** Every error code with its HTTP status. The app translates by code. */
 export const ERROR_STATUS = {

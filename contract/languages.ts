@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 
 export const LANGUAGES = ['en', 'ko', 'ja', 'zh', 'vi', 'id', 'th', 'es'] as const;
 export const languageSchema = z.enum(LANGUAGES);

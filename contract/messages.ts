@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { alertSchema } from './alerts';
 import { emojiSchema } from './emoji';
 import { defineEndpoint } from './endpoint';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { attendanceRecordSchema, attendanceStatusSchema } from './attendance';
 import { defineEndpoint } from './endpoint';
 import { errorResponseSchema } from './errors';

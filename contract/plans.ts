@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 
 export const PLANS = ['free', 'standard', 'premium'] as const;
 export const planSchema = z.enum(PLANS);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { errorResponseSchema } from './errors';
 import { emptySchema } from './fields';
 import { defineServerEvent } from './socket-event';

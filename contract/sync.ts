@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { counterSchema, idSchema } from './fields';
 import { messageSchema, threadReadSchema } from './messages';
 import { type Membership, membershipSchema, roomMemberSchema, roomSchema } from './rooms';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { counterSchema, idSchema } from './fields';
 
 export const MAX_LISTED_MEMBER_COUNT = 10;

@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
-import { memoize } from 'es-toolkit';
+import { memoize } from '@/tree-shaken/es-toolkit';
 import { DATE_FORMAT } from './calendar-dates';
 
 dayjs.extend(utc);

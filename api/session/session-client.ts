@@ -1,9 +1,9 @@
-import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError, hasErrorCode, isAuthenticationError } from '@/api/http/api-error';
 import { sendRequest } from '@/api/http/send-request';
 import { authEndpoints, type SessionGrant } from '@/contract/auth';
 import type { Member } from '@/contract/members';
+import { noop } from '@/tree-shaken/es-toolkit';
 import { type AccessToken, decodeAccessToken, isAccessTokenUsable } from './access-token';
 import { createCredentialStore } from './credential-store';
 import { createIdentityStore, IDENTITY_STORAGE_KEY } from './identity-store';

@@ -1,4 +1,4 @@
-import { memoize, Mutex } from 'es-toolkit';
+import { memoize, Mutex } from '@/tree-shaken/es-toolkit';
 
 export type RunExclusive = <T>(lockName: string, task: () => Promise<T>) => Promise<T>;
 

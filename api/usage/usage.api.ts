@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { callEndpoint, type RequestOptions } from '@/api/http';
 import {
   MAX_FILES_PER_REMOVAL,
@@ -7,6 +6,7 @@ import {
   type UsageFile,
   type UsageScope,
 } from '@/contract/usage';
+import { chunk } from '@/tree-shaken/es-toolkit';
 
 export async function getUsage(options?: RequestOptions): Promise<Usage> {
   const { usage } = await callEndpoint(usageEndpoints.getUsage, undefined, options);

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { Workbox } from 'workbox-window';
 import { connectivityStore } from '@/api/http/connectivity-store';
 import { Banner } from '@/components/ui';
 import { spacing } from '@/theme';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 /** Registers the worker and calls `onUpdateReady` when a newer version is installed. Returns the cleanup. */
 function watchForUpdates(workbox: Workbox, onUpdateReady: () => void): () => void {

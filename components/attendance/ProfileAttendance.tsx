@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, Panel, QueryState } from '@/components/ui';
 import { useAttendanceToday } from '@/lib/hooks/query/attendance';
 import { spacing } from '@/theme';
+import { compact } from '@/tree-shaken/es-toolkit';
 import { formatDateRange, formatVacation, formatVacationKind } from './attendance-text';
 import { TodayHeading } from './TodayHeading';
 import { TodayHours } from './TodayHours';

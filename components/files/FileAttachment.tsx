@@ -1,10 +1,10 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type PressableProps, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { FileSummary } from '@/contract/files';
 import { radii, spacing, useIsWide, useTheme } from '@/theme';
+import { clamp } from '@/tree-shaken/es-toolkit';
 import { FileCard } from './FileCard';
 import { FileImage } from './FileImage';
 import { openFile } from './viewer/open-file';

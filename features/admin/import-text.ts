@@ -1,6 +1,6 @@
-import { compact } from 'es-toolkit';
 import type { ImportChange, ImportError, ImportResult } from '@/contract/member-import';
 import { i18n, translateFieldError } from '@/lib/i18n';
+import { compact } from '@/tree-shaken/es-toolkit';
 
 export const PREVIEW_GROUPS = ['errors', 'created', 'updated', 'newDepartments'] as const;
 export type PreviewGroup = (typeof PREVIEW_GROUPS)[number];

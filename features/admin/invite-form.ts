@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { inviteSchema, MAX_INVITES_PER_REQUEST } from '@/contract/members';
+import * as z from '@/tree-shaken/zod';
 
 const inviteeSchema = inviteSchema.pick({ email: true, name: true });
 export type Invitee = z.infer<typeof inviteeSchema>;

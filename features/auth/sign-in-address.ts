@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { emailSchema } from '@/contract/fields';
+import * as z from '@/tree-shaken/zod';
 
 /** Accepts a host name or any address on the server, and gives its origin. HTTPS is the default. */
 export const serverUrlSchema = z

@@ -1,4 +1,3 @@
-import { isEqual, noop } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
 import { i18n } from '@/lib/i18n';
 import type { CallController } from '@/services/calls/call-controller';
@@ -13,6 +12,7 @@ import {
   subscribeToNotificationPresses,
 } from '@/services/notifications';
 import { combineSubscriptions, type Unsubscribe } from '@/services/socket';
+import { isEqual, noop } from '@/tree-shaken/es-toolkit';
 import { openCallScreen } from './call-route';
 import { formatCallStatus } from './call-text';
 

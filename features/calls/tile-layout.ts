@@ -1,5 +1,5 @@
-import { maxBy, range } from 'es-toolkit';
 import type { VideoQuality } from '@/contract/call-signals';
+import { maxBy, range } from '@/tree-shaken/es-toolkit';
 
 export type Size = { width: number; height: number };
 

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { markEmoticonLinkFailed, saveEmoticonLink } from '@/api/emoticons/emoticon-links.api';
 import { uploadFile } from '@/api/files/files.api';
 import type { LocalFile } from '@/api/files/local-file';
@@ -13,6 +12,7 @@ import {
 import { EmoticonLinkError, MAX_PACK_FILE_BYTES, type SourcePack } from '@/services/emoticons/source-pack';
 import { type PackUploader, type UploadedPacks, uploadPacks } from '@/services/emoticons/upload-packs';
 import { createTemporaryFile, deleteTemporaryFile, readFileBytes } from '@/services/files/temporary-files';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 type ProgressListener = PackUploader['onProgress'];
 

@@ -1,10 +1,10 @@
-import { noop, throttle } from 'es-toolkit';
 import { callStateEvent } from '@/contract/calls';
 import { getRoomPath } from '@/lib/chat';
 import type { ChatServices } from '@/services/chat/chat-services';
 import { cancelNotification, listNotifications } from '@/services/notifications';
 import { combineSubscriptions, type Unsubscribe } from '@/services/socket';
 import { findMessage, getTimelineId, MAIN_TIMELINE_ID, type SyncState } from '@/services/sync';
+import { noop, throttle } from '@/tree-shaken/es-toolkit';
 
 const CLEANUP_INTERVAL_MS = 500;
 

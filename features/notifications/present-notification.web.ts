@@ -1,8 +1,8 @@
-import { noop } from 'es-toolkit';
 import type { AppNotification } from '@/contract/notifications';
 import { i18n } from '@/lib/i18n';
 import { formatNotification } from '@/lib/notifications/format-notification';
 import { showNotification } from '@/services/notifications';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 /** An open tab raises a desktop notification, except for a call whose card the member can see. */
 export function presentNotification(notification: AppNotification): void {

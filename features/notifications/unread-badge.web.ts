@@ -1,6 +1,6 @@
-import { noop, once } from 'es-toolkit';
 import { MAX_BADGE_COUNT } from '@/contract/unread';
 import { setBadgeCount } from '@/services/notifications';
+import { noop, once } from '@/tree-shaken/es-toolkit';
 
 const APP_NAME = 'Madang';
 const ICON_URL = '/app/icon-192.png';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { phoneSchema } from '@/contract/fields';
 import { memberUpdateSchema } from '@/contract/members';
+import * as z from '@/tree-shaken/zod';
 
 export const memberFormSchema = memberUpdateSchema
   .pick({ name: true, title: true, departmentId: true, timeZone: true, workHours: true })

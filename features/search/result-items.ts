@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit';
 import type { SearchGroup, SearchResults } from '@/contract/search';
+import { uniqBy } from '@/tree-shaken/es-toolkit';
 
 /** A result tagged with its group, so that one list can hold all of them. */
 export type ResultItem = {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { z } from 'zod';
 import { dateSchema, timeOfDaySchema } from '@/contract/fields';
 import { type TodoFields, todoFieldsSchema } from '@/contract/todos';
+import * as z from '@/tree-shaken/zod';
 
 const DEFAULT_DUE_TIME = '17:00';
 

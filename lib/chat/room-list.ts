@@ -1,5 +1,5 @@
-import { orderBy, sumBy } from 'es-toolkit';
 import { getRoomSummary, type RoomStates, type RoomSummary } from '@/services/sync';
+import { orderBy, sumBy } from '@/tree-shaken/es-toolkit';
 
 export type RoomFilter = 'all' | 'unread' | 'channels' | 'direct' | 'archived';
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from '@/tree-shaken/es-toolkit';
 import { i18n } from './i18n';
 
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];

@@ -1,9 +1,9 @@
-import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { AppNotification, MessageNotification, SummaryCounts } from '@/contract/notifications';
 import { getMessagePath, getRoomPath } from '@/lib/chat/chat-paths';
 import { getPostPath } from '@/lib/post-path';
 import type { LocalNotification } from '@/services/notifications/local-notification';
+import { compact } from '@/tree-shaken/es-toolkit';
 
 // The service worker bundles this module, so it takes `t` as a parameter and imports nothing from React.
 

@@ -1,8 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
-import { noop, orderBy } from 'es-toolkit';
 import type { KeyValueStorage } from '@/api/storage/member-storage';
+import { noop, orderBy } from '@/tree-shaken/es-toolkit';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 

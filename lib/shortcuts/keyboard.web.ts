@@ -1,6 +1,6 @@
-import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { compact } from '@/tree-shaken/es-toolkit';
 import { matchesShortcut, type ShortcutName, SHORTCUTS } from './shortcuts';
 
 export const HAS_SHORTCUTS: boolean = true;

@@ -1,5 +1,5 @@
-import { once } from 'es-toolkit';
 import { foldText } from '@/contract/text-folding';
+import { once } from '@/tree-shaken/es-toolkit';
 
 /** Hangul is decomposed, so that an incomplete syllable matches. */
 function decomposeText(text: string): string {

@@ -1,4 +1,3 @@
-import { keyBy, noop } from 'es-toolkit';
 import { callEvents, CALLS_TOPIC, callStateEvent } from '@/contract/calls';
 import { changedEvent } from '@/contract/realtime';
 import {
@@ -7,6 +6,7 @@ import {
   subscribeToConnection,
   type Unsubscribe,
 } from '@/services/socket';
+import { keyBy, noop } from '@/tree-shaken/es-toolkit';
 import { type CallStore, mergeCall } from './call-store';
 
 /** Covers a server node that stopped between ending a call and publishing that. */

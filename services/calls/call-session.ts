@@ -1,4 +1,3 @@
-import { isEqual, noop } from 'es-toolkit';
 import { hasErrorCode } from '@/api/http/api-error';
 import { type Call, type CallAccess, callEvents, type CallMode, mediaStateSchema } from '@/contract/calls';
 import {
@@ -7,6 +6,7 @@ import {
   subscribeToConnection,
   type Unsubscribe,
 } from '@/services/socket';
+import { isEqual, noop } from '@/tree-shaken/es-toolkit';
 import { startHeartbeat } from './call-heartbeat';
 import type { CallMedia } from './call-media';
 import { type CallStore, isNewerCall, type JoinedCall, mergeCall } from './call-store';

@@ -1,6 +1,6 @@
-import { omit } from 'es-toolkit';
 import { MEDIA_SOURCES, type MediaSource } from '@/contract/call-signals';
 import type { MediaState } from '@/contract/calls';
+import { omit } from '@/tree-shaken/es-toolkit';
 import type { CallMedia, CaptureFailure, CaptureOptions } from './call-media';
 import type { TrackSet } from './call-transport';
 

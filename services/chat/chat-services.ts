@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { MemberStorage } from '@/api/storage/member-storage';
 import type { RunExclusive } from '@/api/storage/process-lock';
 import { createDrafts, type Drafts } from '@/services/drafts/drafts';
@@ -21,6 +20,7 @@ import {
   type History,
   type SyncEngine,
 } from '@/services/sync';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 /** Covers a server node that stopped between a commit and its event. */
 export const PERIODIC_SYNC_INTERVAL_MS = 45_000;

@@ -1,7 +1,7 @@
-import { noop, omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StorageArea } from '@/api/storage/member-storage';
 import { getTimelineKey, type TimelineRef } from '@/services/sync';
+import { noop, omit } from '@/tree-shaken/es-toolkit';
 
 const KEY_PREFIX = 'draft:';
 

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
-import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
+import { uniqBy } from '@/tree-shaken/es-toolkit';
+import * as z from '@/tree-shaken/zod';
 import type { MatrixSession } from './matrix-session';
 import type { SourceImage, SourcePack } from './source-pack';
 

@@ -1,5 +1,5 @@
 import axios, { type AxiosInstance } from 'axios';
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { EmoticonLinkError } from './source-pack';
 
 const REQUEST_TIMEOUT_MS = 30_000;

@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit';
 import { strFromU8, type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
 import { MAX_EMOTICON_BYTES } from '@/contract/emoticons';
+import { groupBy } from '@/tree-shaken/es-toolkit';
 import { EmoticonLinkError, MAX_PACK_FILE_BYTES, type SourcePack } from './source-pack';
 
 const MAX_ENTRY_COUNT = 5000;

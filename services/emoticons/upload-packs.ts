@@ -1,4 +1,3 @@
-import { chunk, compact, sumBy } from 'es-toolkit';
 import {
   isEmoticonImage,
   MAX_EMOTICON_BYTES,
@@ -7,6 +6,7 @@ import {
 } from '@/contract/emoticons';
 import { NAME_MAX_LENGTH } from '@/contract/fields';
 import type { FileSummary } from '@/contract/files';
+import { chunk, compact, sumBy } from '@/tree-shaken/es-toolkit';
 import { EmoticonLinkError, type SourceImage, type SourcePack } from './source-pack';
 
 const PARALLEL_UPLOAD_COUNT = 4;

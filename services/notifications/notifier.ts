@@ -7,8 +7,8 @@ import notifee, {
   type NotificationAndroid,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { compact, escape } from 'es-toolkit';
 import { Platform } from 'react-native';
+import { compact, escape } from '@/tree-shaken/es-toolkit';
 import {
   DEFAULT_ACTION_ID,
   dispatchNotificationPress,

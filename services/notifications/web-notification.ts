@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from '@/tree-shaken/es-toolkit';
 import type { LocalNotification } from './local-notification';
 
 /** Shared by the page and the service worker. */

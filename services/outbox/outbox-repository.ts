@@ -1,8 +1,8 @@
-import { compact, isEqual, sortBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StorageArea } from '@/api/storage/member-storage';
 import { createProcessLock } from '@/api/storage/process-lock';
 import { readJson } from '@/api/storage/read-json';
+import { compact, isEqual, sortBy } from '@/tree-shaken/es-toolkit';
 import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 
 const KEY_PREFIX = 'outbox:';

@@ -1,4 +1,4 @@
-import { noop, omit } from 'es-toolkit';
+import { noop, omit } from '@/tree-shaken/es-toolkit';
 import type { AttachmentUploader, OutboxEntry } from './outbox-entry';
 import type { OutboxRepository } from './outbox-repository';
 

@@ -1,4 +1,3 @@
-import { chunk, noop, throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   MAX_SNAPSHOT_MEMBER_IDS,
@@ -13,6 +12,7 @@ import {
   subscribeToConnection,
   type Unsubscribe,
 } from '@/services/socket';
+import { chunk, noop, throttle } from '@/tree-shaken/es-toolkit';
 
 const SNAPSHOT_BATCH_INTERVAL_MS = 200;
 const STALE_SNAPSHOT_DELAY_MS = 3000;

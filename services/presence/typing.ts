@@ -1,9 +1,9 @@
-import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { sendTypingEvent, TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS, typingEvent } from '@/contract/presence';
 import { patchEvents } from '@/contract/sync';
 import { combineSubscriptions, type SocketClient, type Unsubscribe } from '@/services/socket';
 import { getTimelineKey, type TimelineRef } from '@/services/sync';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 type TypingMember = { timelineKey: string; memberId: string; timer: ReturnType<typeof setTimeout> };
 type TypingState = { typingMembers: TypingMember[] };

@@ -1,7 +1,7 @@
-import { isEqual } from 'es-toolkit';
-import { z } from 'zod';
 import { savePushSubscription } from '@/api/notifications/notifications.api';
 import { type AppNotification, pushSubscriptionSchema } from '@/contract/notifications';
+import { isEqual } from '@/tree-shaken/es-toolkit';
+import * as z from '@/tree-shaken/zod';
 import type { CreatePushGateway, PushGateway } from './push-gateway';
 
 async function subscribeToPush(vapidPublicKey: string): Promise<PushSubscription> {

@@ -1,4 +1,4 @@
-import { random } from 'es-toolkit';
+import { random } from '@/tree-shaken/es-toolkit';
 
 /** Returns `delayMs` plus or minus half, so that devices do not all reach the server at the same moment. */
 export function addJitter(delayMs: number): number {

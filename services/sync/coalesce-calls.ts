@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 /**
  * Runs `task` one at a time. All calls made during a run share one following run, so each returned promise

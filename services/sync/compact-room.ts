@@ -1,7 +1,7 @@
-import { pick } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import type { Membership } from '@/contract/rooms';
 import { getRoomBadge } from '@/contract/unread';
+import { pick } from '@/tree-shaken/es-toolkit';
 import { findAnchorRange, listRangeMessages } from './room-selectors';
 import { MAIN_TIMELINE_ID, type RoomState } from './room-state';
 import { LATEST_SEQ, type SeqRange } from './seq-ranges';

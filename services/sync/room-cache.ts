@@ -1,6 +1,6 @@
-import { orderBy } from 'es-toolkit';
 import type { StorageArea } from '@/api/storage/member-storage';
 import { readJson } from '@/api/storage/read-json';
+import { orderBy } from '@/tree-shaken/es-toolkit';
 import { compactRoom } from './compact-room';
 import { getRoomSummary } from './room-selectors';
 import type { RoomState, RoomStates } from './room-state';

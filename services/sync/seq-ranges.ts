@@ -1,5 +1,5 @@
-import { partition, sortBy } from 'es-toolkit';
 import type { HistoryPage, HistoryQuery } from '@/contract/messages';
+import { partition, sortBy } from '@/tree-shaken/es-toolkit';
 
 /** The upper bound of a range that includes the newest message and all future ones. */
 export const LATEST_SEQ = Number.MAX_SAFE_INTEGER;

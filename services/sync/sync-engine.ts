@@ -1,4 +1,3 @@
-import { mapValues, noop, throttle } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import { changedEvent } from '@/contract/realtime';
 import type { EventPayload } from '@/contract/socket-event';
@@ -9,6 +8,7 @@ import {
   type SocketClient,
   type Unsubscribe,
 } from '@/services/socket';
+import { mapValues, noop, throttle } from '@/tree-shaken/es-toolkit';
 import { coalesceCalls } from './coalesce-calls';
 import { compactRoom } from './compact-room';
 import { createReadMarkers, type ReadMarkers } from './read-markers';

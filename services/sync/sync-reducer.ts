@@ -1,8 +1,8 @@
-import { groupBy, keyBy, omit, sortBy } from 'es-toolkit';
 import { isMemberMentioned } from '@/contract/mentions';
 import type { HistoryPage, Message, ThreadRead } from '@/contract/messages';
 import type { Membership } from '@/contract/rooms';
 import type { RoomCursor, RoomPatch, SyncResponse } from '@/contract/sync';
+import { groupBy, keyBy, omit, sortBy } from '@/tree-shaken/es-toolkit';
 import {
   advanceReadSeq,
   mergeMembership,

@@ -2,11 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from './support';
 
-test('the server build is compiled only from server/src and contract', () => {
+const SERVER_SOURCE_PATTERN = /^\.\.\/(src|\.\.\/contract|\.\.\/tree-shaken)\//;
+
+test('the server build is compiled only from server/src, contract and tree-shaken', () => {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync('server/dist/main.mjs.map', 'utf8'));
 
   expect(sources).toContain('../src/main.ts');
-  expect(sources.filter((source) => !/^\.\.\/(src|\.\.\/contract)\//.test(source))).toEqual([]);
+  expect(sources.filter((source) => !SERVER_SOURCE_PATTERN.test(source))).toEqual([]);
 });
 
 test('the web build holds no test login and no dev address', () => {

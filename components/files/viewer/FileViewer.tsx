@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Header, Screen } from '@/components/layout';
 import { IconButton, Overlay } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
+import { clamp } from '@/tree-shaken/es-toolkit';
 import { formatFileDetails } from '../file-description';
 import { closeViewer, useViewerStore } from './open-file';
 import { ViewerActions } from './ViewerActions';

@@ -1,8 +1,8 @@
-import { mapValues, merge } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { listDates } from '@/contract/calendar-dates';
+import { mapValues, merge } from '@/tree-shaken/es-toolkit';
 import { DayCell, type DayHighlight } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { CheckboxRow, FormTextField, Text } from '@/components/ui';
 import { newApiKeySchema } from '@/contract/api-keys';
 import { API_SCOPES } from '@/contract/endpoint';
 import { useCreateApiKey } from '@/lib/hooks/query/api-keys';
+import { xor } from '@/tree-shaken/es-toolkit';
 import { LABEL_KEY_BY_SCOPE } from '../scope-labels';
 
 interface NewApiKeySheetProps {

@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/ui';
 import {
@@ -13,6 +11,8 @@ import {
   MAX_WEEKLY_LIMIT_HOURS,
 } from '@/contract/attendance';
 import { useUpdateAttendancePolicy } from '@/lib/hooks/query/attendance';
+import { round } from '@/tree-shaken/es-toolkit';
+import * as z from '@/tree-shaken/zod';
 
 /** Accepts a decimal comma, which is the only separator on some languages' keypads. */
 const numberTextSchema = z

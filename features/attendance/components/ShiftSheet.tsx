@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { applyFieldErrors } from '@/components/forms/apply-field-errors';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTimeField } from '@/components/forms/FormTimeField';
@@ -14,6 +13,7 @@ import { getLocalTime } from '@/contract/zoned-time';
 import { type EditableShift, useDeleteShift, useSaveShift } from '@/lib/hooks/query/attendance';
 import { formatDate } from '@/lib/i18n';
 import { spacing } from '@/theme';
+import * as z from '@/tree-shaken/zod';
 
 const shiftFormSchema = shiftCorrectionSchema.extend({
   clockOutTime: z

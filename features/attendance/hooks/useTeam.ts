@@ -1,10 +1,10 @@
-import { throttle } from 'es-toolkit';
 import { useEffect } from 'react';
 import type { AttendancePolicy, TeamMemberWeek, TeamQuery } from '@/contract/attendance';
 import { presenceEvent } from '@/contract/presence';
 import { useChatServices } from '@/lib/hooks/chat/useChatServices';
 import { invalidateTeam, useMembersNearLimit, useTeamWeek } from '@/lib/hooks/query/attendance';
 import { combineSubscriptions } from '@/services/socket';
+import { throttle } from '@/tree-shaken/es-toolkit';
 import type { TeamFilter } from '../team-filters';
 
 const STATUS_REFETCH_INTERVAL_MS = 5000;

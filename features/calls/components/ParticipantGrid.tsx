@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { VideoQuality } from '@/contract/call-signals';
@@ -6,6 +5,7 @@ import { useIsViewing } from '@/lib/hooks/useIsViewing';
 import type { JoinedCall } from '@/services/calls/call-store';
 import type { VisibleVideo } from '@/services/calls/call-transport';
 import { spacing, useIsWide } from '@/theme';
+import { chunk } from '@/tree-shaken/es-toolkit';
 import { useActiveSpeaker } from '../hooks/useActiveSpeaker';
 import { useCallController } from '../hooks/useCallController';
 import { useVisibleVideos } from '../hooks/useVisibleVideos';

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { MemberAvatar } from '@/components/members/MemberAvatar';
 import { Icon, Panel, Text } from '@/components/ui';
 import { useDisplayName } from '@/lib/hooks/query/members';
 import { radii, spacing, useTheme } from '@/theme';
+import { clamp } from '@/tree-shaken/es-toolkit';
 import type { Size } from '../tile-layout';
 import type { Tile } from '../tiles';
 import { TileCaption } from './TileCaption';

@@ -1,5 +1,5 @@
-import { maxBy, noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
+import { maxBy, noop } from '@/tree-shaken/es-toolkit';
 import { useCallController } from './useCallController';
 
 const POLL_INTERVAL_MS = 600;

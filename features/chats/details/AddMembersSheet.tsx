@@ -1,9 +1,9 @@
-import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '@/components/members';
 import { Button, Sheet } from '@/components/ui';
 import { useAddRoomMembers, useRoomMemberIds } from '@/lib/hooks/chat';
+import { xor } from '@/tree-shaken/es-toolkit';
 
 export function AddMembersSheet({ roomId, onClose }: { roomId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

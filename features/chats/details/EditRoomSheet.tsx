@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/ui';
 import { type Room, roomUpdateSchema } from '@/contract/rooms';
 import { useUpdateRoom } from '@/lib/hooks/chat';
+import { pickBy } from '@/tree-shaken/es-toolkit';
 
 export interface EditRoomSheetProps {
   title: string;

@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { listActivity } from '@/api/messages/messages.api';
@@ -9,6 +8,7 @@ import { membershipChangedEvent, patchEvents } from '@/contract/sync';
 import { chatKeys, createPagedList, type PagedList, useChatServices } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { combineSubscriptions } from '@/services/socket';
+import { throttle } from '@/tree-shaken/es-toolkit';
 
 const REFETCH_THROTTLE_MS = 2000;
 

@@ -1,10 +1,10 @@
-import { noop } from 'es-toolkit';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/components/ui';
 import type { Room } from '@/contract/rooms';
 import { useRemoveRoomMember, useRoomTitle } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/useSession';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 /** Returns a function that asks, leaves the room, and closes it if it is open. */
 export function useLeaveRoom(room: Room): () => Promise<void> {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { xor } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { roomCreationSchema } from '@/contract/rooms';
 import { useCreateRoom } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { spacing } from '@/theme';
+import { xor } from '@/tree-shaken/es-toolkit';
 import { ChatsSubscreen } from '../components/ChatsSubscreen';
 import { useCreationExit } from '../hooks/useCreationExit';
 

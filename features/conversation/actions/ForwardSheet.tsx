@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
 import { generateId } from '@/services/generate-id';
 import { spacing } from '@/theme';
+import { memoize } from '@/tree-shaken/es-toolkit';
 import { getReadOnlyReason } from '../read-only';
 
 interface ForwardTarget {

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileAttachment } from '@/components/files';
@@ -7,6 +6,7 @@ import type { Message } from '@/contract/messages';
 import { Emoticon } from '@/features/emoticons';
 import { PendingFileCard } from '@/features/files';
 import type { OutboxEntry } from '@/services/outbox';
+import { noop } from '@/tree-shaken/es-toolkit';
 import { MessageText } from '../text/MessageText';
 import { AlertBubble } from './AlertBubble';
 import { Bubble } from './Bubble';

@@ -1,7 +1,7 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { isEqual } from '@/tree-shaken/es-toolkit';
 import type { PushParams } from './useParamsHistory';
 
 /** Outlives the screen, which the stack unmounts while its route is deep in the history. */

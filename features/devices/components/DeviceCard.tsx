@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { Device } from '@/contract/devices';
 import { useSignOutDevice } from '@/lib/hooks/query/devices';
 import { formatDate, formatDateTime } from '@/lib/i18n';
 import { spacing } from '@/theme';
+import { compact } from '@/tree-shaken/es-toolkit';
 
 export function DeviceCard({ memberId, device }: { memberId: string; device: Device }): ReactNode {
   const { t } = useTranslation();

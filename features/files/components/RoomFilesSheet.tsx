@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { RoomFile } from '@/contract/files';
 import { getMessagePath } from '@/lib/chat';
 import { getDisplayName, useMembersById } from '@/lib/hooks/query/members';
 import { formatFileSize, formatListTimestamp } from '@/lib/i18n';
+import { uniqBy } from '@/tree-shaken/es-toolkit';
 import { useRoomFiles } from '../hooks/useRoomFiles';
 
 export function RoomFilesSheet({ roomId, onClose }: { roomId: string; onClose: () => void }): ReactNode {

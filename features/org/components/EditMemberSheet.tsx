@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, pickBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useDepartmentOptions, useMemberTimeZoneOptions } from '@/components/for
 import { FormTextField } from '@/components/ui';
 import type { Member } from '@/contract/members';
 import { useCurrentMember, useUpdateMember } from '@/lib/hooks/query/members';
+import { isEqual, pickBy } from '@/tree-shaken/es-toolkit';
 import { memberFormSchema } from '../member-form';
 import { WorkHoursFields } from './WorkHoursFields';
 

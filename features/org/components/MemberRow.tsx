@@ -1,10 +1,10 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveStatusChip } from '@/components/attendance/AttendanceStatusChip';
 import { MemberAvatar } from '@/components/members';
 import { ListRow, StatusChip } from '@/components/ui';
 import { useMember } from '@/lib/hooks/query/members';
+import { compact } from '@/tree-shaken/es-toolkit';
 import { getRowIndent } from '../row-indent';
 
 export interface MemberSelection {

@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { FormTimeField } from '@/components/forms/FormTimeField';
 import { FilterChip, Text, useFieldErrorText } from '@/components/ui';
 import { formatWeekday, ISO_WEEKDAYS } from '@/lib/i18n/format-weekdays';
 import { spacing } from '@/theme';
+import { xor } from '@/tree-shaken/es-toolkit';
 import type { MemberFormInput, MemberFormOutput } from '../member-form';
 
 interface WorkHoursFieldsProps {

@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit';
 import type { Member } from '@/contract/members';
+import { compact } from '@/tree-shaken/es-toolkit';
 
 export type ContactCard = Pick<Member, 'name' | 'title' | 'email' | 'phone'> & {
   company: string;

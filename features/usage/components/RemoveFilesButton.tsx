@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import type { UsageFile } from '@/contract/usage';
 import { useRemoveFiles } from '@/lib/hooks/query/usage';
 import { formatFileSize } from '@/lib/i18n';
 import { spacing } from '@/theme';
+import { sumBy } from '@/tree-shaken/es-toolkit';
 
 export function RemoveFilesButton({ files }: { files: UsageFile[] }): ReactNode {
   const { t } = useTranslation();

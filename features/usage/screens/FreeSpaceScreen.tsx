@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { type UsageScope, usageScopeSchema } from '@/contract/usage';
 import { useUsageFiles } from '@/lib/hooks/query/usage';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { spacing } from '@/theme';
+import { xor } from '@/tree-shaken/es-toolkit';
 import { RemoveFilesButton } from '../components/RemoveFilesButton';
 import { UsageFileRow } from '../components/UsageFileRow';
 

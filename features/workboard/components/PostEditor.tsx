@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { MAX_FILES_PER_POST, type Post } from '@/contract/posts';
 import { useUploads } from '@/lib/files';
 import { useSavePost } from '@/lib/hooks/query/posts';
 import { spacing } from '@/theme';
+import { isEqual } from '@/tree-shaken/es-toolkit';
 import { usePostForm } from '../hooks/usePostForm';
 import { PostBodyField } from './PostBodyField';
 

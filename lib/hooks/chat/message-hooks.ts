@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { orderBy } from 'es-toolkit';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Message } from '@/contract/messages';
 import { hasNewReplies } from '@/contract/unread';
 import { isEntryDelivered, type OutboxEntry } from '@/services/outbox';
 import { findMessage, getTimelineKey } from '@/services/sync';
+import { orderBy } from '@/tree-shaken/es-toolkit';
 import { chatKeys } from './keys';
 import { useRoomState, useSyncState } from './room-hooks';
 import { useChatServices } from './useChatServices';

@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit';
 import { combineSubscriptions, type Unsubscribe } from '@/services/socket';
+import { noop } from '@/tree-shaken/es-toolkit';
 import type { CallController } from '../call-controller';
 import { type CallState, selectIncomingCall } from '../call-store';
 import { startDeviceCall } from './device-call';

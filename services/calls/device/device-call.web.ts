@@ -1,4 +1,4 @@
-import { compact, noop } from 'es-toolkit';
+import { compact, noop } from '@/tree-shaken/es-toolkit';
 import type { DeviceCall, DeviceCallOptions } from './device-call-types';
 
 function createPlayer(track: MediaStreamTrack): HTMLAudioElement {

@@ -1,4 +1,3 @@
-import { isEqual, noop } from 'es-toolkit';
 import {
   janusEvents,
   type JanusRole,
@@ -7,6 +6,7 @@ import {
   type StreamRequest,
   type SubscribedStream,
 } from '@/contract/call-signals';
+import { isEqual, noop } from '@/tree-shaken/es-toolkit';
 import type { CallTransportOptions, TrackSet } from '../call-transport';
 import { TaskQueue } from '../task-queue';
 import type { ConnectionMonitor } from './connection-monitor';

@@ -1,6 +1,6 @@
-import { noop } from 'es-toolkit';
 import { sendSignalEvent, signalReceivedEvent } from '@/contract/call-signals';
 import type { Participant } from '@/contract/calls';
+import { noop } from '@/tree-shaken/es-toolkit';
 import type { AudioLevel, CallTransport, CallTransportOptions, TrackSet } from '../call-transport';
 import { TaskQueue } from '../task-queue';
 import { MeshPeer } from './mesh-peer';

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberAvatar } from '@/components/members';
@@ -6,6 +5,7 @@ import { ListRow, MenuButton, StatusChip } from '@/components/ui';
 import type { Member } from '@/contract/members';
 import { getDisplayName } from '@/lib/hooks/query/members';
 import { useIsWide } from '@/theme';
+import { compact } from '@/tree-shaken/es-toolkit';
 import { useMemberActions } from '../../hooks/useMemberActions';
 
 export function MemberRow({ member, onEdit }: { member: Member; onEdit: () => void }): ReactNode {

@@ -1,5 +1,4 @@
 import { useInfiniteQuery, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { countUnreadAlerts, listAlerts, markAlertsRead } from '@/api/integrations/integrations.api';
@@ -7,6 +6,7 @@ import type { AlertItem } from '@/contract/integrations';
 import { patchEvents } from '@/contract/sync';
 import { useChatServices } from '@/lib/hooks/chat';
 import { combineSubscriptions } from '@/services/socket';
+import { throttle } from '@/tree-shaken/es-toolkit';
 import { createPagedList, type PagedList } from '../paged-list';
 import { integrationKeys } from './keys';
 

@@ -1,7 +1,7 @@
-import { zip } from 'es-toolkit';
 import type { KeyValueStorage } from '@/api/storage/member-storage';
 import { readJson } from '@/api/storage/read-json';
 import { type Member, memberSchema } from '@/contract/members';
+import { zip } from '@/tree-shaken/es-toolkit';
 
 export type DirectorySnapshot = { rev: number; members: Member[] };
 

@@ -1,9 +1,9 @@
-import { maxBy, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { listMembers } from '@/api/members/directory.api';
 import { session } from '@/api/session';
 import type { MemberStorage } from '@/api/storage/member-storage';
 import type { Member } from '@/contract/members';
+import { maxBy, noop } from '@/tree-shaken/es-toolkit';
 import { loadDirectory, saveDirectory } from './directory-storage';
 
 export type MembersById = ReadonlyMap<string, Member>;

@@ -1,0 +1,27 @@
+// The app's bundle holds only the values listed here; see metro.transformer.js.
+export type * from 'zod';
+export {
+  array,
+  base64url,
+  boolean,
+  coerce,
+  config,
+  discriminatedUnion,
+  email,
+  enum,
+  guid,
+  int,
+  iso,
+  literal,
+  number,
+  object,
+  partialRecord,
+  record,
+  string,
+  stringbool,
+  union,
+  unknown,
+  url,
+  util,
+  ZodError,
+} from 'zod';
