@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import type { Message } from '@/contract/messages';
 import { isNoticeRoom } from '@/contract/rooms';
 import { patchEvents } from '@/contract/sync';
 import { definePerServer, type ServerContext } from '../../context';
-import { applyItems, createBatchQueue } from '../../db/batch-queue';
+import { applyItems, type BatchQueue, createBatchQueue } from '../../db/batch-queue';
 import { runTransaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { createDeactivatedError } from '../auth/authentication.service';
@@ -14,6 +15,8 @@ import { getIdempotencyKey, readSendChecks, type SendChecks, type SendIdentity }
 import { getThreadParent, recordReply } from './threads';
 
 const MAX_SENDS_PER_COMMIT = 500;
+/** One queue's fan-out overlaps another's commit, and a room that waits for its lock stalls only its own queue. */
+const QUEUE_COUNT = 4;
 
 export type Send = MessageFields & SendIdentity & Pick<Message, 'kind'>;
 
@@ -71,7 +74,19 @@ function commitSends(context: ServerContext, sends: Send[]): Promise<(Message | 
   });
 }
 
-/** Sends from every room on this node share commits. */
-export const getSendQueue = definePerServer((context) =>
-  createBatchQueue<Send, Message>(MAX_SENDS_PER_COMMIT, (sends) => commitSends(context, sends)),
+const getSendQueues = definePerServer((context) =>
+  range(QUEUE_COUNT).map(() =>
+    createBatchQueue<Send, Message>(MAX_SENDS_PER_COMMIT, (sends) => commitSends(context, sends)),
+  ),
 );
+
+/** A room always uses the same queue, which keeps its sends in order. The rooms of a queue share commits. */
+export function enqueueSend(context: ServerContext, send: Send): Promise<Message> {
+  const queueIndex = Number.parseInt(send.roomId.slice(-2), 16) % QUEUE_COUNT;
+  const queue = getSendQueues(context)[queueIndex] as BatchQueue<Send, Message>;
+  return queue.enqueueItem(send);
+}
+
+export async function waitForSends(context: ServerContext): Promise<void> {
+  await Promise.all(getSendQueues(context).map((queue) => queue.waitUntilIdle()));
+}

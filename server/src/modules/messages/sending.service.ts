@@ -7,7 +7,7 @@ import type { Executor } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { assertNotDeleted, getReadableMessage } from './message-access';
 import { messages } from './messages.tables';
-import { getSendQueue } from './send-queue';
+import { enqueueSend } from './send-queue';
 
 /** A message that no member wrote. A repeated `clientId` in the room returns the stored message. */
 export type ServerMessage = { roomId: string; clientId?: string } & (
@@ -26,7 +26,7 @@ function getMessageKind({
 }
 
 export function sendMessage(context: ServerContext, senderId: string, draft: MessageDraft): Promise<Message> {
-  return getSendQueue(context).enqueueItem({
+  return enqueueSend(context, {
     roomId: draft.roomId,
     clientId: draft.clientId,
     senderId,
@@ -43,7 +43,7 @@ export function sendMessage(context: ServerContext, senderId: string, draft: Mes
  * waits for another connection: there, use `changeRooms` and `writer.addSystemMessage`.
  */
 export function postMessage(context: ServerContext, message: ServerMessage): Promise<Message> {
-  return getSendQueue(context).enqueueItem({
+  return enqueueSend(context, {
     senderId: null,
     ...message,
     clientId: message.clientId ?? randomUUID(),
@@ -83,5 +83,5 @@ export async function forwardMessage(
     throw new ApiError('file_unavailable', 'The file was removed.');
 
   const content = { kind: getMessageKind(original), body, fileId, emoticonRef };
-  return getSendQueue(context).enqueueItem({ ...destination, ...content, senderId, isForwarded: true });
+  return enqueueSend(context, { ...destination, ...content, senderId, isForwarded: true });
 }
