@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -11,8 +12,10 @@ const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0] & {
+export type Transaction = NodePgDatabase & {
   $client: pg.PoolClient;
+  /** Sends `statement` without waiting for it. Later statements run after it, and the commit fails if it does. */
+  pipelineStatement: (statement: string | pg.QueryConfig) => void;
   /** Defers `callback` until the commit. It never runs after a rollback. */
   afterCommit: (callback: () => Promise<void> | void) => void;
 };
@@ -53,19 +56,53 @@ export function definePerConnection<Value>(
 /** A Drizzle instance caches its column names, so transactions reuse one. */
 const getConnection = definePerConnection((connection) => connection);
 
-/** Inside `operation`, query only through `tx`: waiting for a second connection can exhaust the pool. */
+/**
+ * Inside `operation`, query only through `tx`: waiting for a second connection can exhaust the pool.
+ * Unlike Drizzle's `transaction`, this pipelines `begin` and `commit`, which halves the round trips of a send.
+ */
 export async function runTransaction<Result>(
   db: Database,
   operation: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const callbacks: Parameters<Transaction['afterCommit']>[0][] = [];
-  const afterCommit: Transaction['afterCommit'] = (callback) => callbacks.push(callback);
   const client = await db.$client.connect();
-  const result = await getConnection(client)
-    .transaction((tx) => operation(Object.assign(tx, { $client: client, afterCommit })))
-    .finally(() => client.release());
+  const callbacks: Parameters<Transaction['afterCommit']>[0][] = [];
+  const pipelinedQueries: Promise<unknown>[] = [];
+  const tx: Transaction = Object.create(getConnection(client));
+  tx.afterCommit = (callback) => callbacks.push(callback);
+  tx.pipelineStatement = (statement) => {
+    const query = client.query(statement);
+    // A rejection before the `Promise.all` below would count as unhandled.
+    query.catch(noop);
+    pipelinedQueries.push(query);
+  };
+
+  let result: Result;
+  try {
+    tx.pipelineStatement('begin');
+    result = await operation(tx);
+    tx.pipelineStatement('commit');
+    await Promise.all(pipelinedQueries);
+  } catch (error) {
+    await client.query('rollback');
+    // A failed pipelined statement is the cause of every error after it.
+    await Promise.all(pipelinedQueries);
+    throw error;
+  } finally {
+    client.release();
+  }
   for (const callback of callbacks) await callback();
   return result;
+}
+
+/** A read-only transaction whose statements all see the same snapshot. */
+export function readSnapshot<Result>(
+  db: Database,
+  operation: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(db, (tx) => {
+    tx.pipelineStatement('set transaction isolation level repeatable read, read only');
+    return operation(tx);
+  });
 }
 
 /** For statements that always return a row, such as `INSERT ... RETURNING`. */

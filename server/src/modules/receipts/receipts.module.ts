@@ -1,11 +1,14 @@
 import { messageEndpoints, readRoomEvent, readThreadEvent } from '@/contract/messages';
 import { defineRoute } from '../../http/route';
+import { defineIntervalTask } from '../../jobs/interval-task';
 import { defineSocketHandler } from '../../realtime/socket-handler';
 import type { ServerModule } from '../../server-module';
-import { flushReceiptBroadcasts } from './receipt-broadcasts';
+import { broadcastReceipts } from './receipt-broadcasts';
 import { getReceiptQueue } from './receipts.service';
 import { readThread } from './thread-reads.service';
 import { listUnreadCounts } from './unread-counts.service';
+
+const BROADCAST_INTERVAL_MS = 100;
 
 export const receiptsModule: ServerModule = {
   routes: [
@@ -24,9 +27,10 @@ export const receiptsModule: ServerModule = {
     }),
   ],
   backgroundTasks: [
+    defineIntervalTask(BROADCAST_INTERVAL_MS, broadcastReceipts),
     (context) => async () => {
       await getReceiptQueue(context).waitUntilIdle();
-      await flushReceiptBroadcasts(context);
+      await broadcastReceipts(context, Infinity);
     },
   ],
 };

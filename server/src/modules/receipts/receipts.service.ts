@@ -1,86 +1,83 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
-import { orderBy, uniqBy } from 'es-toolkit';
-import type { RoomMember } from '@/contract/rooms';
+import { intersectionBy, orderBy, uniqBy } from 'es-toolkit';
 import { definePerServer, type ServerContext } from '../../context';
-import { bindCounters, bindIds } from '../../db/arrays';
 import { createBatchQueue } from '../../db/batch-queue';
 import { runTransaction, type Transaction } from '../../db/database';
 import { type ApiError, createNotFoundError } from '../../errors/api-error';
 import { listMemberships, publishMembership } from '../rooms/memberships.service';
-import { changeRooms, getWriter, type RoomWriters } from '../rooms/room-transaction';
-import { NEXT_MEMBERSHIP_REV, roomMemberColumns, roomMembers } from '../rooms/rooms.tables';
+import { lockRoomRows } from '../rooms/room-store';
 import { scheduleReceiptBroadcast } from './receipt-broadcasts';
 
 const MAX_RECEIPTS_PER_COMMIT = 1000;
 
-export type Receipt = { roomId: string; memberId: string; seq: number };
+type MembershipKey = { roomId: string; memberId: string };
+type Receipt = MembershipKey & { seq: number };
+type MovedMarker = MembershipKey & { memberCount: number; isLarge: boolean };
 
-/** Stamps each moved marker with its room's next revision, and returns those rows. */
-function updateMarkers(tx: Transaction, writers: RoomWriters, receipts: Receipt[]): Promise<RoomMember[]> {
-  const highestReceipts = uniqBy(
-    orderBy(receipts, ['seq'], ['desc']),
-    ({ roomId, memberId }) => `${roomId}:${memberId}`,
-  );
-  const rows = highestReceipts.map((receipt) => ({
-    ...receipt,
-    room: getWriter(writers, receipt.roomId).room,
-  }));
-  const receiptTable = sql`unnest(
-    ${bindIds(rows.map(({ roomId }) => roomId))},
-    ${bindIds(rows.map(({ memberId }) => memberId))},
-    ${bindCounters(rows.map(({ seq, room }) => Math.min(seq, room.lastSeq)))},
-    ${bindCounters(rows.map(({ room }) => room.rev + 1))}
-  ) as receipt(room_id, member_id, seq, rev)`;
-  return tx
-    .update(roomMembers)
-    .set({ lastReadSeq: sql`receipt.seq`, rev: sql`receipt.rev`, membershipRev: NEXT_MEMBERSHIP_REV })
-    .from(receiptTable)
-    .where(
-      and(
-        eq(roomMembers.roomId, sql`receipt.room_id`),
-        eq(roomMembers.memberId, sql`receipt.member_id`),
-        lt(roomMembers.lastReadSeq, sql`receipt.seq`),
-      ),
+/**
+ * Stamps each moved marker with its room's next revision, and leaves `published_rev` for the broadcast.
+ * A large room's receipts are not broadcast, so they must not make its devices' cursors stale.
+ */
+const ADVANCE_MARKERS = {
+  name: 'advance_markers',
+  text: `
+    with moved as (
+      update room_members
+      set last_read_seq = least(receipt.seq, last_seq), rev = rooms.rev + 1, membership_rev = membership_rev + 1
+      from unnest((select $1::uuid[]), (select $2::uuid[]), (select $3::bigint[])) as receipt("roomId", "memberId", seq)
+      join rooms on rooms.id = "roomId"
+      where (room_id, member_id) = ("roomId", "memberId")
+        and not has_left and last_read_seq < least(receipt.seq, last_seq)
+      returning "roomId", "memberId", member_count as "memberCount", is_large as "isLarge"
+    ), revised as (
+      update rooms set rev = rev + 1 where id = any(array(select "roomId" from moved where not "isLarge"))
     )
-    .returning(roomMemberColumns);
+    select * from moved`,
+};
+
+function formatKey({ roomId, memberId }: MembershipKey): string {
+  return `${roomId}:${memberId}`;
 }
 
-/** Moves read markers forward inside a deferred `changeRooms`, and returns the rows that moved. */
+/** Moves read markers forward. `tx` holds the room locks, and `receipts` has at most one item per membership. */
 export async function advanceMarkers(
   context: ServerContext,
   tx: Transaction,
-  writers: RoomWriters,
   receipts: Receipt[],
-): Promise<RoomMember[]> {
-  const movedRows = await updateMarkers(tx, writers, receipts);
-  for (const { roomId } of uniqBy(movedRows, (row) => row.roomId)) {
-    const writer = getWriter(writers, roomId);
-    // A large room's receipts are not broadcast, so they must not make its devices' cursors stale.
-    if (writer.room.isLarge) continue;
-    writer.allocateRev();
-    tx.afterCommit(() => scheduleReceiptBroadcast(context, writer.room));
-  }
-  return movedRows;
+): Promise<MembershipKey[]> {
+  const values = [
+    receipts.map(({ roomId }) => roomId),
+    receipts.map(({ memberId }) => memberId),
+    receipts.map(({ seq }) => seq),
+  ];
+  const { rows } = await tx.$client.query<MovedMarker>({ ...ADVANCE_MARKERS, values });
+  tx.afterCommit(() => {
+    for (const { roomId, memberCount, isLarge } of rows) {
+      if (!isLarge) scheduleReceiptBroadcast(context, roomId, memberCount);
+    }
+  });
+  return rows;
 }
 
-async function applyReceipts(
+async function commitReceipts(
   context: ServerContext,
-  tx: Transaction,
-  writers: RoomWriters,
   receipts: Receipt[],
 ): Promise<(ApiError | undefined)[]> {
-  const isFromMember = ({ roomId, memberId }: Receipt): boolean =>
-    writers.get(roomId)?.memberIds.has(memberId) ?? false;
-  const movedRows = await advanceMarkers(context, tx, writers, receipts.filter(isFromMember));
-  const memberships = await listMemberships(tx, movedRows);
-  tx.afterCommit(() => memberships.forEach((membership) => publishMembership(context, membership)));
-  return receipts.map((receipt) => (isFromMember(receipt) ? undefined : createNotFoundError('Room')));
-}
-
-function commitReceipts(context: ServerContext, receipts: Receipt[]): Promise<(ApiError | undefined)[]> {
-  const roomIds = receipts.map(({ roomId }) => roomId);
-  return runTransaction(context.db, (tx) =>
-    changeRooms(context, tx, roomIds, (writers) => applyReceipts(context, tx, writers, receipts), 'deferred'),
+  const highestReceipts = uniqBy(orderBy(receipts, ['seq'], ['desc']), formatKey);
+  const roomIds = highestReceipts.map(({ roomId }) => roomId);
+  // PostgreSQL runs pipelined statements in order.
+  const [, movedMarkers, memberships] = await runTransaction(context.db, (tx) =>
+    Promise.all([
+      lockRoomRows(tx, roomIds),
+      advanceMarkers(context, tx, highestReceipts),
+      listMemberships(tx, highestReceipts),
+    ]),
+  );
+  for (const membership of intersectionBy(memberships, movedMarkers, formatKey)) {
+    publishMembership(context, membership);
+  }
+  const memberKeys = new Set(memberships.map(formatKey));
+  return receipts.map((receipt) =>
+    memberKeys.has(formatKey(receipt)) ? undefined : createNotFoundError('Room'),
   );
 }
 

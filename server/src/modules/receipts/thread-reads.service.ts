@@ -5,8 +5,8 @@ import { getFirstRow, runTransaction, type Transaction } from '../../db/database
 import { getReadableMessage } from '../messages/message-access';
 import { messages, threadReadColumns, threadReads } from '../messages/messages.tables';
 import { IS_UNREAD_MESSAGE, listMemberships, publishMembership } from '../rooms/memberships.service';
-import { matchMembership } from '../rooms/room-access';
-import { changeRooms, getWriter, type RoomWriters } from '../rooms/room-transaction';
+import { getJoinedRoom, matchMembership } from '../rooms/room-access';
+import { lockRoomRows } from '../rooms/room-store';
 import { NEXT_MEMBERSHIP_REV, roomMembers } from '../rooms/rooms.tables';
 import { advanceMarkers } from './receipts.service';
 
@@ -62,15 +62,13 @@ export async function readThread(
   if (lastReply === null) return;
   const lastReadSeq = Math.min(seq, lastReply.seq);
 
-  async function moveMarkers(tx: Transaction, writers: RoomWriters): Promise<void> {
-    getWriter(writers, roomId).assertMember(memberId);
+  await runTransaction(context.db, async (tx) => {
+    await lockRoomRows(tx, [roomId]);
+    await getJoinedRoom(tx, memberId, roomId);
     const threadRead = await saveThreadRead(tx, memberId, { roomId, parentId, lastReadSeq });
     const roomSeq = Math.min(lastReadSeq, await getMaxMarkerSeq(tx, memberId, roomId));
-    await advanceMarkers(context, tx, writers, [{ roomId, memberId, seq: roomSeq }]);
+    await advanceMarkers(context, tx, [{ roomId, memberId, seq: roomSeq }]);
     const membership = getFirstRow(await listMemberships(tx, [{ roomId, memberId }]));
     tx.afterCommit(() => publishMembership(context, membership, [threadRead]));
-  }
-  await runTransaction(context.db, (tx) =>
-    changeRooms(context, tx, [roomId], (writers) => moveMarkers(tx, writers), 'deferred'),
-  );
+  });
 }

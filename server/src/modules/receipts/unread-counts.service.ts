@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, lt, not, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { bindCounters } from '../../db/arrays';
-import { type Database, runTransaction, type Transaction } from '../../db/database';
+import { type Database, readSnapshot, type Transaction } from '../../db/database';
 import { members } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { getJoinedRoom } from '../rooms/room-access';
@@ -10,8 +10,6 @@ import { roomMembers } from '../rooms/rooms.tables';
 type UnreadCount = { seq: number; unreadCount: number };
 
 async function countUnreadMembers(tx: Transaction, roomId: string, seqs: number[]): Promise<UnreadCount[]> {
-  // One snapshot, or a sender whose marker moves between the two queries would be counted.
-  await tx.setTransaction({ isolationLevel: 'repeatable read', accessMode: 'read only' });
   const sortedSeqs = seqs.toSorted((left, right) => left - right);
   const isActiveMember = and(
     eq(roomMembers.roomId, roomId),
@@ -58,5 +56,6 @@ export async function listUnreadCounts(
   seqs: number[],
 ): Promise<UnreadCount[]> {
   await getJoinedRoom(db, memberId, roomId);
-  return runTransaction(db, (tx) => countUnreadMembers(tx, roomId, seqs));
+  // One snapshot, or a sender whose marker moves between the two queries would be counted.
+  return readSnapshot(db, (tx) => countUnreadMembers(tx, roomId, seqs));
 }

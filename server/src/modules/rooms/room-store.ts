@@ -41,6 +41,16 @@ const getLockQuery = definePerConnection((connection) =>
     .prepare('lock_rooms'),
 );
 
+const getChangedMembersQuery = definePerConnection((connection) =>
+  connection
+    .select(roomMemberColumns)
+    .from(roomMembers)
+    .where(
+      and(eq(roomMembers.roomId, sql.placeholder('roomId')), gt(roomMembers.rev, sql.placeholder('rev'))),
+    )
+    .prepare('list_changed_room_members'),
+);
+
 /** Locks in id order, so that transactions over overlapping rooms cannot deadlock. */
 export function lockRoomRows(tx: Transaction, roomIds: string[]): Promise<RoomRow[]> {
   return getLockQuery(tx.$client).execute({ roomIds });
@@ -60,10 +70,10 @@ export async function getMemberIdsByRoomId(
 
 /** The receipts that are committed but not yet broadcast. */
 export async function readReceiptPatch(tx: Transaction, room: RoomRow): Promise<RoomPatch> {
-  const members = await tx
-    .select(roomMemberColumns)
-    .from(roomMembers)
-    .where(and(eq(roomMembers.roomId, room.id), gt(roomMembers.rev, room.publishedRev)));
+  const members = await getChangedMembersQuery(tx.$client).execute({
+    roomId: room.id,
+    rev: room.publishedRev,
+  });
   return {
     roomId: room.id,
     fromRev: room.publishedRev,
@@ -74,8 +84,8 @@ export async function readReceiptPatch(tx: Transaction, room: RoomRow): Promise<
   };
 }
 
-/** Inserts `newMessages` and stores the counters of `rows` in one round trip. */
-export async function saveRooms(tx: Transaction, rows: RoomRow[], newMessages: Message[]): Promise<void> {
+/** Inserts `newMessages` and stores the counters of `rows` in the round trip of the next statement. */
+export function saveRooms(tx: Transaction, rows: RoomRow[], newMessages: Message[]): void {
   if (rows.length === 0) return;
   const counters = rows.map(({ id, rev, publishedRev, lastSeq, lastMessageAt }) => ({
     id,
@@ -85,5 +95,5 @@ export async function saveRooms(tx: Transaction, rows: RoomRow[], newMessages: M
     lastMessageAt,
   }));
   const values = [JSON.stringify(newMessages), JSON.stringify(counters), rows.map(({ id }) => id)];
-  await tx.$client.query({ ...SAVE_ROOMS, values });
+  tx.pipelineStatement({ ...SAVE_ROOMS, values });
 }

@@ -16,9 +16,6 @@ import { type RoomChange, roomsChangedEvent } from './rooms.events';
 /** The locked rooms by id. A room that does not exist is absent. */
 export type RoomWriters = Map<string, RoomWriter>;
 
-/** The event that carries the patches, or `deferred` to leave them for the room's next broadcast. */
-type Publication = PatchEvent | 'deferred';
-
 export function getWriter(writers: RoomWriters, roomId: string): RoomWriter {
   const writer = writers.get(roomId);
   if (!writer) throw createNotFoundError('Room');
@@ -66,23 +63,19 @@ export async function changeLockedRooms<Result>(
   tx: Transaction,
   writers: RoomWriter[],
   operation: (writers: RoomWriters) => Promise<Result>,
-  publication: Publication = patchEvents.roomChanged,
+  event: PatchEvent = patchEvents.roomChanged,
 ): Promise<Result> {
   const listUnpublished = (): RoomWriter[] => writers.filter(({ room }) => room.publishedRev < room.rev);
-  if (publication !== 'deferred') {
-    for (const writer of listUnpublished()) await releaseReceipts(context, writer);
-  }
+  await Promise.all(listUnpublished().map((writer) => releaseReceipts(context, writer)));
 
   const result = await operation(new Map(writers.map((writer) => [writer.room.id, writer])));
 
+  const changes = writers.filter((writer) => writer.hasChanges()).map((writer) => writer.buildChange());
+  publishAfterCommit(tx, () => publishChanges(context, event, changes));
   const changedRooms = listUnpublished().map(({ room }) => room);
-  if (publication !== 'deferred') {
-    for (const room of changedRooms) room.publishedRev = room.rev;
-    const changes = writers.filter((writer) => writer.hasChanges()).map((writer) => writer.buildChange());
-    publishAfterCommit(tx, () => publishChanges(context, publication, changes));
-  }
+  for (const room of changedRooms) room.publishedRev = room.rev;
   const newMessages = writers.flatMap((writer) => writer.newMessages);
-  await saveRooms(tx, changedRooms, newMessages);
+  saveRooms(tx, changedRooms, newMessages);
   await insertMessageTargets(tx, newMessages);
   return result;
 }
@@ -93,9 +86,9 @@ export async function changeRooms<Result>(
   tx: Transaction,
   roomIds: string[],
   operation: (writers: RoomWriters) => Promise<Result>,
-  publication?: Publication,
+  event?: PatchEvent,
 ): Promise<Result> {
-  return changeLockedRooms(context, tx, await lockRooms(context, tx, roomIds), operation, publication);
+  return changeLockedRooms(context, tx, await lockRooms(context, tx, roomIds), operation, event);
 }
 
 /** Changes one room in its own transaction. `operation` checks access, with `writer.assertMember` for a member. */
@@ -103,9 +96,9 @@ export function changeRoom<Result>(
   context: ServerContext,
   roomId: string,
   operation: (writer: RoomWriter) => Promise<Result>,
-  publication?: Publication,
+  event?: PatchEvent,
 ): Promise<Result> {
   return runTransaction(context.db, (tx) =>
-    changeRooms(context, tx, [roomId], (writers) => operation(getWriter(writers, roomId)), publication),
+    changeRooms(context, tx, [roomId], (writers) => operation(getWriter(writers, roomId)), event),
   );
 }
