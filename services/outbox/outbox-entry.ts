@@ -41,6 +41,14 @@ export type OutboxEntry = OutgoingMessage & {
   errorCode: ApiErrorCode | null;
 };
 
+export type EntryStage = 'upload' | 'send';
+
+/** The next step of `entry`, or `null` while it is failed. */
+export function getEntryStage({ status, attachment, fileId }: OutboxEntry): EntryStage | null {
+  if (status === 'failed') return null;
+  return attachment && !fileId ? 'upload' : 'send';
+}
+
 /** A transient error consumes one attempt. Any other error is a refusal, which fails the entry at once. */
 export function recordFailedAttempt(entry: OutboxEntry, error: unknown): OutboxEntry {
   const attemptCount = entry.attemptCount + 1;

@@ -8,6 +8,8 @@ import { isSocketConnected, type SocketClient } from '@/services/socket';
 import { coalesceCalls, type RoomState, type SyncEngine } from '@/services/sync';
 import {
   type AttachmentUploader,
+  type EntryStage,
+  getEntryStage,
   type OutboxEntry,
   type OutgoingMessage,
   recordFailedAttempt,
@@ -74,29 +76,40 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     if (entry?.status === 'pending') await delay(getRetryDelayMs(entry, error));
   }
 
-  async function sendRoomEntries(roomId: string): Promise<void> {
-    while (isSocketConnected(socket)) {
-      const entries = await repository.loadEntries();
-      const entry = entries.find(
-        (candidate) => candidate.roomId === roomId && candidate.status === 'pending',
-      );
-      if (!entry) return;
-      try {
-        if (entry.attachment && !entry.fileId) await uploads.uploadEntry(entry);
-        else await sendEntry(entry);
-      } catch (error) {
-        await handleFailure(entry.clientId, error);
+  /** Returns a function that runs `processEntry` on a room's pending entries of `stage`, one at a time. */
+  function createStageFlusher(
+    stage: EntryStage,
+    processEntry: (entry: OutboxEntry) => Promise<void>,
+  ): (roomId: string) => Promise<void> {
+    async function processRoomEntries(roomId: string): Promise<void> {
+      while (isSocketConnected(socket)) {
+        const entries = await repository.loadEntries();
+        const entry = entries.find(
+          (candidate) => candidate.roomId === roomId && getEntryStage(candidate) === stage,
+        );
+        if (!entry) return;
+        await processEntry(entry).catch((error) => handleFailure(entry.clientId, error));
       }
     }
+
+    // A storage error leaves the entries pending until the next flush.
+    const getRoomFlusher = memoize((roomId: string) =>
+      coalesceCalls(() =>
+        runExclusive(`outbox:${stage}:${roomId}`, () => processRoomEntries(roomId)).catch(noop),
+      ),
+    );
+    return (roomId) => getRoomFlusher(roomId)();
   }
 
-  // A storage error leaves the entries pending until the next flush.
-  const getRoomFlusher = memoize((roomId: string) =>
-    coalesceCalls(() => runExclusive(`outbox:${roomId}`, () => sendRoomEntries(roomId)).catch(noop)),
-  );
+  // The stages run concurrently, so that a large upload delays no text.
+  const flushSends = createStageFlusher('send', sendEntry);
+  const flushUploads = createStageFlusher('upload', async (entry) => {
+    await uploads.uploadEntry(entry);
+    void flushSends(entry.roomId);
+  });
 
-  function flushRoom(roomId: string): Promise<void> {
-    return getRoomFlusher(roomId)();
+  async function flushRoom(roomId: string): Promise<void> {
+    await Promise.all([flushSends(roomId), flushUploads(roomId)]);
   }
 
   async function flushEntries(): Promise<void> {

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { ApiError } from '@/api/http/api-error';
 import { createProcessLock } from '@/api/storage/process-lock';
@@ -209,6 +210,47 @@ describe('an attachment', () => {
       { fileId: 'file-id' },
       { fileId: 'file-id' },
     ]);
+  });
+
+  test('does not delay later texts while it uploads', async () => {
+    const { uploadAttachment, enqueueAttachment, enqueueBodies, storedBodies } = await startWithUploader();
+    uploadAttachment.mockReturnValue(new Promise(() => {}));
+    await enqueueAttachment();
+    await enqueueBodies('one', 'two');
+    expect(storedBodies).toEqual(['one', 'two']);
+  });
+
+  test('is sent after an earlier text whose send is retried', async () => {
+    const { handleSend, enqueueAttachment, enqueueBodies, storedBodies } = await startWithUploader();
+    handleSend.mockRejectedValueOnce(new ApiError('unavailable'));
+    await enqueueBodies('The plan');
+    await enqueueAttachment();
+    await advanceTime(ALL_RETRIES_MS);
+    expect(storedBodies).toEqual(['The plan', '']);
+  });
+
+  test('is sent before a later attachment that uploads faster', async () => {
+    const { socket, uploadAttachment, enqueueAttachment } = await startWithUploader();
+    uploadAttachment.mockImplementationOnce(() => delay(5000).then(() => 'large-file-id'));
+    await enqueueAttachment();
+    await enqueueAttachment();
+    await advanceTime(5000);
+    expect(socket.listEmittedPayloads(sendMessageEvent)).toMatchObject([
+      { fileId: 'large-file-id' },
+      { fileId: 'file-id' },
+    ]);
+  });
+
+  test('is uploaded again after a disconnect during its upload', async () => {
+    const { socket, uploadAttachment, enqueueAttachment } = await startWithUploader();
+    uploadAttachment.mockImplementationOnce(async () => {
+      socket.setReachable(false);
+      throw new ApiError('network_error');
+    });
+    await enqueueAttachment();
+    socket.setReachable(true);
+    await advanceTime();
+    expect(socket.listEmittedPayloads(sendMessageEvent)).toMatchObject([{ fileId: 'file-id' }]);
   });
 
   test('keeps its bytes until the message is acknowledged', async () => {
