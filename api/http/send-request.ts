@@ -1,6 +1,7 @@
 import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
 import { buildPath, type Endpoint, type EndpointInput, type EndpointResponse } from '@/contract/endpoint';
 import { ApiError, parseErrorResponse } from './api-error';
+import { reportSlowRead, SLOW_REQUEST_THRESHOLD_MS } from './slow-reads';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -33,6 +34,8 @@ export async function sendRequest<E extends Endpoint>(
   options: RequestOptions = {},
 ): Promise<EndpointResponse<E>> {
   const { params, query, body } = (input ?? {}) as RequestParts;
+  const slowReadTimer =
+    endpoint.method === 'get' ? setTimeout(reportSlowRead, SLOW_REQUEST_THRESHOLD_MS) : undefined;
   try {
     const { data } = await httpClient.request<EndpointResponse<E>>({
       baseURL: serverUrl,
@@ -50,5 +53,7 @@ export async function sendRequest<E extends Endpoint>(
     return data;
   } catch (error) {
     throw axios.isAxiosError(error) ? convertAxiosError(error) : error;
+  } finally {
+    clearTimeout(slowReadTimer);
   }
 }

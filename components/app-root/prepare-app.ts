@@ -9,7 +9,7 @@ import { resetDirectory } from '@/lib/hooks/query/members';
 import { applyPreferredLanguage } from '@/lib/i18n/language-preference';
 import { queryClient } from '@/lib/query';
 import { startQueryPersistence } from '@/lib/query/query-persistence';
-import { watchMutations, watchRefetches } from './request-toasts';
+import { watchMutations, watchRefetches, watchSlowReads } from './request-toasts';
 
 /** A catalogue that cannot be downloaded leaves the interface in its current language. */
 function refreshLanguage(): Promise<void> {
@@ -58,6 +58,7 @@ export async function prepareApp(): Promise<void> {
   watchSession();
   watchMutations();
   watchRefetches();
+  watchSlowReads();
   startFileCleanup();
   await session.restoreSession();
   await refreshLanguage();

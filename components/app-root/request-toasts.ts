@@ -1,12 +1,27 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 import { hasErrorCode, isTransientError } from '@/api/http/api-error';
+import { SLOW_REQUEST_THRESHOLD_MS, subscribeToSlowReads } from '@/api/http/slow-reads';
 import { showToast } from '@/components/ui';
 import { i18n, translateError } from '@/lib/i18n';
 import { queryClient } from '@/lib/query';
 
-const SLOW_MUTATION_THRESHOLD_MS = 8000;
+const SLOW_READ_TOAST_INTERVAL_MS = 5 * 60_000;
 const REFETCH_TOAST_INTERVAL_MS = 30_000;
+
+function showSlowRequestToast(): void {
+  showToast(i18n.t('common.slowRequest'));
+}
+
+/** A slow link delays every read, so they share one toast. Offline, the banner already explains the delay. */
+export function watchSlowReads(): void {
+  const showThrottledToast = throttle(showSlowRequestToast, SLOW_READ_TOAST_INTERVAL_MS, {
+    edges: ['leading'],
+  });
+  subscribeToSlowReads(() => {
+    if (onlineManager.isOnline() && focusManager.isFocused()) showThrottledToast();
+  });
+}
 
 /** Shows a toast when a mutation is slow or fails, so that no save fails silently. */
 export function watchMutations(): void {
@@ -19,7 +34,7 @@ export function watchMutations(): void {
     timersByMutationId.delete(mutationId);
 
     if (state.status === 'pending') {
-      const timer = setTimeout(() => showToast(i18n.t('common.slowRequest')), SLOW_MUTATION_THRESHOLD_MS);
+      const timer = setTimeout(showSlowRequestToast, SLOW_REQUEST_THRESHOLD_MS);
       timersByMutationId.set(mutationId, timer);
     }
     if (state.status === 'error' && !meta?.isErrorHandled && !hasErrorCode(state.error, 'cancelled')) {

@@ -3,7 +3,7 @@ import type { callEndpoint as callSessionEndpoint } from '@/api/http/call-endpoi
 import { type HistoryPage, type Message, messageEndpoints } from '@/contract/messages';
 import { mergeMessages } from './merge-rows';
 import { findAnchorRange, findMessage, getAnchorSeq, type TimelineAnchor } from './room-selectors';
-import { getTimelineId, type RoomState, type TimelineRef } from './room-state';
+import { getTimelineId, getTimelineKey, type RoomState, type TimelineRef } from './room-state';
 import { LATEST_SEQ, type PageAnchor } from './seq-ranges';
 import { applyHistoryPage, isResponseObsolete } from './sync-reducer';
 import { type SyncStore, updateRoomState } from './sync-store';
@@ -14,6 +14,7 @@ export type CallEndpoint = typeof callSessionEndpoint;
 
 /** Loads rows over REST into the store. None of these moves the cursor. */
 export type History = {
+  /** A call for a page that is already loading shares its request. */
   loadPage: (timeline: TimelineRef, anchor: PageAnchor) => Promise<void>;
   /** Loads whatever is missing for the timeline to have a range at `anchor`. */
   loadWindow: (timeline: TimelineRef, anchor?: TimelineAnchor) => Promise<void>;
@@ -21,6 +22,8 @@ export type History = {
 };
 
 export function createHistory(store: SyncStore, callEndpoint: CallEndpoint): History {
+  const pendingLoadByKey = new Map<string, Promise<void>>();
+
   function getRoomState(roomId: string): RoomState {
     const state = store.getState().rooms[roomId];
     if (!state) throw new ApiError('not_found', { message: `Room ${roomId} is not in the store.` });
@@ -40,11 +43,21 @@ export function createHistory(store: SyncStore, callEndpoint: CallEndpoint): His
     return callEndpoint(messageEndpoints.listReplies, { params: { id: parentId }, query });
   }
 
-  async function loadPage(timeline: TimelineRef, anchor: PageAnchor): Promise<void> {
+  async function fetchAndMergePage(timeline: TimelineRef, anchor: PageAnchor): Promise<void> {
     const stateAtRequest = getRoomState(timeline.roomId);
     const page = await fetchPage(timeline, anchor);
     const timelineId = getTimelineId(timeline.parentId);
     mergeResponse(stateAtRequest, (state) => applyHistoryPage(state, timelineId, anchor, page));
+  }
+
+  async function loadPage(timeline: TimelineRef, anchor: PageAnchor): Promise<void> {
+    // `baseRev` is part of the key, because a request from before a reset will be discarded.
+    const key = JSON.stringify([getTimelineKey(timeline), anchor, getRoomState(timeline.roomId).baseRev]);
+    const pendingLoad =
+      pendingLoadByKey.get(key) ??
+      fetchAndMergePage(timeline, anchor).finally(() => pendingLoadByKey.delete(key));
+    pendingLoadByKey.set(key, pendingLoad);
+    await pendingLoad;
   }
 
   async function loadMessage(roomId: string, id: string): Promise<Message> {

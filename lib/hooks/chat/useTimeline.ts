@@ -1,5 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Message } from '@/contract/messages';
 import {
   findAnchorRange,
@@ -22,59 +23,35 @@ export type Timeline = {
   error: Error | null;
   hasOlder: boolean;
   hasNewer: boolean;
-  isLoadingOlder: boolean;
-  isLoadingNewer: boolean;
   loadOlder: () => void;
   loadNewer: () => void;
-  /** Leaves the anchor and shows the newest messages. */
-  jumpToLatest: () => void;
   /** Repeats whatever set `error`. */
   retryLoad: () => void;
 };
 
-type PageLoader = { isLoading: boolean; error: Error | null; loadPage: () => void };
+type PageLoader = { error: Error | null; loadPage: () => void };
 
 /** `anchor` is `null` when there is no further page. */
 function usePageLoader(timeline: TimelineRef, anchor: PageAnchor | null): PageLoader {
   const { history } = useChatServices();
-  // One scroll event can call `loadPage` twice before `isPending` has rendered.
-  const isRequestedRef = useRef(false);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (pageAnchor: PageAnchor) => history.loadPage(timeline, pageAnchor),
-    onSettled() {
-      isRequestedRef.current = false;
-    },
-    meta: { isErrorHandled: true },
+  const [error, setError] = useState<Error | null>(null);
+  const loadPage = useLatestCallback(() => {
+    if (!anchor) return;
+    setError(null);
+    history.loadPage(timeline, anchor).catch(setError);
   });
-  return {
-    isLoading: isPending,
-    error: anchor && error,
-    loadPage() {
-      if (!anchor || isPending || isRequestedRef.current) return;
-      isRequestedRef.current = true;
-      mutate(anchor);
-    },
-  };
-}
-
-/** Returns the anchor in effect and a function that dismisses it. A changed anchor takes effect again. */
-function useDismissibleAnchor(anchor: TimelineAnchor): [TimelineAnchor, () => void] {
-  const anchorKey = anchor.anchorMessageId ?? anchor.anchorSeq ?? null;
-  const [dismissedKey, setDismissedKey] = useState<typeof anchorKey>(null);
-  if (dismissedKey !== null && dismissedKey !== anchorKey) setDismissedKey(null);
-  return [anchorKey === dismissedKey ? {} : anchor, () => setDismissedKey(anchorKey)];
+  return { error: anchor && error, loadPage };
 }
 
 /** A room's messages, or a thread's replies, around the anchor. It loads what the store lacks. */
 export function useTimeline({
   roomId,
   parentId,
-  ...requestedAnchor
+  ...anchor
 }: TimelineRef & TimelineAnchor): Timeline {
   const { sync, history } = useChatServices();
   const timeline = { roomId, parentId };
   const timelineId = getTimelineId(parentId);
-  const [anchor, jumpToLatest] = useDismissibleAnchor(requestedAnchor);
   const { roomMessages, range, baseRev } =
     useRoomState(roomId, (state) => ({
       roomMessages: state.messages,
@@ -99,6 +76,11 @@ export function useTimeline({
   const newerAnchor = range && range.toSeq < LATEST_SEQ ? { after: range.toSeq } : null;
   const older = usePageLoader(timeline, olderAnchor);
   const newer = usePageLoader(timeline, newerAnchor);
+  const retryLoad = useLatestCallback(() => {
+    if (!range) void windowQuery.refetch();
+    if (older.error) older.loadPage();
+    if (newer.error) newer.loadPage();
+  });
   const unloadedStatus = windowQuery.error ? 'error' : 'loading';
 
   return {
@@ -107,15 +89,8 @@ export function useTimeline({
     error: range ? (older.error ?? newer.error) : windowQuery.error,
     hasOlder: olderAnchor !== null,
     hasNewer: newerAnchor !== null,
-    isLoadingOlder: older.isLoading,
-    isLoadingNewer: newer.isLoading,
     loadOlder: older.loadPage,
     loadNewer: newer.loadPage,
-    jumpToLatest,
-    retryLoad() {
-      if (!range) void windowQuery.refetch();
-      if (older.error) older.loadPage();
-      if (newer.error) newer.loadPage();
-    },
+    retryLoad,
   };
 }
