@@ -1,7 +1,7 @@
 import { isNoticeRoom } from '@/contract/rooms';
 import { getPeerId } from '@/lib/chat';
 import { useRoomState } from '@/lib/hooks/chat';
-import { useMembersById, type MembersById } from '@/lib/hooks/query/members';
+import type { MembersById } from '@/lib/hooks/query/members';
 import type { RoomState } from '@/services/sync';
 
 type ReadOnlyReason = 'archived' | 'noticesOnly' | 'peerLeft';
@@ -15,6 +15,5 @@ export function getReadOnlyReason(state: RoomState, membersById: MembersById): R
 }
 
 export function useReadOnlyReason(roomId: string): ReadOnlyReason | undefined {
-  const membersById = useMembersById();
-  return useRoomState(roomId, (state) => getReadOnlyReason(state, membersById));
+  return useRoomState(roomId, getReadOnlyReason);
 }

@@ -4,14 +4,32 @@ import type { Membership, RoomMember } from '@/contract/rooms';
 import { isNewerMembership } from '@/contract/sync';
 import { MAIN_TIMELINE_ID, type RoomState } from './room-state';
 
+/** The index of the first of the sorted `messages` whose `seq` is at least `seq`, by binary search. */
+function findSeqIndex(messages: Message[], seq: number): number {
+  let lowIndex = 0;
+  let highIndex = messages.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((messages[middleIndex]?.seq ?? seq) < seq) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
 /** The higher `rev` wins. Rows that do not change keep their identity, so that they do not render again. */
 export function mergeMessages(state: RoomState, incoming: Message[]): RoomState {
   if (incoming.length === 0) return state;
-  const messageById = new Map(state.messages.map((message) => [message.id, message]));
-  const newerMessages = incoming.filter(({ id, rev }) => rev > (messageById.get(id)?.rev ?? -1));
-  if (newerMessages.length === 0) return state;
-  for (const message of newerMessages) messageById.set(message.id, message);
-  return { ...state, messages: [...messageById.values()].sort((first, second) => first.seq - second.seq) };
+  const messages = [...state.messages];
+  let hasChanged = false;
+  for (const message of incoming) {
+    const index = findSeqIndex(messages, message.seq);
+    const storedMessage = messages[index];
+    const isStored = storedMessage?.id === message.id;
+    if (isStored && storedMessage.rev >= message.rev) continue;
+    messages.splice(index, isStored ? 1 : 0, message);
+    hasChanged = true;
+  }
+  return hasChanged ? { ...state, messages } : state;
 }
 
 /** Member rows arrive only in patches, which are applied in order, so an incoming row is never older. */

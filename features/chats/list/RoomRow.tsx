@@ -1,34 +1,44 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type Anchor, ActionMenu, MenuButton, Touchable, useIsDesktop } from '@/components/ui';
+import { type Anchor, IconButton, Touchable, useIsDesktop } from '@/components/ui';
 import { ContextMenuArea } from '@/components/ui/ContextMenuArea';
 import { getRoomPath } from '@/lib/chat';
-import { useRoomSummary, useRoomTitle } from '@/lib/hooks/chat';
-import type { RoomSummary } from '@/services/sync';
+import { useRoom, useRoomTitle } from '@/lib/hooks/chat';
 import { radii, spacing, useTheme } from '@/theme';
 import { RoomRowContent } from './RoomRowContent';
-import { useRoomRowActions } from './useRoomRowActions';
+import { RoomRowMenu } from './RoomRowMenu';
 
 export const ROOM_ROW_HEIGHT = 68;
 const MENU_BUTTON_SIZE = 32;
 
-function LoadedRoomRow({ summary, isSelected }: { summary: RoomSummary; isSelected: boolean }): ReactNode {
+interface RoomRowProps {
+  roomId: string;
+  isSelected: boolean;
+}
+
+export const RoomRow = memo(function RoomRow({ roomId, isSelected }: RoomRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDesktop = useIsDesktop();
-  const title = useRoomTitle(summary.room.id);
-  const actions = useRoomRowActions(summary);
+  const room = useRoom(roomId);
+  const title = useRoomTitle(roomId);
+  const menuButtonRef = useRef<View>(null);
   const [menu, setMenu] = useState<{ anchor?: Anchor } | null>(null);
   const [isHovered, setIsHovered] = useState(false);
   const [isButtonFocused, setIsButtonFocused] = useState(false);
   const isButtonVisible = isDesktop && (isHovered || isButtonFocused);
 
   function openRoom(): void {
-    if (!isSelected) router.push(getRoomPath(summary.room.id));
+    if (!isSelected) router.push(getRoomPath(roomId));
   }
 
+  function openMenuAtButton(): void {
+    menuButtonRef.current?.measureInWindow((x, y, width, height) => setMenu({ anchor: { x, y, width, height } }));
+  }
+
+  if (!room) return null;
   return (
     <View
       onPointerEnter={() => setIsHovered(true)}
@@ -46,37 +56,28 @@ function LoadedRoomRow({ summary, isSelected }: { summary: RoomSummary; isSelect
             isSelected && { backgroundColor: colors.selection },
           ]}
         >
-          <RoomRowContent summary={summary} title={title} />
+          <RoomRowContent room={room} title={title} />
         </Touchable>
       </ContextMenuArea>
       {isDesktop && (
-        <MenuButton
+        <IconButton
+          ref={menuButtonRef}
+          icon="ellipsis-horizontal"
           label={t('chats.row.options', { name: title })}
-          title={title}
-          actions={actions}
+          aria-expanded={menu !== null}
           size={MENU_BUTTON_SIZE}
           variant="plain"
+          onPress={openMenuAtButton}
           onFocus={() => setIsButtonFocused(true)}
           onBlur={() => setIsButtonFocused(false)}
           style={[styles.menuButton, !isButtonVisible && styles.hidden]}
         />
       )}
       {menu && (
-        <ActionMenu title={title} actions={actions} anchor={menu.anchor} onClose={() => setMenu(null)} />
+        <RoomRowMenu roomId={roomId} title={title} anchor={menu.anchor} onClose={() => setMenu(null)} />
       )}
     </View>
   );
-}
-
-export const RoomRow = memo(function RoomRow({
-  roomId,
-  isSelected,
-}: {
-  roomId: string;
-  isSelected: boolean;
-}) {
-  const summary = useRoomSummary(roomId);
-  return summary && <LoadedRoomRow summary={summary} isSelected={isSelected} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,16 +1,51 @@
-import type { ReactNode } from 'react';
+import { pick } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoomAvatar } from '@/components/chat';
 import { Badge, Icon, Text } from '@/components/ui';
-import type { RoomSummary } from '@/services/sync';
+import type { Room } from '@/contract/rooms';
+import { useRoomState } from '@/lib/hooks/chat';
+import { getRoomSummary } from '@/services/sync';
 import { ListTimestamp } from '../components/ListTimestamp';
 import { useRoomPreview } from './useRoomPreview';
 
-export function RoomRowContent({ summary, title }: { summary: RoomSummary; title: string }): ReactNode {
+function RoomTimestamp({ roomId }: { roomId: string }): ReactNode {
+  const lastActivityAt = useRoomState(roomId, (state) => getRoomSummary(state).lastActivityAt);
+  return lastActivityAt !== undefined && <ListTimestamp instant={lastActivityAt} />;
+}
+
+function RoomPreview({ room }: { room: Room }): ReactNode {
+  const { text, color } = useRoomPreview(room);
+  return (
+    <Text variant="small" color={color} numberOfLines={1} style={styles.preview}>
+      {text}
+    </Text>
+  );
+}
+
+function RoomBadges({ roomId, isMuted }: { roomId: string; isMuted?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { room, membership, unreadCount, mentionCount, lastActivityAt } = summary;
-  const preview = useRoomPreview(summary);
+  const { unreadCount = 0, mentionCount = 0 } =
+    useRoomState(roomId, (state) => pick(getRoomSummary(state), ['unreadCount', 'mentionCount'])) ?? {};
+  return (
+    <>
+      {mentionCount > 0 && <Icon name="at" size={18} color="accentText" label={t('chats.row.mentioned')} />}
+      {unreadCount > 0 && (
+        <Badge
+          count={unreadCount}
+          isMuted={isMuted}
+          label={t('chats.row.unreadCount', { count: unreadCount })}
+        />
+      )}
+    </>
+  );
+}
+
+/** The time, the preview and the badges subscribe separately, so a message or a keystroke renders only them. */
+export const RoomRowContent = memo(function RoomRowContent({ room, title }: { room: Room; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const membership = useRoomState(room.id, (state) => pick(state.membership, ['isFavorite', 'muted']));
   return (
     <>
       <RoomAvatar room={room} />
@@ -29,10 +64,10 @@ export function RoomRowContent({ summary, title }: { summary: RoomSummary; title
               {room.memberCount}
             </Text>
           )}
-          {membership.isFavorite && (
+          {membership?.isFavorite && (
             <Icon name="star" size={12} color="unreadCount" label={t('chats.details.favorite')} />
           )}
-          {membership.muted && (
+          {membership?.muted && (
             <Icon
               name="notifications-off"
               size={13}
@@ -40,25 +75,16 @@ export function RoomRowContent({ summary, title }: { summary: RoomSummary; title
               label={t('chats.details.levels.muted')}
             />
           )}
-          <ListTimestamp instant={lastActivityAt} />
+          <RoomTimestamp roomId={room.id} />
         </View>
         <View style={styles.line}>
-          <Text variant="small" color={preview.color} numberOfLines={1} style={styles.preview}>
-            {preview.text}
-          </Text>
-          {mentionCount > 0 && (
-            <Icon name="at" size={18} color="accentText" label={t('chats.row.mentioned')} />
-          )}
-          <Badge
-            count={unreadCount}
-            isMuted={membership.muted}
-            label={t('chats.row.unreadCount', { count: unreadCount })}
-          />
+          <RoomPreview room={room} />
+          <RoomBadges roomId={room.id} isMuted={membership?.muted} />
         </View>
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   lines: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner, GrowingInput, IconButton, Panel, type IconName } from '@/components/ui';
@@ -7,7 +7,9 @@ import { radii, sizes, spacing, useTheme } from '@/theme';
 import { MentionSuggestions } from './MentionSuggestions';
 import { useComposer, type ComposerOptions } from './useComposer';
 
-interface ComposerProps extends ComposerOptions {
+const SubmitButton = memo(IconButton);
+
+export interface ComposerProps extends ComposerOptions {
   /** The accessible name of the input. */
   label: string;
   placeholder: string;
@@ -69,7 +71,7 @@ export function Composer({
           />
           {inputButton}
         </Panel>
-        <IconButton
+        <SubmitButton
           {...submitButton}
           variant="primary"
           disabled={!canSubmit}

@@ -11,24 +11,33 @@ import { HAS_MOUSE } from '@/lib/pointer';
 import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
 import { useConversationActions } from '../conversation-context';
-import { Composer } from './Composer';
+import { Composer, type ComposerProps } from './Composer';
+
+type DraftComposerProps = TimelineRef & Omit<ComposerProps, 'value' | 'onChange'>;
+
+/** Subscribes to the draft below `SendComposer`, so that a keystroke does not render its buttons and tray. */
+function DraftComposer({ roomId, parentId, ...props }: DraftComposerProps): ReactNode {
+  const { drafts, typing } = useChatServices();
+  const draftBody = useDraft(roomId, parentId);
+
+  function handleChange(body: string): void {
+    drafts.saveDraft({ roomId, parentId }, body);
+    if (body) typing.reportTyping({ roomId, parentId });
+  }
+
+  return <Composer {...props} roomId={roomId} value={draftBody} onChange={handleChange} />;
+}
 
 export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const { t } = useTranslation();
-  const { drafts, outbox, sync, typing } = useChatServices();
+  const { outbox, sync } = useChatServices();
   const { startEditing } = useConversationActions();
   const { mutateAsync: enqueueMessage } = useMutation({ mutationFn: outbox.enqueueMessage });
   const isWide = useIsWide();
   const channelName = useRoomState(roomId, ({ room }) => (room.type === 'channel' ? room.name : null));
   const timeline = { roomId, parentId };
-  const draftBody = useDraft(roomId, parentId);
   const stagedFiles = useStagedFiles(timeline);
   const label = t(parentId ? 'conversation.reply' : 'conversation.message');
-
-  function handleChange(body: string): void {
-    drafts.saveDraft(timeline, body);
-    if (body) typing.reportTyping(timeline);
-  }
 
   // The text is its own message, so that cancelling an upload cannot discard it.
   async function handleSubmit(body: string): Promise<void> {
@@ -51,13 +60,12 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   return (
     <>
       <UploadTray items={stagedFiles.items} removeItem={stagedFiles.removeItem} isHorizontal />
-      <Composer
-        roomId={roomId}
+      <DraftComposer
+        {...timeline}
         label={label}
         placeholder={
           isWide && channelName && !parentId ? t('conversation.messageChannel', { name: channelName }) : label
         }
-        value={draftBody}
         autoFocus={HAS_MOUSE}
         submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
         hasAttachments={stagedFiles.items.length > 0}
@@ -67,7 +75,6 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
             onSelect={(emoticonRef) => enqueueMessage({ ...timeline, emoticonRef }).catch(noop)}
           />
         }
-        onChange={handleChange}
         onSubmit={handleSubmit}
         onEditLastMessage={editLastMessage}
       />

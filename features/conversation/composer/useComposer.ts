@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { GrowingInputProps } from '@/components/ui';
 import { MESSAGE_MAX_LENGTH } from '@/contract/messages';
 import { formatMessageBody } from '@/lib/chat';
-import { useMembersById } from '@/lib/hooks/query/members';
+import { directoryStore } from '@/lib/hooks/query/members';
 import {
   editDraft,
   findMentionQuery,
@@ -39,6 +39,11 @@ interface ComposerState {
   submitDraft: () => Promise<void>;
 }
 
+function parseValue(value: string): MentionDraft {
+  const { membersById } = directoryStore.getState();
+  return parseDraft(value, (token) => formatMessageBody(token, membersById));
+}
+
 export function useComposer({
   roomId,
   value,
@@ -48,11 +53,9 @@ export function useComposer({
   onSubmit,
   onEscape,
 }: ComposerOptions): ComposerState {
-  const membersById = useMembersById();
-  const parseValue = (): MentionDraft => parseDraft(value, (token) => formatMessageBody(token, membersById));
-  const [draft, setDraft] = useState(parseValue);
+  const [draft, setDraft] = useState(() => parseValue(value));
   // A room can be in the navigation stack twice, and its other composer also changes `value`.
-  if (serializeDraft(draft) !== value) setDraft(parseValue());
+  if (serializeDraft(draft) !== value) setDraft(parseValue(value));
   const [caretRequest, setCaretRequest] = useState(autoFocus ? { offset: draft.caret } : null);
   /** `null` while the suggestions are dismissed. */
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
@@ -86,12 +89,12 @@ export function useComposer({
     setCaretRequest({ offset: remainingText.length });
   });
 
-  async function submitDraft(): Promise<void> {
+  const submitDraft = useLatestCallback(async () => {
     if (!canSubmit || isSubmitting.current) return;
     isSubmitting.current = true;
     await onSubmit(body).then(() => removeSubmittedText(draft.text), noop);
     isSubmitting.current = false;
-  }
+  });
 
   function getKeyHandlers(): Record<string, (() => void) | undefined> {
     const index = activeIndex ?? 0;

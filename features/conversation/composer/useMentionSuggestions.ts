@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EVERYONE } from '@/contract/mentions';
 import { useRoom, useRoomMemberIds } from '@/lib/hooks/chat';
-import { useCurrentMember, useMembersById } from '@/lib/hooks/query/members';
+import { useCurrentMember, useDirectoryValue } from '@/lib/hooks/query/members';
 import { createTextSearch } from '@/lib/text/matches-query';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -19,12 +19,11 @@ export function useMentionSuggestions(roomId: string, query: string | undefined)
   const { t } = useTranslation();
   const room = useRoom(roomId);
   const roomMemberIds = useRoomMemberIds(roomId);
-  const membersById = useMembersById();
+  const membersById = useDirectoryValue((directory) => (query === undefined ? null : directory));
   const currentMemberId = useCurrentMember().id;
-  const isActive = query !== undefined;
 
   const searchSuggestions = useMemo(() => {
-    if (!isActive || !room) return null;
+    if (!membersById || !room) return null;
     // The device does not hold a large room's member list, so the whole directory is offered.
     const members = room.isLarge
       ? [...membersById.values()]
@@ -48,7 +47,7 @@ export function useMentionSuggestions(roomId: string, query: string | undefined)
     return createTextSearch(suggestions, ({ target, name }) =>
       target === EVERYONE ? `${name} ${EVERYONE}` : name,
     );
-  }, [isActive, room, roomMemberIds, membersById, currentMemberId, t]);
+  }, [room, roomMemberIds, membersById, currentMemberId, t]);
 
   return searchSuggestions?.(query ?? '').slice(0, MAX_SUGGESTION_COUNT) ?? [];
 }

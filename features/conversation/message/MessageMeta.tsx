@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
@@ -9,11 +9,19 @@ import { spacing } from '@/theme';
 import { useConversationActions } from '../conversation-context';
 import { rowStyles } from './row-styles';
 
-/** The time beside a message and, above it, how many members have not read it. A receipt re-renders only this. */
-export function MessageMeta({ message, isOwn }: { message: Message; isOwn: boolean }): ReactNode {
+interface MessageMetaProps {
+  message: Message;
+  isOwn: boolean;
+}
+
+/** Memoised, because in a large room each new message repeats the count query of up to 20 rows. */
+const MessageMetaContent = memo(function MessageMetaContent({
+  message,
+  isOwn,
+  unreadCount,
+}: MessageMetaProps & { unreadCount: number }): ReactNode {
   const { t } = useTranslation();
   const { openOverlay } = useConversationActions();
-  const unreadCount = useMessageUnreadCount(message);
   const time = formatTime(message.createdAt);
   const timeText = (
     <Text color="mutedText" style={[rowStyles.metaText, styles.time]}>
@@ -35,6 +43,12 @@ export function MessageMeta({ message, isOwn }: { message: Message; isOwn: boole
       {timeText}
     </Touchable>
   );
+});
+
+/** The time beside a message and, above it, how many members have not read it. A receipt re-renders only this. */
+export function MessageMeta({ message, isOwn }: MessageMetaProps): ReactNode {
+  const unreadCount = useMessageUnreadCount(message);
+  return <MessageMetaContent message={message} isOwn={isOwn} unreadCount={unreadCount} />;
 }
 
 const styles = StyleSheet.create({ time: { flexShrink: 0 }, button: { borderRadius: spacing.xs } });

@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
 import { formatSystemMessage } from '@/lib/chat';
-import { useMembersById } from '@/lib/hooks/query/members';
+import { useDirectoryValue } from '@/lib/hooks/query/members';
 import { spacing } from '@/theme';
 
 export function SystemRow({ message }: { message: Message }): ReactNode {
   // Subscribes to the language, which `formatSystemMessage` reads.
   useTranslation();
-  const membersById = useMembersById();
+  const text = useDirectoryValue((membersById) => formatSystemMessage(message, membersById));
   return (
     <View style={styles.row}>
       <Text variant="caption" color="mutedText" align="center">
-        {formatSystemMessage(message, membersById)}
+        {text}
       </Text>
     </View>
   );

@@ -24,20 +24,33 @@ export interface TimelineContent {
   startsAt?: string;
 }
 
-type GroupFields = Pick<Message, 'senderId' | 'senderLabel' | 'kind' | 'createdAt'>;
+type GroupFields = Pick<Message, 'senderId' | 'senderLabel' | 'kind'> & { createdAtMs: number };
+type RowFields = GroupFields & { key: string };
 
 function isSameGroup(previous: GroupFields, current: GroupFields): boolean {
   return (
     previous.kind !== 'system' &&
     previous.senderId === current.senderId &&
     previous.senderLabel === current.senderLabel &&
-    Date.parse(current.createdAt) - Date.parse(previous.createdAt) <= MAX_GROUP_GAP_MS
+    current.createdAtMs - previous.createdAtMs <= MAX_GROUP_GAP_MS
   );
 }
 
 /** A pending entry and its stored message share a key, so the row keeps its position and size. */
 export function getRowKey({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>): string {
   return `${senderId}:${clientId}`;
+}
+
+const rowFieldsByMessage = new WeakMap<Message, RowFields>();
+
+/** Memoised, because each page and each new message rebuilds the rows of the whole loaded history. */
+function getRowFields(message: Message): RowFields {
+  const cachedFields = rowFieldsByMessage.get(message);
+  if (cachedFields) return cachedFields;
+  const { senderId, senderLabel, kind, createdAt } = message;
+  const fields = { key: getRowKey(message), senderId, senderLabel, kind, createdAtMs: Date.parse(createdAt) };
+  rowFieldsByMessage.set(message, fields);
+  return fields;
 }
 
 export function buildTimelineRows({
@@ -49,29 +62,32 @@ export function buildTimelineRows({
   startsAt,
 }: TimelineContent): TimelineRow[] {
   const rows: TimelineRow[] = [];
+  const pageStartIdSet = new Set(pageStartIds);
   let dayEndMs = startsAt ? dayjs(startsAt).endOf('day').valueOf() : -Infinity;
   let previous: GroupFields | null = null;
 
-  function addDaySeparator(createdAt: string): void {
-    if (Date.parse(createdAt) <= dayEndMs) return;
-    const date = dayjs(createdAt).format('YYYY-MM-DD');
+  function addDaySeparator({ createdAtMs }: GroupFields): void {
+    if (createdAtMs <= dayEndMs) return;
+    const date = dayjs(createdAtMs).format('YYYY-MM-DD');
     rows.push({ type: 'day', key: date, date });
-    dayEndMs = dayjs(createdAt).endOf('day').valueOf();
+    dayEndMs = dayjs(createdAtMs).endOf('day').valueOf();
     previous = null;
   }
 
   for (const message of messages) {
-    addDaySeparator(message.createdAt);
+    const fields = getRowFields(message);
+    addDaySeparator(fields);
     if (message.id === firstUnreadId) rows.push({ type: 'unreadLine', key: UNREAD_LINE_KEY });
-    if (message.id === firstUnreadId || pageStartIds.includes(message.id)) previous = null;
-    const startsGroup = !previous || !isSameGroup(previous, message);
-    rows.push({ type: 'message', key: getRowKey(message), message, startsGroup });
-    previous = message;
+    if (message.id === firstUnreadId || pageStartIdSet.has(message.id)) previous = null;
+    const startsGroup = !previous || !isSameGroup(previous, fields);
+    rows.push({ type: 'message', key: fields.key, message, startsGroup });
+    previous = fields;
   }
 
   for (const entry of entries) {
-    addDaySeparator(entry.createdAt);
-    const fields = { ...entry, senderId: memberId, senderLabel: null, kind: 'text' } as const;
+    const createdAtMs = Date.parse(entry.createdAt);
+    const fields = { ...entry, senderId: memberId, senderLabel: null, kind: 'text', createdAtMs } as const;
+    addDaySeparator(fields);
     const startsGroup = !previous || !isSameGroup(previous, fields);
     rows.push({ type: 'entry', key: getRowKey(fields), entry, startsGroup });
     previous = fields;

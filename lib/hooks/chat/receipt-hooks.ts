@@ -4,7 +4,7 @@ import { listUnreadCounts } from '@/api/messages/messages.api';
 import { listRoomMembers } from '@/api/rooms/rooms.api';
 import type { Message } from '@/contract/messages';
 import { listUnreadMemberIds } from '@/contract/unread';
-import { type MembersById, useMembersById } from '@/lib/hooks/query/members';
+import type { MembersById } from '@/lib/hooks/query/members';
 import type { RoomState } from '@/services/sync';
 import { chatKeys } from './keys';
 import { createPagedList, type PagedList } from '../query/paged-list';
@@ -35,10 +35,9 @@ function useLargeRoomUnreadCount({ roomId, seq }: Message): number | undefined {
 
 /** The number beside a message: how many active members have not read it. */
 export function useMessageUnreadCount(message: Message): number {
-  const membersById = useMembersById();
   const syncedCount = useRoomState(
     message.roomId,
-    (state) => listActiveUnreadIds(message, state, membersById).length,
+    (state, membersById) => listActiveUnreadIds(message, state, membersById).length,
   );
   return useLargeRoomUnreadCount(message) ?? syncedCount ?? 0;
 }
@@ -69,7 +68,6 @@ export function useRoomMemberList(roomId: string): PagedList<string> {
 
 /** Who has not read `message`. */
 export function useUnreadMemberList(message: Message): PagedList<string> {
-  const membersById = useMembersById();
-  const syncedIds = useRoomState(message.roomId, (state) => listActiveUnreadIds(message, state, membersById));
+  const syncedIds = useRoomState(message.roomId, (state, membersById) => listActiveUnreadIds(message, state, membersById));
   return useMemberIdList(message.roomId, syncedIds, message.seq);
 }

@@ -1,9 +1,11 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Membership, Room } from '@/contract/rooms';
 import { countTotalUnread, getPeerId, getRoomTitle, listRoomIds, type RoomFilter } from '@/lib/chat';
-import { useMembersById } from '@/lib/hooks/query/members';
+import { directoryStore, type MembersById } from '@/lib/hooks/query/members';
+import { combineSubscriptions } from '@/services/socket';
 import { getRoomSummary, type RoomState, type RoomSummary, type SyncState } from '@/services/sync';
 import { useChatServices } from './useChatServices';
 
@@ -12,13 +14,23 @@ export function useSyncState<T>(selector: (state: SyncState) => T): T {
   return useStore(useChatServices().sync.store, useShallow(selector));
 }
 
-/** `undefined` while the device does not hold the room. */
-export function useRoomState<T>(roomId: string, selector: (state: RoomState) => T): T | undefined {
-  return useSyncState(({ rooms }) => {
+/** `useSyncState` for one room and the directory. `undefined` while the device does not hold the room. */
+export function useRoomState<T>(
+  roomId: string,
+  selector: (state: RoomState, membersById: MembersById) => T,
+): T | undefined {
+  const { store } = useChatServices().sync;
+  const subscribeToStores = useCallback(
+    (listener: () => void) =>
+      combineSubscriptions(store.subscribe(listener), directoryStore.subscribe(listener)),
+    [store],
+  );
+  const selectValue = useShallow(({ rooms }: SyncState) => {
     // `roomId` can come from a URL, where "constructor" would find an inherited property.
     const state = Object.hasOwn(rooms, roomId) ? rooms[roomId] : undefined;
-    return state && selector(state);
+    return state && selector(state, directoryStore.getState().membersById);
   });
+  return useSyncExternalStore(subscribeToStores, () => selectValue(store.getState()));
 }
 
 export function useSyncStatus(): SyncState['status'] {
@@ -48,8 +60,7 @@ export function useRoomSummary(roomId: string): RoomSummary | undefined {
 export function useRoomTitle(roomId: string): string {
   // Subscribes to the language, which `getRoomTitle` reads.
   useTranslation();
-  const membersById = useMembersById();
-  return useRoomState(roomId, (state) => getRoomTitle(state, membersById)) ?? '';
+  return useRoomState(roomId, getRoomTitle) ?? '';
 }
 
 /** The other member of a direct chat. */

@@ -24,6 +24,11 @@ export function useMembersById(): MembersById {
   return useStore(directoryStore, (state) => state.membersById);
 }
 
+/** Renders again only when the value that `selector` derives from the directory changes. */
+export function useDirectoryValue<T>(selector: (membersById: MembersById) => T): T {
+  return useStore(directoryStore, (state) => selector(state.membersById));
+}
+
 /** The directory in the form that `QueryState` takes. Offline, the query fails while the stored copy has data. */
 export function useDirectory(): Pick<UseQueryResult, 'error' | 'refetch'> & {
   data: MembersById | undefined;
