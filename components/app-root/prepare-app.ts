@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from '@/tree-shaken/es-toolkit';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { connectivityStore } from '@/api/http/connectivity-store';

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { throttle } from '@/tree-shaken/es-toolkit';
 import { hasErrorCode, isTransientError } from '@/api/http/api-error';
 import { SLOW_REQUEST_THRESHOLD_MS, subscribeToSlowReads } from '@/api/http/slow-reads';
 import { showToast } from '@/components/ui';

@@ -1,4 +1,4 @@
-import { delay, memoize, noop, uniq } from 'es-toolkit';
+import { delay, memoize, noop, uniq } from '@/tree-shaken/es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError, hasErrorCode, isAuthenticationError } from '@/api/http/api-error';
 import type { StorageArea } from '@/api/storage/member-storage';

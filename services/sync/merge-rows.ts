@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from '@/tree-shaken/es-toolkit';
 import type { Message, ThreadRead } from '@/contract/messages';
 import type { Membership, RoomMember } from '@/contract/rooms';
 import { isNewerMembership } from '@/contract/sync';

@@ -35,7 +35,9 @@ export const RoomRow = memo(function RoomRow({ roomId, isSelected }: RoomRowProp
   }
 
   function openMenuAtButton(): void {
-    menuButtonRef.current?.measureInWindow((x, y, width, height) => setMenu({ anchor: { x, y, width, height } }));
+    menuButtonRef.current?.measureInWindow((x, y, width, height) =>
+      setMenu({ anchor: { x, y, width, height } }),
+    );
   }
 
   if (!room) return null;

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from '@/tree-shaken/es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,13 @@ function RoomBadges({ roomId, isMuted }: { roomId: string; isMuted?: boolean }):
 }
 
 /** The time, the preview and the badges subscribe separately, so a message or a keystroke renders only them. */
-export const RoomRowContent = memo(function RoomRowContent({ room, title }: { room: Room; title: string }): ReactNode {
+export const RoomRowContent = memo(function RoomRowContent({
+  room,
+  title,
+}: {
+  room: Room;
+  title: string;
+}): ReactNode {
   const { t } = useTranslation();
   const membership = useRoomState(room.id, (state) => pick(state.membership, ['isFavorite', 'muted']));
   return (

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from '@/tree-shaken/es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachButton, UploadTray } from '@/components/files';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from '@/tree-shaken/es-toolkit';
 import { useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { GrowingInputProps } from '@/components/ui';

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { range } from 'es-toolkit';
+import { range } from '@/tree-shaken/es-toolkit';
 import { listUnreadCounts } from '@/api/messages/messages.api';
 import { listRoomMembers } from '@/api/rooms/rooms.api';
 import type { Message } from '@/contract/messages';
@@ -68,6 +68,8 @@ export function useRoomMemberList(roomId: string): PagedList<string> {
 
 /** Who has not read `message`. */
 export function useUnreadMemberList(message: Message): PagedList<string> {
-  const syncedIds = useRoomState(message.roomId, (state, membersById) => listActiveUnreadIds(message, state, membersById));
+  const syncedIds = useRoomState(message.roomId, (state, membersById) =>
+    listActiveUnreadIds(message, state, membersById),
+  );
   return useMemberIdList(message.roomId, syncedIds, message.seq);
 }

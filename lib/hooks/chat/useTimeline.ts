@@ -44,11 +44,7 @@ function usePageLoader(timeline: TimelineRef, anchor: PageAnchor | null): PageLo
 }
 
 /** A room's messages, or a thread's replies, around the anchor. It loads what the store lacks. */
-export function useTimeline({
-  roomId,
-  parentId,
-  ...anchor
-}: TimelineRef & TimelineAnchor): Timeline {
+export function useTimeline({ roomId, parentId, ...anchor }: TimelineRef & TimelineAnchor): Timeline {
   const { sync, history } = useChatServices();
   const timeline = { roomId, parentId };
   const timelineId = getTimelineId(parentId);

@@ -1,4 +1,6 @@
+import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { ApiError } from '@/api/http/api-error';
 import { patchEvents, syncEvent } from '@/contract/sync';
 import {
   buildMessage,
@@ -42,4 +44,26 @@ test('a page requested before a reset is dropped', async () => {
   await sync.syncRooms();
   await deliverPage();
   expect(getRoomState().messages).toEqual([buildMessage(500)]);
+});
+
+test('a page that is already loading is not requested again', async () => {
+  const { history, callEndpoint, deliverPage } = await requestPage();
+  await Promise.all([history.loadPage({ roomId: ROOM_ID }, { before: 3 }), deliverPage()]);
+  expect(callEndpoint).toHaveBeenCalledOnce();
+});
+
+test('a page that was loading before a reset is requested again', async () => {
+  const { socket, sync, history, callEndpoint, deliverPage } = await requestPage();
+  socket.stubEvent(syncEvent, () => buildResetResponse({ messages: [buildMessage(500)] }));
+  await sync.syncRooms();
+  await Promise.all([history.loadPage({ roomId: ROOM_ID }, { before: 3 }), deliverPage()]);
+  expect(callEndpoint).toHaveBeenCalledTimes(2);
+});
+
+test('a page that failed is requested again', async () => {
+  const { history, callEndpoint } = await startFakeChat({ rooms: [{ messages: buildMessages(3, 4) }] });
+  callEndpoint.mockRejectedValue(new ApiError('timeout'));
+  await history.loadPage({ roomId: ROOM_ID }, { before: 3 }).catch(noop);
+  await history.loadPage({ roomId: ROOM_ID }, { before: 3 }).catch(noop);
+  expect(callEndpoint).toHaveBeenCalledTimes(2);
 });
