@@ -120,6 +120,20 @@ describe('ending a session', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
+  test('deactivation during a handshake disconnects that socket', async () => {
+    const admin = await createAdmin(server);
+    const bob = await addMember(admin);
+    // Runs after the token check and before the socket joins its rooms.
+    server.getContext().io.use(async (socket, next) => {
+      if (socket.data.actor.memberId === bob.id) await deactivateMember(admin, bob.id);
+      next();
+    });
+
+    const { socket } = await bob.connectSocket();
+
+    await expect.poll(() => socket.connected).toBe(false);
+  });
+
   test('the periodic check disconnects a session that was revoked without a broadcast', async () => {
     const { socket } = await (await createAdmin(server)).connectSocket();
     await server.getContext().db.update(sessions).set({ revokedAt: new Date().toISOString() });

@@ -1,9 +1,11 @@
+import { defineSubscription } from '../../events/domain-events';
 import { defineIntervalTask } from '../../jobs/interval-task';
 import { defineJob, defineJobWorker } from '../../jobs/job';
+import { socketConnectedEvent } from '../../realtime/socket-events';
 import type { ServerModule } from '../../server-module';
 import { authRoutes } from './auth.routes';
 import { detectHistoryChange } from './history.service';
-import { disconnectEndedSessions } from './revocation.service';
+import { disconnectEndedSessions, recheckSession } from './revocation.service';
 import { deleteExpiredSessions } from './sessions.service';
 import { deleteExpiredCodes } from './sign-in-codes.service';
 
@@ -18,6 +20,7 @@ const cleanupWorker = defineJobWorker(cleanupJob, async (context) => {
 
 export const authModule: ServerModule = {
   routes: authRoutes,
+  subscriptions: [defineSubscription(socketConnectedEvent, recheckSession)],
   jobWorkers: [cleanupWorker],
   backgroundTasks: [
     defineIntervalTask(SESSION_CHECK_INTERVAL_MS, disconnectEndedSessions),

@@ -1,8 +1,12 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { definePerServer, type MemberSocket, type ServerContext } from '../../context';
+import { matchIds } from '../../db/arrays';
+import { createBatchQueue } from '../../db/batch-queue';
 import { runTransaction, type Transaction } from '../../db/database';
 import { disconnectSockets } from '../../realtime/broadcast';
 import { sessions } from './auth.tables';
+
+const SESSION_CHECK_BATCH_SIZE = 1000;
 
 /**
  * A revoked session keeps its row, so that its device receives `session_revoked` and erases its data.
@@ -40,17 +44,33 @@ export async function deleteSession(context: ServerContext, sessionId: string): 
   disconnectSockets(context, 'session', sessionId);
 }
 
-/** Covers a revocation that raced with a handshake or whose broadcast did not reach this node. */
-export async function disconnectEndedSessions(context: ServerContext): Promise<void> {
-  const sockets = [...context.io.sockets.sockets.values()];
-  if (sockets.length === 0) return;
+/** Returns, for each of `sockets`, whether its session is still valid. */
+async function checkSessions(context: ServerContext, sockets: MemberSocket[]): Promise<boolean[]> {
   const sessionIds = sockets.map((socket) => socket.data.actor.sessionId);
   const liveRows = await context.db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(sql`${sessions.id} = any(${sql.param(sessionIds)})`, isNull(sessions.revokedAt)));
+    .where(and(matchIds(sessions.id, sessionIds), isNull(sessions.revokedAt)));
   const liveIds = new Set(liveRows.map((row) => row.id));
-  for (const socket of sockets) {
-    if (!liveIds.has(socket.data.actor.sessionId)) socket.disconnect(true);
+  return sessionIds.map((sessionId) => liveIds.has(sessionId));
+}
+
+/** Covers a revocation whose broadcast did not reach this node. */
+export async function disconnectEndedSessions(context: ServerContext): Promise<void> {
+  const sockets = [...context.io.sockets.sockets.values()];
+  if (sockets.length === 0) return;
+  const isValidByIndex = await checkSessions(context, sockets);
+  for (const [index, socket] of sockets.entries()) {
+    if (!isValidByIndex[index]) socket.disconnect(true);
   }
+}
+
+const getSessionCheckQueue = definePerServer((context) =>
+  createBatchQueue(SESSION_CHECK_BATCH_SIZE, (sockets: MemberSocket[]) => checkSessions(context, sockets)),
+);
+
+/** A revocation that commits during the handshake finds no socket to disconnect, so a new socket checks again. */
+export async function recheckSession(context: ServerContext, socket: MemberSocket): Promise<void> {
+  const isValid = await getSessionCheckQueue(context).enqueueItem(socket);
+  if (!isValid) socket.disconnect(true);
 }
