@@ -130,11 +130,18 @@ describe('joining a workspace', () => {
     await expect(verifyEmail(server, bob.member.email)).rejects.toMatchObject({ status: 403 });
   });
 
-  test('a member deactivated before their first sign-in gets 403', async () => {
+  test('an address with only a cancelled invite may create a workspace', async () => {
     const admin = await createAdmin(server);
     const { id, email } = await inviteMember(admin);
     await deactivateMember(admin, id);
-    await expect(verifyEmail(server, email)).rejects.toMatchObject({ status: 403 });
+    expect(await verifyEmail(server, email)).toMatchObject({ workspaces: [], canCreate: true });
+  });
+
+  test('a cancelled invite cannot be accepted', async () => {
+    const admin = await createAdmin(server);
+    const invitee = await inviteMember(admin);
+    await deactivateMember(admin, invitee.id);
+    await expect(signInMember(server, invitee)).rejects.toMatchObject({ status: 403 });
   });
 
   test('a ticket is not an access token', async () => {

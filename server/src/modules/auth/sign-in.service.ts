@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import type { Verification } from '@/contract/auth';
 import type { Language } from '@/contract/languages';
 import type { WorkspaceSummary } from '@/contract/workspaces';
@@ -22,8 +22,9 @@ export async function listWorkspaces(context: ServerContext, email: string): Pro
     .orderBy(workspaces.name);
 }
 
-async function hasMemberRow(context: ServerContext, email: string): Promise<boolean> {
-  return (await context.db.$count(members, eq(members.email, email))) > 0;
+/** A cancelled invite leaves a deactivated row, but its address was never a member. */
+async function hasJoinedWorkspace(context: ServerContext, email: string): Promise<boolean> {
+  return (await context.db.$count(members, and(eq(members.email, email), isNotNull(members.joinedAt)))) > 0;
 }
 
 export async function verifyEmail(
@@ -33,7 +34,7 @@ export async function verifyEmail(
 ): Promise<Verification> {
   await consumeSignInCode(context, email, code);
   const availableWorkspaces = await listWorkspaces(context, email);
-  if (availableWorkspaces.length === 0 && (await hasMemberRow(context, email))) {
+  if (availableWorkspaces.length === 0 && (await hasJoinedWorkspace(context, email))) {
     throw createDeactivatedError();
   }
   return {
