@@ -32,12 +32,14 @@ export async function startPartnerServer() {
     files: {},
     extraProperties: '',
     failureStatus: 0,
+    forbiddenPath: '',
     lastAuthorization: undefined,
   };
   const app = express()
     .use((request, response, next) => {
       state.lastAuthorization = request.headers.authorization;
       if (state.failureStatus) response.sendStatus(state.failureStatus);
+      else if (request.path === state.forbiddenPath) response.sendStatus(403);
       else next();
     })
     .get('/calendar.ics', (request, response) => response.type('ics').send(state.calendar))

@@ -119,6 +119,26 @@ test('a change made during an outage is reported after it', async () => {
   expect(await scanAfterChange(drive, {})).toMatchObject([{ path: 'new.txt' }]);
 });
 
+test('after a 403 on a subdirectory, only the changes in it are reported', async () => {
+  const drive = await connectDrive({ state: { files: { '/team/hr/old.txt': 1 } } });
+  drive.state.forbiddenPath = '/team/hr/';
+  await scanAfterChange(drive, { '/team/hr/new.txt': 1 });
+
+  drive.state.forbiddenPath = '';
+
+  expect(await scanAfterChange(drive, {})).toMatchObject([{ type: 'file_added', path: 'hr/new.txt' }]);
+});
+
+test('the existing files of a subdirectory that the first scan could not read are not reported', async () => {
+  const drive = await connectDrive({
+    state: { files: { '/team/hr/old.txt': 1 }, forbiddenPath: '/team/hr/' },
+  });
+
+  drive.state.forbiddenPath = '';
+
+  expect(await scanAfterChange(drive, {})).toEqual([]);
+});
+
 test('credentials are sent as typed', async () => {
   const { state } = await connectDrive(CREDENTIALS);
 

@@ -24,6 +24,8 @@ const REQUESTED_PROPERTIES = {
 /** `path` is relative to the connected directory, and `version` changes whenever the content does. */
 export type DriveFile = { path: string; version: string; url: string };
 
+export type DriveListing = { files: DriveFile[]; unreadablePaths: string[]; directoryUrl?: string };
+
 type Directory = { path: string; url: URL };
 type Entry = Directory & { properties: NonNullable<DAVResponse['props']> };
 
@@ -32,7 +34,7 @@ function getDecodedPath(url: URL): string {
   return posix.resolve(unescape(url.pathname));
 }
 
-/** Returns the directory itself, followed by its children. */
+/** Returns the directory itself, followed by its children, or nothing for an unreadable subdirectory. */
 async function listEntries({ fetch }: Source, directory: Directory): Promise<Entry[]> {
   const url = ensureTrailingSlash(directory.url.href);
   const responses = await propfind({ url, props: REQUESTED_PROPERTIES, depth: '1', fetch });
@@ -58,6 +60,11 @@ function getEntryLink({ url, properties: { fileid } }: Entry): string {
   return url.href.replace(NEXTCLOUD_DAV_PATH_PATTERN, `/index.php/f/${encodeURIComponent(fileid)}`);
 }
 
+/** A parent's listing can withhold the properties of a restricted subdirectory. */
+function isDirectory({ url, properties }: Entry): boolean {
+  return Boolean(properties.resourcetype?.collection) || url.pathname.endsWith('/');
+}
+
 function createDriveFile(entry: Entry): DriveFile {
   const { getetag, getlastmodified, getcontentlength } = entry.properties;
   return {
@@ -68,28 +75,34 @@ function createDriveFile(entry: Entry): DriveFile {
 }
 
 /** Lists one directory per request, because most servers refuse `Depth: infinity`. */
-export async function listDriveFiles(source: Source): Promise<{ files: DriveFile[]; directoryUrl?: string }> {
+export async function listDriveFiles(source: Source): Promise<DriveListing> {
   const [root, ...rootChildren] = await listEntries(source, { path: '', url: new URL(source.url) });
   const files: DriveFile[] = [];
   const directories: Directory[] = [];
+  const unreadablePaths: string[] = [];
 
   function addEntries(entries: Entry[]): void {
     for (const entry of entries) {
       if (IGNORED_NAME_PATTERN.test(posix.basename(entry.path))) continue;
-      if (entry.properties.resourcetype?.collection) directories.push(entry);
+      if (isDirectory(entry)) directories.push(entry);
       else files.push(createDriveFile(entry));
     }
     if (files.length > MAX_FILE_COUNT || directories.length > MAX_DIRECTORY_COUNT)
       throw new ScanError('too_large');
   }
 
+  async function addChildren(directory: Directory): Promise<void> {
+    const [ownEntry, ...children] = await listEntries(source, directory);
+    if (ownEntry) addEntries(children);
+    else unreadablePaths.push(directory.path);
+  }
+
   addEntries(rootChildren);
   let listedCount = 0;
   while (listedCount < directories.length) {
     const batch = directories.slice(listedCount, listedCount + CONCURRENT_REQUEST_COUNT);
-    const listings = await Promise.all(batch.map((directory) => listEntries(source, directory)));
-    addEntries(listings.flatMap((entries) => entries.slice(1)));
+    await Promise.all(batch.map(addChildren));
     listedCount += batch.length;
   }
-  return { files, directoryUrl: root && getEntryLink(root) };
+  return { files, unreadablePaths, directoryUrl: root && getEntryLink(root) };
 }
