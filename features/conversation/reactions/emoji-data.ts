@@ -1,3 +1,4 @@
+import type compactEmojis from 'emojibase-data/en/compact.json';
 import { normalizeEmoji } from '@/contract/emoji';
 import type { Language } from '@/contract/languages';
 
@@ -30,8 +31,32 @@ export interface EmojiEntry {
   skinVariants: string[];
 }
 
-const DATA_LOADERS = {
-  en: () => import('emojibase-data/en/compact.json'),
+type EmojiData = { default: typeof compactEmojis };
+type Annotations = Record<string, { default?: string[]; tts?: string[] } | undefined>;
+
+function loadEnglishData(): Promise<EmojiData> {
+  return import('emojibase-data/en/compact.json');
+}
+
+/** Emojibase has no Indonesian, so the names come from its own source, the Unicode CLDR. Flags stay in English. */
+async function loadIndonesianData(): Promise<EmojiData> {
+  const [english, cldr] = await Promise.all([
+    loadEnglishData(),
+    import('cldr-annotations-full/annotations/id/annotations.json'),
+  ]);
+  const annotations: Annotations = cldr.default.annotations.annotations;
+  return {
+    default: english.default.map((emoji) => {
+      // CLDR's keys have no variation selectors.
+      const annotation = annotations[emoji.unicode.replaceAll('\uFE0F', '')];
+      return { ...emoji, label: annotation?.tts?.[0] ?? emoji.label, tags: annotation?.default };
+    }),
+  };
+}
+
+const DATA_LOADERS: Record<Language, () => Promise<EmojiData>> = {
+  en: loadEnglishData,
+  id: loadIndonesianData,
   ko: () => import('emojibase-data/ko/compact.json'),
   ja: () => import('emojibase-data/ja/compact.json'),
   zh: () => import('emojibase-data/zh/compact.json'),
@@ -42,8 +67,7 @@ const DATA_LOADERS = {
 
 export async function loadEmojiEntries(language: Language): Promise<EmojiEntry[]> {
   const [localized, english, versions] = await Promise.all([
-    // Emojibase has no Indonesian data.
-    DATA_LOADERS[language === 'id' ? 'en' : language](),
+    DATA_LOADERS[language](),
     DATA_LOADERS.en(),
     import('emojibase-data/versions/emoji.json'),
   ]);

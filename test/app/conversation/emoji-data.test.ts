@@ -19,6 +19,15 @@ test('an emoji has keywords in the interface language and in English', async () 
 });
 
 test.each([
+  ['🚀', /roket.*rocket/],
+  ['❤️', /hati merah.*red heart/],
+])('%s has Indonesian keywords', async (emoji, expectedKeywords) => {
+  const entry = (await loadEmojiEntries('id')).find((candidate) => candidate.emoji === emoji);
+
+  expect(entry?.keywords).toMatch(expectedKeywords);
+});
+
+test.each([
   ['👍', '🏽', '👍🏽'],
   ['👍', '', '👍'],
   ['🚀', '🏽', '🚀'],
