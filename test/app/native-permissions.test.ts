@@ -1,5 +1,6 @@
-import { difference } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
+import { listLibraryPermissions } from '../support/library-permissions';
 import { readNativeConfig } from '../support/native-config';
 
 /** Microphone, camera, photos and videos, audio, notifications, phone and contacts. A member may refuse each. */
@@ -44,8 +45,18 @@ beforeAll(async () => {
   config = await readNativeConfig();
 });
 
-test('the manifest requests only the optional permissions and what calls need', () => {
-  expect(difference(config.permissions, [...OPTIONAL_PERMISSIONS, ...INSTALL_TIME_PERMISSIONS])).toEqual([]);
+test('the app and its libraries request exactly the optional permissions and what calls need', async () => {
+  const declaredPermissions = union(config.permissions, await listLibraryPermissions());
+
+  expect(difference(declaredPermissions, config.blockedPermissions).sort()).toEqual(
+    [...OPTIONAL_PERMISSIONS, ...INSTALL_TIME_PERMISSIONS].sort(),
+  );
+});
+
+test.each(['camera', 'microphone', 'telephony'])('the manifest marks %s hardware as optional', (name) => {
+  expect(config.manifest['uses-feature']).toContainEqual({
+    $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' },
+  });
 });
 
 test('Info.plist describes only the optional permissions', () => {
