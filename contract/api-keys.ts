@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { API_SCOPES, defineEndpoint } from './endpoint';
-import { idParamsSchema, idSchema, instantSchema, nameSchema } from './fields';
+import { clientIdShape, idParamsSchema, idSchema, instantSchema, nameSchema } from './fields';
 
 export const API_KEYS_TOPIC = 'api-keys';
 export const MAX_ACTIVE_API_KEYS = 100;
@@ -35,12 +35,12 @@ export const apiKeyEndpoints = {
     access: 'admin',
     response: z.object({ apiKeys: z.array(apiKeySchema) }),
   }),
-  /** The only response that holds the secret. */
+  /** The only response that holds the secret. Repeating a `clientId` gives the same key a new secret. */
   createApiKey: defineEndpoint({
     method: 'post',
     path: '/api-keys',
     access: 'admin',
-    body: newApiKeySchema,
+    body: newApiKeySchema.extend(clientIdShape),
     response: z.object({ apiKey: apiKeySchema, secret: z.string() }),
   }),
   revokeApiKey: defineEndpoint({

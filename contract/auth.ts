@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
-import { emailSchema, emptySchema, idSchema, nameSchema, timeZoneSchema } from './fields';
+import { clientIdShape, emailSchema, emptySchema, idSchema, nameSchema, timeZoneSchema } from './fields';
 import { languageSchema } from './languages';
 import { type Member, memberSchema } from './members';
 import { workspaceSummarySchema } from './workspaces';
@@ -78,7 +78,7 @@ export const authEndpoints = {
     method: 'post',
     path: '/workspaces',
     access: 'public',
-    body: ticketRequestSchema.extend(newWorkspaceSchema.shape),
+    body: ticketRequestSchema.extend({ ...newWorkspaceSchema.shape, ...clientIdShape }),
     response: sessionGrantSchema,
   }),
   refreshSession: defineEndpoint({

@@ -43,6 +43,10 @@ function isStorableInstant(instant: string): boolean {
 /** Lower-cased, so that an id compares equal to the form that PostgreSQL returns. */
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+
+/** Makes a creation idempotent: a request that repeats a `clientId` returns what the first one created. */
+export const clientIdShape = { clientId: idSchema.optional() };
+export type WithClientId<Fields> = Fields & { clientId?: string };
 export const emptySchema = z.object({});
 
 export const nameSchema = createLineSchema(NAME_MAX_LENGTH).min(1);

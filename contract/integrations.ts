@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
 import {
+  clientIdShape,
   counterParamSchema,
   counterSchema,
   createLineSchema,
@@ -110,7 +111,7 @@ export const integrationEndpoints = {
     method: 'post',
     path: '/integrations',
     access: 'admin',
-    body: newIntegrationSchema,
+    body: newIntegrationSchema.safeExtend(clientIdShape),
     response: integrationResponseSchema.extend({ webhookUrl: z.string().optional() }),
   }),
   /** The caller must be in the target room, and replaces `createdBy`. */

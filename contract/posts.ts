@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import {
+  clientIdShape,
   counterParamSchema,
   counterSchema,
   createLineSchema,
@@ -91,7 +92,7 @@ export const postEndpoints = {
     method: 'post',
     path: '/posts',
     access: 'member',
-    body: postContentSchema,
+    body: postContentSchema.extend(clientIdShape),
     response: postResponseSchema,
   }),
   /** For the author only. */
@@ -133,7 +134,7 @@ export const postEndpoints = {
     path: '/posts/:id/comments',
     access: 'member',
     params: idParamsSchema,
-    body: newCommentSchema,
+    body: newCommentSchema.extend(clientIdShape),
     response: z.object({ comment: commentSchema }),
   }),
   /** For the comment's author and admins. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
 import {
+  clientIdShape,
   counterParamSchema,
   counterSchema,
   createLineSchema,
@@ -128,7 +129,7 @@ export const roomEndpoints = {
     method: 'post',
     path: '/rooms',
     access: 'member',
-    body: roomCreationSchema,
+    body: roomCreationSchema.safeExtend(clientIdShape),
     response: roomResponseSchema,
   }),
   updateRoom: defineEndpoint({

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
-import { counterSchema, createLineSchema, emptySchema, idParamsSchema, idSchema, nameSchema } from './fields';
+import {
+  clientIdShape,
+  counterSchema,
+  createLineSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+} from './fields';
 
 export const SYSTEM_LINKS_TOPIC = 'system-links';
 export const MAX_SYSTEM_LINK_COUNT = 100;
@@ -43,7 +51,7 @@ export const systemLinkEndpoints = {
     method: 'post',
     path: '/system-links',
     access: 'admin',
-    body: newSystemLinkSchema,
+    body: newSystemLinkSchema.extend(clientIdShape),
     response: systemLinkResponseSchema,
   }),
   updateSystemLink: defineEndpoint({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import {
+  clientIdShape,
   counterParamSchema,
   createLineSchema,
   emptySchema,
@@ -63,7 +64,7 @@ export const todoEndpoints = {
     method: 'post',
     path: '/todos',
     access: 'member',
-    body: newTodoSchema,
+    body: newTodoSchema.extend(clientIdShape),
     response: todoResponseSchema,
   }),
   updateTodo: defineEndpoint({

@@ -1,4 +1,5 @@
 import { callEndpoint } from '@/api/http';
+import type { WithClientId } from '@/contract/fields';
 import {
   type CommentPage,
   type Post,
@@ -34,8 +35,11 @@ export function listComments(postId: string, before?: number): Promise<CommentPa
   return callEndpoint(postEndpoints.listComments, { params: { id: postId }, query: { before } });
 }
 
-export async function createComment({ postId, body }: Pick<PostComment, 'postId' | 'body'>): Promise<void> {
-  await callEndpoint(postEndpoints.createComment, { params: { id: postId }, body: { body } });
+export async function createComment({
+  postId,
+  ...body
+}: WithClientId<Pick<PostComment, 'postId' | 'body'>>): Promise<void> {
+  await callEndpoint(postEndpoints.createComment, { params: { id: postId }, body });
 }
 
 export async function deleteComment({ postId, id }: PostComment): Promise<void> {

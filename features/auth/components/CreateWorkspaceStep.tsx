@@ -8,6 +8,7 @@ import { createWorkspace, type SignInTicket } from '@/api/auth/sign-in.api';
 import { Button, FormTextField, Text } from '@/components/ui';
 import { type NewWorkspace, newWorkspaceSchema } from '@/contract/auth';
 import { timeZoneSchema } from '@/contract/fields';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { SignInCard } from './SignInCard';
 
 export interface CreateWorkspaceStepProps {
@@ -23,7 +24,7 @@ export function CreateWorkspaceStep({ ticket, onBack }: CreateWorkspaceStepProps
     defaultValues: { name: '', memberName: '', timeZone },
   });
   const creation = useMutation({
-    mutationFn: (workspace: NewWorkspace) => createWorkspace(ticket, workspace),
+    mutationFn: useIdempotentCreation((workspace: NewWorkspace) => createWorkspace(ticket, workspace)),
     meta: { isErrorHandled: true },
   });
   const submitForm = handleSubmit((workspace) => {

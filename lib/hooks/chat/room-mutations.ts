@@ -9,6 +9,7 @@ import {
   updateRoom,
 } from '@/api/rooms/rooms.api';
 import type { MembershipUpdate, Room, RoomUpdate } from '@/contract/rooms';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { useChatServices } from './useChatServices';
 
 /** Settles after a sync, so that the caller's `onSuccess` finds the change in the store. */
@@ -21,7 +22,7 @@ function useRoomMutation<Result, Input>(
 
 /** For `type: 'direct'`, returns the existing chat if there is one. */
 export function useCreateRoom(): UseMutationResult<Room, Error, NewRoom> {
-  return useRoomMutation(createRoom);
+  return useRoomMutation(useIdempotentCreation(createRoom));
 }
 
 export function useJoinChannel(): UseMutationResult<Room, Error, string> {

@@ -37,6 +37,20 @@ test('a saved to-do appears in the open list', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Call Mai' })).not.toBeChecked();
 });
 
+test('saving again after a failure repeats the client id', async () => {
+  await renderTodos([]);
+  const createTodo = stubEndpoint(todoEndpoints.createTodo, () => ({ error: { code: 'unavailable' } }));
+  await userEvent.press(screen.getAllByRole('button', { name: 'New to-do' })[0]!);
+  await userEvent.type(await screen.findByLabelText('Title'), 'Call Mai');
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText(i18n.t('errors.unavailable'));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  const clientIds = createTodo.mock.calls.map(([{ body }]) => body.clientId);
+  expect(clientIds).toEqual([expect.any(String), clientIds[0]]);
+});
+
 test('a checked to-do moves to the done list', async () => {
   await renderTodos([TODO]);
 

@@ -1,11 +1,14 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { assistantEndpoints } from '@/contract/assistant';
 import { auditEndpoints } from '@/contract/audit';
 import { postEndpoints, POSTS_TOPIC } from '@/contract/posts';
 import { changedEvent } from '@/contract/realtime';
+import { postComments, posts } from '@/server/src/modules/posts/posts.tables';
 import { createAdmin } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { downloadFile, uploadFile } from '@/test/support/files';
-import { createPost } from '@/test/support/search';
+import { askQuestion, createPost, searchWorkspace } from '@/test/support/search';
 import { setUpTestServer } from '@/test/support/test-server';
 
 const server = setUpTestServer();
@@ -106,5 +109,74 @@ describe('comments', () => {
     const { bob, carol } = await createChatGroup(server);
     const { comment } = await createComment(bob, (await createPost(bob)).id);
     await expect(deleteComment(carol, comment)).rejects.toMatchObject({ status: 403 });
+  });
+});
+
+describe('a deleted post', () => {
+  async function createDeletedPost() {
+    const admin = await createAdmin(server);
+    const { id } = await createPost(admin, { title: 'Parking rules' });
+    await pinPost(admin, id);
+    await deletePost(admin, id);
+    return { admin, id };
+  }
+
+  test('keeps its row', async () => {
+    const { id } = await createDeletedPost();
+    const rows = await server.getContext().db.select().from(posts).where(eq(posts.id, id));
+    expect(rows).toMatchObject([{ title: 'Parking rules', deletedAt: expect.any(String) }]);
+  });
+
+  test('leaves the feed', async () => {
+    const { admin } = await createDeletedPost();
+    expect((await listPosts(admin)).posts).toEqual([]);
+  });
+
+  test.each(['getPost', 'editPost', 'listComments', 'createComment'])('answers %s with 404', async (name) => {
+    const { admin, id } = await createDeletedPost();
+    const request = admin.callEndpoint(postEndpoints[name], {
+      params: { id },
+      body: { title: 'X', body: 'X' },
+    });
+    await expect(request).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('is not found by search', async () => {
+    const { admin } = await createDeletedPost();
+    expect((await searchWorkspace(admin, 'parking')).posts).toEqual([]);
+  });
+
+  test('is withdrawn from stored assistant answers', async () => {
+    const admin = await createAdmin(server);
+    const { id } = await createPost(admin, { title: 'Parking rules', body: 'Parking is on level B2.' });
+    expect((await askQuestion(admin, 'parking rules')).answer).toContain('B2');
+
+    await deletePost(admin, id);
+
+    const history = await admin.callEndpoint(assistantEndpoints.listTurns, { query: {} });
+    expect(JSON.stringify(history)).not.toContain('level B2');
+  });
+});
+
+describe('a deleted comment', () => {
+  async function createDeletedComment() {
+    const admin = await createAdmin(server);
+    const { comment } = await createComment(admin, (await createPost(admin)).id);
+    await deleteComment(admin, comment);
+    return { admin, comment };
+  }
+
+  test('keeps its row', async () => {
+    const { comment } = await createDeletedComment();
+    expect(await server.getContext().db.$count(postComments, eq(postComments.id, comment.id))).toBe(1);
+  });
+
+  test('leaves the list', async () => {
+    const { admin, comment } = await createDeletedComment();
+    const page = await admin.callEndpoint(postEndpoints.listComments, {
+      params: { id: comment.postId },
+      query: {},
+    });
+    expect(page.comments).toEqual([]);
   });
 });

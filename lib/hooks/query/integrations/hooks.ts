@@ -7,6 +7,7 @@ import {
   updateIntegration,
 } from '@/api/integrations/integrations.api';
 import { type Integration, INTEGRATIONS_TOPIC, type NewIntegration } from '@/contract/integrations';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { useTopicMutation } from '../useTopicMutation';
 import { integrationKeys } from './keys';
 
@@ -19,8 +20,9 @@ export function useIntegrations(): UseQueryResult<Integration[]> {
 
 /** Updates the integration `id`, or creates one when there is no `id`. */
 export function useSaveIntegration(): UseMutationResult<Integration, Error, SaveRequest> {
+  const createIntegrationOnce = useIdempotentCreation(createIntegration);
   return useTopicMutation(INTEGRATIONS_TOPIC, ({ id, values }: SaveRequest) =>
-    id ? updateIntegration(id, values) : createIntegration(values),
+    id ? updateIntegration(id, values) : createIntegrationOnce(values),
   );
 }
 

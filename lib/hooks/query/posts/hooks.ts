@@ -16,6 +16,7 @@ import {
   savePost,
 } from '@/api/posts/posts.api';
 import { type Post, type PostComment, type PostContent, POSTS_TOPIC } from '@/contract/posts';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { createPagedList, type PagedList } from '../paged-list';
 import { useTopicMutation } from '../useTopicMutation';
 import { postKeys } from './keys';
@@ -59,7 +60,7 @@ export function useComments(postId: string): PagedList<PostComment> {
 }
 
 export function useSavePost(): UseMutationResult<void, Error, PostContent & { id?: string }> {
-  return useTopicMutation(POSTS_TOPIC, savePost);
+  return useTopicMutation(POSTS_TOPIC, useIdempotentCreation(savePost));
 }
 
 export function usePinPost(): UseMutationResult<void, Error, Pick<Post, 'id' | 'pinned'>> {
@@ -71,7 +72,7 @@ export function useDeletePost(): UseMutationResult<void, Error, string> {
 }
 
 export function useCreateComment(): UseMutationResult<void, Error, Pick<PostComment, 'postId' | 'body'>> {
-  return useTopicMutation(POSTS_TOPIC, createComment);
+  return useTopicMutation(POSTS_TOPIC, useIdempotentCreation(createComment));
 }
 
 export function useDeleteComment(): UseMutationResult<void, Error, PostComment> {

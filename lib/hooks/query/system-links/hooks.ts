@@ -11,6 +11,7 @@ import {
   type SystemLink,
   type SystemLinkUpdate,
 } from '@/contract/system-links';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { PERSISTED_QUERY } from '@/lib/query';
 import { useTopicMutation } from '../useTopicMutation';
 import { systemLinkKeys } from './keys';
@@ -20,7 +21,7 @@ export function useSystemLinks(): UseQueryResult<SystemLink[]> {
 }
 
 export function useCreateSystemLink(): UseMutationResult<void, Error, NewSystemLink> {
-  return useTopicMutation(SYSTEM_LINKS_TOPIC, createSystemLink);
+  return useTopicMutation(SYSTEM_LINKS_TOPIC, useIdempotentCreation(createSystemLink));
 }
 
 export function useUpdateSystemLink(): UseMutationResult<

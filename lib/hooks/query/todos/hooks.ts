@@ -13,6 +13,7 @@ import {
   type TodoStatus,
   type TodoUpdate,
 } from '@/contract/todos';
+import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
 import { PERSISTED_QUERY } from '@/lib/query';
 import { createPagedList, type PagedList } from '../paged-list';
 import { useTopicMutation } from '../useTopicMutation';
@@ -41,7 +42,7 @@ export function useOpenTodoCount(): number {
 }
 
 export function useCreateTodo(): UseMutationResult<void, Error, NewTodo> {
-  return useTopicMutation(TODOS_TOPIC, createTodo);
+  return useTopicMutation(TODOS_TOPIC, useIdempotentCreation(createTodo));
 }
 
 export function useUpdateTodo(): UseMutationResult<void, Error, TodoUpdate & { id: string }> {

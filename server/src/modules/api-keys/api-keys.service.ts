@@ -7,12 +7,15 @@ import {
   MAX_ACTIVE_API_KEYS,
   type NewApiKey,
 } from '@/contract/api-keys';
+import type { WithClientId } from '@/contract/fields';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { generateToken, hashToken } from '../../secrets';
 import { recordAuditEntry } from '../audit/audit.service';
+import { lockWorkspace } from '../workspaces/workspaces.service';
 import { apiKeys } from './api-keys.tables';
 
 /** Lets secret scanners recognise a leaked key. */
@@ -34,11 +37,18 @@ export async function listApiKeys(executor: Executor, workspaceId: string): Prom
 export function createApiKey(
   context: ServerContext,
   actor: Actor,
-  { label, scopes }: NewApiKey,
+  { label, scopes, clientId }: WithClientId<NewApiKey>,
 ): Promise<{ apiKey: ApiKey; secret: string }> {
   const { workspaceId, memberId } = actor;
   const secret = SECRET_PREFIX + generateToken();
+  const secretColumns = { hash: hashToken(secret), secretSuffix: secret.slice(-SECRET_SUFFIX_LENGTH) };
+  const id = createRowId(memberId, clientId);
   return runTransaction(context.db, async (tx) => {
+    await lockWorkspace(tx, workspaceId);
+    // Only a hash is stored, so the secret of a lost response is replaced.
+    const [storedRow] = await tx.update(apiKeys).set(secretColumns).where(eq(apiKeys.id, id)).returning();
+    if (storedRow) return { apiKey: apiKeySchema.parse(storedRow), secret };
+
     const activeCount = await tx.$count(
       apiKeys,
       and(eq(apiKeys.workspaceId, workspaceId), isNull(apiKeys.revokedAt)),
@@ -52,11 +62,11 @@ export function createApiKey(
     const row = await tx
       .insert(apiKeys)
       .values({
+        ...secretColumns,
+        id,
         workspaceId,
         label,
         scopes: uniq(scopes),
-        hash: hashToken(secret),
-        secretSuffix: secret.slice(-SECRET_SUFFIX_LENGTH),
         createdBy: memberId,
         createdAt: context.clock.now().toISOString(),
       })

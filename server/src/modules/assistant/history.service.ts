@@ -35,7 +35,7 @@ async function getEditTimes(
   const postRows = await executor
     .select({ id: posts.id, editedAt: posts.updatedAt })
     .from(posts)
-    .where(inArray(posts.id, sourceIds));
+    .where(and(inArray(posts.id, sourceIds), isNull(posts.deletedAt)));
   const fileRows = await executor
     .select({ id: files.id, editedAt: files.createdAt })
     .from(files)

@@ -1,4 +1,5 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { WithClientId } from '@/contract/fields';
 import {
   type Integration,
   INTEGRATIONS_TOPIC,
@@ -7,12 +8,14 @@ import {
   type NewIntegration,
 } from '@/contract/integrations';
 import type { Actor, ServerContext } from '../../context';
-import { getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { runTransaction, type Transaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { generateToken, hashToken } from '../../secrets';
 import { recordAuditEntry } from '../audit/audit.service';
 import { getJoinedRoom } from '../rooms/room-access';
+import { lockWorkspace } from '../workspaces/workspaces.service';
 import { postAlerts, recordActivity } from './delivery.service';
 import { getIntegration, getIntegrationView, getRedactedLabel } from './integration-access';
 import { type IntegrationRow, integrations, integrationSnapshots } from './integrations.tables';
@@ -66,7 +69,7 @@ async function createSourceColumns(
 export async function createIntegration(
   context: ServerContext,
   actor: Actor,
-  settings: NewIntegration,
+  settings: WithClientId<NewIntegration>,
 ): Promise<Integration> {
   const { kind, label, targetRoomId } = settings;
   const room = await getJoinedRoom(context.db, actor.memberId, targetRoomId);
@@ -78,20 +81,18 @@ export async function createIntegration(
     createdBy: actor.memberId,
     createdAt: context.clock.now().toISOString(),
   };
+  const id = createRowId(actor.memberId, settings.clientId);
 
-  const id = await runTransaction(context.db, async (tx) => {
+  await runTransaction(context.db, async (tx) => {
+    await lockWorkspace(tx, actor.workspaceId);
+    if ((await tx.$count(integrations, eq(integrations.id, id))) > 0) return;
     if ((await tx.$count(integrations, matchActive(actor))) >= MAX_ACTIVE_INTEGRATIONS)
       throw new ApiError(
         'integration_limit_reached',
         `The workspace has ${MAX_ACTIVE_INTEGRATIONS} integrations.`,
       );
-    const row = await tx
-      .insert(integrations)
-      .values({ ...columns, ...origin, kind, label, targetRoomId })
-      .returning()
-      .then(getFirstRow);
-    await recordAction(context, tx, actor, 'integration_created', row.id);
-    return row.id;
+    await tx.insert(integrations).values({ ...columns, ...origin, id, kind, label, targetRoomId });
+    await recordAction(context, tx, actor, 'integration_created', id);
   });
   await scanIntegration(context, id);
   return getIntegration(context, actor, id);

@@ -43,6 +43,8 @@ export const pushSubscriptions = pgTable(
       .references(() => sessions.id, { onDelete: 'cascade' }),
     endpoint: text().notNull(),
     keys: jsonb().$type<WebPushSubscription['keys']>().notNull(),
+    /** When a push to the endpoint last failed. */
+    failedAt: instant(),
   },
   (table) => [index('push_subscriptions_endpoint_index').using('hash', table.endpoint)],
 );

@@ -31,11 +31,13 @@ async function getOtherCountsByMemberId(
       (
         select count(*)::int from post_pins join posts on posts.id = post_id
         where pinned_at > period.since and pinned and workspace_id = members.workspace_id and admin_id <> members.id
+          and deleted_at is null
       ) as "pinnedPostCount",
       (
         select count(*)::int from posts join post_comments on post_id = posts.id
         where posts.author_id = members.id and post_comments.author_id <> members.id
           and post_comments.created_at > period.since
+          and posts.deleted_at is null and post_comments.deleted_at is null
       ) as "commentCount"
     from ${bindPeriods(periods)} join members on members.id = period.member_id`);
   return new Map(rows.map(({ id, ...counts }) => [id, counts]));

@@ -1,13 +1,27 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { COMMENT_PAGE_SIZE, type CommentPage, type PostComment } from '@/contract/posts';
 import type { Actor, ServerContext } from '../../context';
-import { type Executor, getFirstRow } from '../../db/database';
+import type { Executor } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { createNotFoundError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
 import { recordAuditEntry } from '../audit/audit.service';
 import { assertAuthorOrAdmin, changePost, getReadablePost } from './post-access';
 import { commentCreatedEvent } from './posts.events';
 import { postComments, posts } from './posts.tables';
+
+function matchComments(postId: string): SQL | undefined {
+  return and(eq(postComments.postId, postId), isNull(postComments.deletedAt));
+}
+
+async function getComment(executor: Executor, postId: string, commentId: string): Promise<PostComment> {
+  const [comment] = await executor
+    .select()
+    .from(postComments)
+    .where(and(eq(postComments.id, commentId), matchComments(postId)));
+  if (!comment) throw createNotFoundError('Comment');
+  return comment;
+}
 
 export async function listComments(
   executor: Executor,
@@ -19,7 +33,7 @@ export async function listComments(
   const comments = await executor
     .select()
     .from(postComments)
-    .where(and(eq(postComments.postId, postId), lt(postComments.ordinal, before)))
+    .where(and(matchComments(postId), lt(postComments.ordinal, before)))
     .orderBy(desc(postComments.ordinal))
     .limit(COMMENT_PAGE_SIZE);
   return { comments, nextCursor: comments[COMMENT_PAGE_SIZE - 1]?.ordinal ?? null };
@@ -30,13 +44,16 @@ export function createComment(
   actor: Actor,
   postId: string,
   body: string,
+  clientId?: string,
 ): Promise<PostComment> {
+  const id = createRowId(actor.memberId, clientId);
   return changePost(context, actor, postId, async (tx, post) => {
-    const comment = await tx
+    const [comment] = await tx
       .insert(postComments)
-      .values({ postId, authorId: actor.memberId, body, createdAt: context.clock.now().toISOString() })
-      .returning()
-      .then(getFirstRow);
+      .values({ id, postId, authorId: actor.memberId, body, createdAt: context.clock.now().toISOString() })
+      .onConflictDoNothing()
+      .returning();
+    if (!comment) return getComment(tx, postId, id);
     await tx
       .update(posts)
       .set({ commentCount: post.commentCount + 1 })
@@ -53,13 +70,12 @@ export function deleteComment(
   commentId: string,
 ): Promise<void> {
   return changePost(context, actor, postId, async (tx, { commentCount, title }) => {
-    const [comment] = await tx
-      .select()
-      .from(postComments)
-      .where(and(eq(postComments.id, commentId), eq(postComments.postId, postId)));
-    if (!comment) throw createNotFoundError('Comment');
+    const comment = await getComment(tx, postId, commentId);
     assertAuthorOrAdmin(actor, comment.authorId);
-    await tx.delete(postComments).where(eq(postComments.id, commentId));
+    await tx
+      .update(postComments)
+      .set({ deletedAt: context.clock.now().toISOString() })
+      .where(eq(postComments.id, commentId));
     await tx
       .update(posts)
       .set({ commentCount: commentCount - 1 })

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { POSTS_TOPIC } from '@/contract/posts';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, runTransaction, type Transaction } from '../../db/database';
@@ -7,7 +7,7 @@ import { publishChange } from '../../realtime/change-notices';
 import { type PostRow, posts } from './posts.tables';
 
 function matchPost(actor: Actor, postId: string): SQL | undefined {
-  return and(eq(posts.id, postId), eq(posts.workspaceId, actor.workspaceId));
+  return and(eq(posts.id, postId), eq(posts.workspaceId, actor.workspaceId), isNull(posts.deletedAt));
 }
 
 export async function getReadablePost(executor: Executor, actor: Actor, postId: string): Promise<PostRow> {

@@ -27,7 +27,7 @@ export const postRoutes: Route[] = [
     listComments(context.db, actor, params.id, query.before),
   ),
   defineRoute(postEndpoints.createComment, async ({ context, actor, params, body }) => ({
-    comment: await createComment(context, actor, params.id, body.body),
+    comment: await createComment(context, actor, params.id, body.body, body.clientId),
   })),
   defineRoute(postEndpoints.deleteComment, async ({ context, actor, params }) => {
     await deleteComment(context, actor, params.id, params.commentId);

@@ -1,5 +1,6 @@
-import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import type { WithClientId } from '@/contract/fields';
 import {
   MAX_PINNED_POSTS,
   type Post,
@@ -10,19 +11,20 @@ import {
 } from '@/contract/posts';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { ApiError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
 import { publishChange } from '../../realtime/change-notices';
 import { recordAuditEntry } from '../audit/audit.service';
 import { detachFiles, getFileSummaries, replaceFiles } from '../files/attachments.service';
-import { indexDocument } from '../search/indexing/document-index.service';
+import { indexDocument, unindexDocument } from '../search/indexing/document-index.service';
 import { stripMarkdown } from '../search/text/markdown-text';
 import { assertAuthorOrAdmin, changePost, getReadablePost } from './post-access';
 import { postPinnedEvent } from './posts.events';
 import { type PostRow, posts } from './posts.tables';
 
 function matchPinState(workspaceId: string, pinned: boolean): SQL | undefined {
-  return and(eq(posts.workspaceId, workspaceId), eq(posts.pinned, pinned));
+  return and(eq(posts.workspaceId, workspaceId), eq(posts.pinned, pinned), isNull(posts.deletedAt));
 }
 
 async function serializePosts(executor: Executor, rows: PostRow[]): Promise<Post[]> {
@@ -71,22 +73,29 @@ async function linkContent(
   return { ...post, files };
 }
 
-export function createPost(context: ServerContext, actor: Actor, content: PostContent): Promise<Post> {
+export function createPost(
+  context: ServerContext,
+  actor: Actor,
+  { clientId, ...content }: WithClientId<PostContent>,
+): Promise<Post> {
   const { workspaceId, memberId: authorId } = actor;
+  const id = createRowId(authorId, clientId);
   const now = context.clock.now().toISOString();
   return runTransaction(context.db, async (tx) => {
-    const post = await tx
+    const [post] = await tx
       .insert(posts)
       .values({
         ...content,
+        id,
         fileIds: uniq(content.fileIds),
         workspaceId,
         authorId,
         createdAt: now,
         updatedAt: now,
       })
-      .returning()
-      .then(getFirstRow);
+      .onConflictDoNothing()
+      .returning();
+    if (!post) return getPost(tx, actor, id);
     tx.afterCommit(() => publishChange(context, 'workspace', workspaceId, POSTS_TOPIC));
     return linkContent(context, tx, actor, post);
   });
@@ -134,7 +143,8 @@ export function deletePost(context: ServerContext, actor: Actor, postId: string)
   return changePost(context, actor, postId, async (tx, { authorId, title }) => {
     assertAuthorOrAdmin(actor, authorId);
     await detachFiles(context, tx, postId);
-    await tx.delete(posts).where(eq(posts.id, postId));
+    await unindexDocument(tx, { postId });
+    await tx.update(posts).set({ deletedAt: context.clock.now().toISOString() }).where(eq(posts.id, postId));
     if (authorId !== actor.memberId) {
       await recordAuditEntry(context, tx, actor, { action: 'post_removed', values: { title } });
     }

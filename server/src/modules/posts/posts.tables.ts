@@ -3,6 +3,7 @@ import { instant } from '../../db/columns';
 import { members } from '../members/members.tables';
 import { workspaces } from '../workspaces/workspaces.tables';
 
+/** A deleted post or comment keeps its row and is never served. */
 export const posts = pgTable(
   'posts',
   {
@@ -21,6 +22,7 @@ export const posts = pgTable(
     commentCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
+    deletedAt: instant(),
   },
   (table) => [
     index('posts_feed_index').on(table.workspaceId, table.pinned, table.ordinal),
@@ -43,6 +45,7 @@ export const postComments = pgTable(
       .references(() => members.id),
     body: text().notNull(),
     createdAt: instant().notNull(),
+    deletedAt: instant(),
   },
   (table) => [index('post_comments_post_index').on(table.postId, table.ordinal)],
 );

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import type { WithClientId } from '@/contract/fields';
 import type { Room, RoomCreation, RoomUpdate } from '@/contract/rooms';
 import type { Actor, ServerContext } from '../../context';
 import { getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { createFieldError } from '../../errors/api-error';
-import { serializeRoom } from './room-access';
+import { getJoinedRoom, serializeRoom } from './room-access';
 import { assertManager, assertNotDirect, transferManager } from './room-manager';
 import { assertMembersAddable, insertRoomMembers } from './room-members.service';
 import { changeRoom, changeRooms, getWriter } from './room-transaction';
@@ -27,14 +29,15 @@ async function getDirectRoom(tx: Transaction, memberIds: string[]): Promise<Room
 export function createRoom(
   context: ServerContext,
   { memberId, workspaceId }: Pick<Actor, 'memberId' | 'workspaceId'>,
-  { type, name, topic, isPublic, memberIds: otherMemberIds }: RoomCreation,
+  { type, name, topic, isPublic, memberIds: otherMemberIds, clientId }: WithClientId<RoomCreation>,
 ): Promise<Room> {
+  const id = createRowId(memberId, clientId);
   const memberIds = uniq([memberId, ...otherMemberIds]);
   return runTransaction(context.db, async (tx) => {
     const details =
       type === 'direct'
         ? { directKey: getDirectKey(memberIds) }
-        : { name: name || null, topic: topic || null, isPublic, managerId: memberId };
+        : { id, name: name || null, topic: topic || null, isPublic, managerId: memberId };
     // When both members start a direct chat at once, the second insert waits for the first to commit.
     const [created] = await tx
       .insert(rooms)
@@ -45,9 +48,12 @@ export function createRoom(
         createdBy: memberId,
         createdAt: context.clock.now().toISOString(),
       })
-      .onConflictDoNothing({ target: rooms.directKey })
+      .onConflictDoNothing()
       .returning({ id: rooms.id });
-    if (!created) return getDirectRoom(tx, memberIds);
+    if (!created)
+      return type === 'direct'
+        ? getDirectRoom(tx, memberIds)
+        : serializeRoom(await getJoinedRoom(tx, memberId, id));
 
     return changeRooms(context, tx, [created.id], async (writers) => {
       const writer = getWriter(writers, created.id);

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import type { WithClientId } from '@/contract/fields';
 import {
   MAX_SYSTEM_LINK_COUNT,
   type NewSystemLink,
@@ -8,6 +9,7 @@ import {
 } from '@/contract/system-links';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { getNextSortOrder, moveToIndex, writeSortOrder } from '../../db/sort-order';
 import { ApiError, createNotFoundError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
@@ -45,9 +47,12 @@ function getSystemLink(links: SystemLink[], linkId: string): SystemLink {
 export function createSystemLink(
   context: ServerContext,
   actor: Actor,
-  { label, url }: NewSystemLink,
+  { label, url, clientId }: WithClientId<NewSystemLink>,
 ): Promise<SystemLink> {
+  const id = createRowId(actor.memberId, clientId);
   return changeSystemLinks(context, actor.workspaceId, async (tx, links) => {
+    const storedLink = links.find((link) => link.id === id);
+    if (storedLink) return storedLink;
     if (links.length >= MAX_SYSTEM_LINK_COUNT) {
       throw new ApiError(
         'system_link_limit_reached',
@@ -61,7 +66,7 @@ export function createSystemLink(
     });
     return tx
       .insert(systemLinks)
-      .values({ workspaceId: actor.workspaceId, label, url, sortOrder: getNextSortOrder(links) })
+      .values({ id, workspaceId: actor.workspaceId, label, url, sortOrder: getNextSortOrder(links) })
       .returning()
       .then(getFirstRow);
   });

@@ -1,4 +1,5 @@
 import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import type { WithClientId } from '@/contract/fields';
 import {
   type NewTodo,
   type Todo,
@@ -10,6 +11,7 @@ import {
 } from '@/contract/todos';
 import type { ServerContext } from '../../context';
 import { type Executor, getFirstRow } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { createNotFoundError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { getReadableMessage } from '../messages/message-access';
@@ -47,18 +49,22 @@ export async function listTodos(
   };
 }
 
-export async function createTodo(context: ServerContext, memberId: string, fields: NewTodo): Promise<Todo> {
+export async function createTodo(
+  context: ServerContext,
+  memberId: string,
+  { clientId, ...fields }: WithClientId<NewTodo>,
+): Promise<Todo> {
   const { db, clock } = context;
   const source = fields.sourceMessageId
     ? await getReadableMessage(db, memberId, fields.sourceMessageId)
     : null;
-  const todo = await db
+  const id = createRowId(memberId, clientId);
+  await db
     .insert(todos)
-    .values({ ...fields, memberId, sourceRoomId: source?.roomId, createdAt: clock.now().toISOString() })
-    .returning(todoColumns)
-    .then(getFirstRow);
+    .values({ ...fields, id, memberId, sourceRoomId: source?.roomId, createdAt: clock.now().toISOString() })
+    .onConflictDoNothing();
   publishChange(context, 'member', memberId, TODOS_TOPIC);
-  return todo;
+  return getFirstRow(await db.select(todoColumns).from(todos).where(matchOwnTodo(memberId, id)));
 }
 
 export async function updateTodo(

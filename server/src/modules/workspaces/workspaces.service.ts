@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { NewWorkspace } from '@/contract/auth';
+import type { WithClientId } from '@/contract/fields';
 import type { Language } from '@/contract/languages';
 import { PLAN_LIMITS } from '@/contract/plans';
 import {
@@ -11,9 +12,11 @@ import {
 import type { Config } from '../../config';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { createRowId } from '../../db/row-id';
 import { ApiError } from '../../errors/api-error';
 import { publishChange } from '../../realtime/change-notices';
 import { listAuditChanges, recordAuditEntry } from '../audit/audit.service';
+import { createDeactivatedError } from '../auth/authentication.service';
 import { lockDirectory } from '../members/directory.service';
 import { type MemberRow, members } from '../members/members.tables';
 import { type WorkspaceRow, workspaces } from './workspaces.tables';
@@ -59,22 +62,43 @@ export function updateWorkspace(
   });
 }
 
+async function getActiveMemberByEmail(
+  executor: Executor,
+  workspaceId: string,
+  email: string,
+): Promise<MemberRow> {
+  const [member] = await executor
+    .select()
+    .from(members)
+    .where(and(eq(members.workspaceId, workspaceId), eq(members.email, email), eq(members.status, 'active')));
+  if (!member) throw createDeactivatedError();
+  return member;
+}
+
 /** Creates a workspace for the verified `email` and returns its first member, an admin. */
 export async function createWorkspace(
   context: ServerContext,
   email: string,
-  { name, memberName, timeZone, language = 'en' }: NewWorkspace & { language?: Language },
+  {
+    name,
+    memberName,
+    timeZone,
+    language = 'en',
+    clientId,
+  }: WithClientId<NewWorkspace> & { language?: Language },
 ): Promise<MemberRow> {
   if (!canCreateWorkspace(context.config, email)) {
     throw new ApiError('workspace_creation_forbidden', 'WORKSPACE_CREATORS does not list this address.');
   }
   const plan = context.config.DEFAULT_PLAN;
+  const id = createRowId(email, clientId);
   return runTransaction(context.db, async (tx) => {
-    const workspace = await tx
+    const [workspace] = await tx
       .insert(workspaces)
-      .values({ name, timeZone, plan, defaultLanguage: language, ...PLAN_LIMITS[plan] })
-      .returning()
-      .then(getFirstRow);
+      .values({ id, name, timeZone, plan, defaultLanguage: language, ...PLAN_LIMITS[plan] })
+      .onConflictDoNothing()
+      .returning();
+    if (!workspace) return getActiveMemberByEmail(tx, id, email);
     return tx
       .insert(members)
       .values({

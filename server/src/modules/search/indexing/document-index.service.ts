@@ -9,7 +9,15 @@ const SECTION_PATTERN = /.{1,1500}$|.{500,1500}(?:[。！？\n]|[.!?]\s)|.{500,1
 /** Keeps the tokenising between two statements to a few milliseconds. */
 const SECTIONS_PER_INSERT = 20;
 
-type DocumentKey = { workspaceId: string } & ({ fileId: string } | { postId: string });
+type DocumentSource = { fileId: string } | { postId: string };
+type DocumentKey = DocumentSource & { workspaceId: string };
+
+export async function unindexDocument(tx: Transaction, source: DocumentSource): Promise<void> {
+  const { fileId, postId } = documentSections;
+  await tx
+    .delete(documentSections)
+    .where('fileId' in source ? eq(fileId, source.fileId) : eq(postId, source.postId));
+}
 
 /** Replaces the sections of a file or post. A document without text gets one empty section for its title. */
 export async function indexDocument(
@@ -18,11 +26,7 @@ export async function indexDocument(
   title: string,
   text: string,
 ): Promise<void> {
-  await tx
-    .delete(documentSections)
-    .where(
-      'fileId' in key ? eq(documentSections.fileId, key.fileId) : eq(documentSections.postId, key.postId),
-    );
+  await unindexDocument(tx, key);
   const sections: string[] = text.match(SECTION_PATTERN) ?? [''];
   for (const batch of chunk(sections, SECTIONS_PER_INSERT)) {
     await tx
