@@ -73,3 +73,6 @@ export function getMessageReason(
     isReply: message.parentId !== null,
   });
 }
+
+/** What the e-mail digest covers. */
+export const DIGEST_REASONS: NotificationReason[] = ['directMessage', 'mention'];

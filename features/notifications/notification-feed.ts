@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import type { Message } from '@/contract/messages';
 import { decideNotification, getMessageReason } from '@/contract/notification-rule';
 import {
@@ -85,6 +86,11 @@ export function subscribeToNotifications(
     const messages = [message];
     const timer = setTimeout(() => void flushRoom(message.roomId, messages), NOTIFICATION_DELAY_MS);
     pendingByRoomId.set(message.roomId, { messages, timer });
+    // Android runs no JavaScript timers in the background.
+    if (Platform.OS === 'android' && AppState.currentState === 'background') {
+      clearTimeout(timer);
+      void flushRoom(message.roomId, messages);
+    }
   }
 
   function cancelPendingRooms(): void {

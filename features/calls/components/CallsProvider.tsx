@@ -7,6 +7,7 @@ import { createCallController } from '@/services/calls/call-controller';
 import { followCallAudio } from '@/services/calls/device/call-audio';
 import { generateId } from '@/services/generate-id';
 import { combineSubscriptions } from '@/services/socket';
+import { disconnectInBackground } from '../background-connection';
 import { followCallNotification } from '../call-notification';
 import { showCallEndToast, showVideoFailureToast } from '../call-toasts';
 import { CallControllerContext } from '../hooks/useCallController';
@@ -16,8 +17,8 @@ import { IncomingCall } from './IncomingCall';
 /** Runs the signed-in member's calls, and shows the call bar and incoming calls above every screen. */
 export function CallsProvider({ children }: { children: ReactNode }): ReactNode {
   const memberId = useCurrentMember().id;
-  const { socket, sync } = useChatServices();
-  const { loadCallMedia } = useAppServices();
+  const { socket, sync, outbox } = useChatServices();
+  const { loadCallMedia, createPushGateway } = useAppServices();
   const controller = useMemo(
     () =>
       createCallController({
@@ -43,6 +44,11 @@ export function CallsProvider({ children }: { children: ReactNode }): ReactNode 
       followCallNotification(controller, getCallTitle),
     );
   }, [controller, sync]);
+
+  useEffect(() => {
+    if (createPushGateway) return undefined;
+    return disconnectInBackground({ socket, sync, outbox }, controller);
+  }, [createPushGateway, socket, sync, outbox, controller]);
 
   return (
     <CallControllerContext value={controller}>

@@ -4,9 +4,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { type Call, callEvents, callStateEvent } from '@/contract/calls';
+import { createMentionToken, EVERYONE } from '@/contract/mentions';
+import { patchEvents } from '@/contract/sync';
 import { registerNotificationHandlers } from '@/services/notifications';
+import { isSocketConnected } from '@/services/socket';
 import { createFakeSocket } from '../../fakes/fake-socket';
 import { createLoopbackCallMedia } from '../../fakes/loopback-call-media';
+import { buildPatch } from '../../support/chat-fixtures';
+import { createMessage } from '../conversation/room-fixtures';
 import { createMember, renderApp } from '../support';
 
 const member = createMember();
@@ -141,4 +146,15 @@ test('only Android offers to share the screen', async () => {
   expect(screen.queryAllByRole('button', { name: 'Share screen' })).toHaveLength(
     Platform.OS === 'android' ? 1 : 0,
   );
+});
+
+test('a message in the background leaves the socket open during a meeting', async () => {
+  const { socket } = await answerVideoMeeting();
+  setAppState('background');
+
+  await act(async () =>
+    socket.deliverEvent(patchEvents.messageNew, buildPatch([createMessage(1, createMentionToken(EVERYONE))])),
+  );
+
+  expect(isSocketConnected(socket)).toBe(true);
 });

@@ -1,8 +1,9 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { session } from '@/api/session';
 import { memberEndpoints } from '@/contract/members';
+import { createMentionToken, EVERYONE } from '@/contract/mentions';
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
   notificationEndpoints,
@@ -12,6 +13,7 @@ import { membershipChangedEvent, patchEvents, syncEvent } from '@/contract/sync'
 import { createLocalPushGateway } from '@/dev/app/local-push-gateway';
 import { NOTIFICATION_DELAY_MS } from '@/features/notifications/notification-feed';
 import type { CreatePushGateway } from '@/services/push/push-gateway';
+import { isSocketConnected } from '@/services/socket';
 import { createFakeSocket } from '../../fakes/fake-socket';
 import { buildPatch } from '../../support/chat-fixtures';
 import { ALICE, BOB, createMessage, createSyncResponse, ROOM_ID } from '../conversation/room-fixtures';
@@ -39,6 +41,7 @@ async function renderPhone(path: string, { state, createPushGateway }: Options =
   await advanceTimers();
 
   return {
+    socket,
     async receiveMessage(body: string) {
       act(() => socket.deliverEvent(patchEvents.messageNew, buildPatch([createMessage(2, body)])));
       await advanceTimers();
@@ -102,6 +105,15 @@ test('Settings shows that a phone without a gateway has no push', async () => {
   expect(screen.getByText(/This app has no push/)).toBeTruthy();
 });
 
+test('without a gateway, a message in the background closes the socket, which enables the digest', async () => {
+  const { socket, receiveMessage } = await renderPhone('/settings');
+  AppState.currentState = 'background';
+
+  await receiveMessage(createMentionToken(EVERYONE));
+
+  expect(isSocketConnected(socket)).toBe(false);
+});
+
 test('signing out unregisters the device from its gateway', async () => {
   const gateway = { register: async () => true, unregister: jest.fn(), onMessage: () => () => {} };
   await renderPhone('/settings', { createPushGateway: () => gateway });
@@ -123,6 +135,17 @@ describe('with the local gateway', () => {
     expect(jest.mocked(notifee.displayNotification).mock.calls).toMatchObject([
       [{ title: 'Bob Tanaka', body: 'Lunch?' }],
     ]);
+  });
+
+  test('Android shows the system notification without a timer', async () => {
+    const { socket } = await renderPhone('/settings', options);
+    AppState.currentState = 'background';
+
+    await act(async () =>
+      socket.deliverEvent(patchEvents.messageNew, buildPatch([createMessage(2, 'Lunch?')])),
+    );
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('reading on another device cancels the system notification', async () => {

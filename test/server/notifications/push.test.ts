@@ -144,12 +144,29 @@ test('an endpoint moves to the next member who signs in on that browser', async 
   expect(browser.requests).toEqual([]);
 });
 
-test('a member with push gets no e-mail digest', async () => {
-  const { bob, sendAndFlush } = await createClosedApp();
-  await sendAndFlush('Hello');
+/** Mentions Bob, and returns his number of digests once the mention is old enough for one. */
+async function countDigestsAfterMention({ bob, sendAndFlush }: Awaited<ReturnType<typeof createClosedApp>>) {
+  await sendAndFlush(createMentionToken(bob.id));
   defaultServer.clock.advanceMinutes(16);
   await queueDigests(defaultServer.getContext());
-  expect(await countDigestJobs(defaultServer, bob.id)).toBe(0);
+  return countDigestJobs(defaultServer, bob.id);
+}
+
+test('a member with push gets no e-mail digest', async () => {
+  expect(await countDigestsAfterMention(await createClosedApp())).toBe(0);
+});
+
+test('a member whose push service answers 503 gets the e-mail digest', async () => {
+  expect(await countDigestsAfterMention(await createClosedApp({ status: 503 }))).toBe(1);
+});
+
+test('a member whose push service is unreachable gets the e-mail digest', async () => {
+  const closedApp = await createClosedApp();
+  const stoppedService = await startPushService();
+  await saveSubscription(closedApp.bob, stoppedService.createSubscriber().subscription);
+  await stoppedService.close();
+
+  expect(await countDigestsAfterMention(closedApp)).toBe(1);
 });
 
 test('a public key that is not on the curve is refused', async () => {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { chunk, groupBy, keyBy } from 'es-toolkit';
-import type { NotificationReason } from '@/contract/notification-rule';
+import { DIGEST_REASONS } from '@/contract/notification-rule';
 import { DIGEST_DELAY_MINUTES } from '@/contract/notifications';
 import type { ServerContext } from '../../context';
 import { matchIds } from '../../db/arrays';
@@ -16,7 +16,6 @@ import { IS_MEMBER_STATE, IS_OFF_HOURS, listRecipients, lockStates, selectSettin
 import { listUnreadGroups } from './unread-groups';
 
 const BATCH_SIZE = 100;
-const DIGEST_REASONS: NotificationReason[] = ['directMessage', 'mention'];
 const EPOCH = new Date(0).toISOString();
 
 /** `since` is the member's `digestedUntil` from before this digest. */
@@ -57,7 +56,7 @@ function listCandidates(context: ServerContext): Promise<DigestRecipient[]> {
         selectSetting('sendsDigest'),
         not(IS_OFF_HOURS),
         sql`not exists (select from online_members where online_members.member_id = members.id)`,
-        not(matchPushMembers(context)),
+        not(matchPushMembers(context, DIGESTED_UNTIL)),
         MAY_HAVE_NEW_MESSAGES,
       ),
     );

@@ -1,5 +1,5 @@
 import { ECDH } from 'node:crypto';
-import { and, eq, exists, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { groupBy, Semaphore, uniq } from 'es-toolkit';
 import { generateRequestDetails } from 'web-push';
 import { RING_TIMEOUT_MS } from '@/contract/calls';
@@ -43,15 +43,16 @@ export function isPushEnabled(context: ServerContext): boolean {
 /** Sign-out and deactivation revoke the session, which ends its subscription in the same commit. */
 const IS_LIVE_SESSION = and(eq(sessions.id, pushSubscriptions.sessionId), isNull(sessions.revokedAt));
 
-/** A condition on `members`: push can reach the member. */
-export function matchPushMembers(context: ServerContext): SQL {
+/** A condition on `members`: the member has a subscription, with no failure from the instant `since` on if one is given. */
+export function matchPushMembers(context: ServerContext, since?: SQL): SQL {
   if (!isPushEnabled(context)) return sql`false`;
+  const { failedAt } = pushSubscriptions;
   return exists(
     context.db
       .select({ id: sessions.id })
       .from(pushSubscriptions)
       .innerJoin(sessions, IS_LIVE_SESSION)
-      .where(eq(sessions.memberId, members.id)),
+      .where(and(eq(sessions.memberId, members.id), since && or(isNull(failedAt), lt(failedAt, since)))),
   );
 }
 
@@ -132,17 +133,31 @@ async function sendPush(context: ServerContext, target: PushTarget, payload: Pus
   await postPush(context, target, payload).finally(() => sender.semaphore.release());
 }
 
+/** The e-mail digest then covers the messages that these sessions missed. */
+async function recordFailures({ db, clock }: ServerContext, sessionIds: string[]): Promise<void> {
+  await db
+    .update(pushSubscriptions)
+    .set({ failedAt: clock.now().toISOString() })
+    .where(matchIds(pushSubscriptions.sessionId, sessionIds));
+}
+
 async function sendBatch(context: ServerContext, pushes: Push[]): Promise<void> {
   const targets = await listClosedApps(context, uniq(pushes.map(({ memberId }) => memberId)));
   const targetsByMemberId = groupBy(targets, ({ memberId }) => memberId);
-  const results = await Promise.allSettled(
+  const errorBySessionId = new Map<string, unknown>();
+  await Promise.all(
     pushes.flatMap(({ memberId, payload }) =>
-      (targetsByMemberId[memberId] ?? []).map((target) => sendPush(context, target, payload)),
+      (targetsByMemberId[memberId] ?? []).map((target) =>
+        sendPush(context, target, payload).catch((error: unknown) =>
+          errorBySessionId.set(target.sessionId, error),
+        ),
+      ),
     ),
   );
-  const failures = results.filter((result) => result.status === 'rejected');
-  if (failures.length === 0) return;
-  throw new Error(`${failures.length} of ${results.length} pushes failed.`, { cause: failures[0]?.reason });
+  if (errorBySessionId.size === 0) return;
+  await recordFailures(context, [...errorBySessionId.keys()]);
+  const [cause] = errorBySessionId.values();
+  throw new Error(`Pushes to ${errorBySessionId.size} of ${targets.length} endpoints failed.`, { cause });
 }
 
 /** Sends `pushes` in the background, each at most once. */
