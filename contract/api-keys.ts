@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { API_SCOPES, defineEndpoint } from './endpoint';
 import { clientIdShape, idParamsSchema, idSchema, instantSchema, nameSchema } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { defineEndpoint } from './endpoint';
 import { reportCode } from './field-errors';
 import { clientIdShape, emailSchema, emptySchema, idSchema, nameSchema, timeZoneSchema } from './fields';

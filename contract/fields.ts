@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/tree-shaken/zod';
 import { reportCode } from './field-errors';
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. With the `u` flag, a valid pair does not match. */

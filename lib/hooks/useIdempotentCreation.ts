@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from '@/tree-shaken/es-toolkit';
 import { useRef } from 'react';
 import type { WithClientId } from '@/contract/fields';
 import { generateId } from '@/services/generate-id';
