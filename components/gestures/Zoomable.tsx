@@ -13,7 +13,7 @@ const MIN_SWIPE_DISTANCE = 80;
 
 export interface ZoomableProps {
   /** Called for a horizontal swipe while not zoomed, with 1 for "next" and -1 for "previous". */
-  onSwipe: (step: number) => void;
+  onSwipe?: (step: number) => void;
   children: ReactNode;
 }
 
@@ -48,7 +48,7 @@ export function Zoomable({ onSwipe, children }: ZoomableProps): ReactNode {
     .onChange(({ changeX, changeY }) => moveContent(changeX, changeY))
     .onEnd(({ translationX }) => {
       const isSwipe = scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE;
-      if (isSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX));
+      if (isSwipe && onSwipe) scheduleOnRN(onSwipe, -Math.sign(translationX));
     });
 
   const transformStyle = useAnimatedStyle(() => ({

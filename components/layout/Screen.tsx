@@ -7,12 +7,21 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard-views'
 import { OfflineBanner } from './OfflineBanner';
 import { IsSidePaneContext } from './Panes';
 
+export const readableColumnStyle: ViewStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.readableWidth,
+};
+
 export interface ScreenProps {
   header?: ReactNode;
   /** Pads, spaces and scrolls the children. Leave it off when they hold their own list. */
   isScrollable?: boolean;
-  /** `readable` centres a column for forms and feeds; `full` fills the pane. */
-  width?: 'readable' | 'full';
+  /**
+   * `readable` centres a column for forms, and `full` fills the pane. `readableList` centres the header and the
+   * footer around a list that scrolls from anywhere in the pane, and whose content has `readableColumnStyle`.
+   */
+  width?: 'readable' | 'readableList' | 'full';
   /** Set on the four tab screens, where the phone's tab bar covers the bottom inset. */
   hasTabBar?: boolean;
   /** Stays below the content and above the keyboard. */
@@ -35,7 +44,7 @@ export function Screen({
   const isWide = useIsWide();
   const isSidePane = use(IsSidePaneContext);
   const bottomInset = hasTabBar && !isWide ? 0 : insets.bottom;
-  const columnStyle = width === 'readable' && styles.readable;
+  const columnStyle = width !== 'full' && readableColumnStyle;
 
   return (
     <Background
@@ -61,7 +70,9 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.fill, columnStyle, contentStyle]}>{children}</View>
+          <View style={[styles.fill, width === 'readable' && readableColumnStyle, contentStyle]}>
+            {children}
+          </View>
         )}
         {footer && <View style={columnStyle}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -71,6 +82,5 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  readable: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
 });

@@ -2,4 +2,4 @@ export { Background } from './Background';
 export { goBack } from './go-back';
 export { Header, type HeaderProps } from './Header';
 export { Panes } from './Panes';
-export { Screen, type ScreenProps } from './Screen';
+export { readableColumnStyle, Screen, type ScreenProps } from './Screen';

@@ -2,11 +2,14 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CheckboxRow, EmptyState, ListRow, SearchField } from '@/components/ui';
+import { getArrowKeyProps } from '@/components/ui/desktop-props';
 import type { Member } from '@/contract/members';
+import { HAS_MOUSE } from '@/lib/pointer';
+import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing, useIsWide } from '@/theme';
 import { MemberAvatar } from './MemberAvatar';
 import { SelectedMembers } from './SelectedMembers';
-import { useMemberSearch } from './useMemberSearch';
+import { getSearchText, useMemberSearch } from './useMemberSearch';
 
 export interface MemberPickerProps {
   /** Makes the rows checkboxes. `onSelect` then also reports a member who is being deselected. */
@@ -28,6 +31,16 @@ export function MemberPicker({ selectedIds, excludedIds, header, onSelect }: Mem
     return matches.filter(({ id }) => !excludedIdSet.has(id));
   }, [matches, excludedIds]);
 
+  function selectFirstMatch(): void {
+    // `members` follows `query` with a delay, so it can still hold the matches of a shorter text.
+    const firstMatch = members.find(
+      (member) => matchesQuery(getSearchText(member), query) && !selectedIds?.includes(member.id),
+    );
+    if (!HAS_MOUSE || !query || !firstMatch) return;
+    onSelect(firstMatch);
+    if (selectedIds) setQuery('');
+  }
+
   function renderMember(member: Member): ReactElement {
     const rowProps = {
       title: member.name,
@@ -46,11 +59,12 @@ export function MemberPicker({ selectedIds, excludedIds, header, onSelect }: Mem
   }
 
   return (
-    <View style={styles.picker}>
+    <View {...getArrowKeyProps('searchbox', selectedIds ? 'checkbox' : 'button')} style={styles.picker}>
       <SearchField
         label={t('rooms.searchMembers')}
         value={query}
         onChangeText={setQuery}
+        onSubmitEditing={selectFirstMatch}
         autoFocus={isWide}
       />
       {selectedIds && <SelectedMembers memberIds={selectedIds} onDeselect={onSelect} />}

@@ -8,6 +8,10 @@ function isNotDeactivated(member: Member): boolean {
   return member.status !== 'deactivated';
 }
 
+export function getSearchText({ name, title, email }: Member): string {
+  return `${name} ${title} ${email}`;
+}
+
 /** The members who pass `isIncluded` and match `query`, by name. Typing does not wait for the result. */
 export function useMemberSearch(query: string, isIncluded = isNotDeactivated): Member[] {
   const { language } = useTranslation().i18n;
@@ -18,11 +22,7 @@ export function useMemberSearch(query: string, isIncluded = isNotDeactivated): M
     return [...membersById.values()].sort((first, second) => collator.compare(first.name, second.name));
   }, [membersById, language]);
   const searchMembers = useMemo(
-    () =>
-      createTextSearch(
-        sortedMembers.filter(isIncluded),
-        ({ name, title, email }) => `${name} ${title} ${email}`,
-      ),
+    () => createTextSearch(sortedMembers.filter(isIncluded), getSearchText),
     [sortedMembers, isIncluded],
   );
   return useMemo(() => searchMembers(deferredQuery), [searchMembers, deferredQuery]);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/theme';
+import { getArrowKeyProps } from './desktop-props';
 import { Icon, type IconName } from './Icon';
 import { Popover, type Anchor } from './Popover';
 import { Sheet } from './Sheet';
@@ -56,12 +57,12 @@ export function ActionMenu({ title, actions, anchor, header, onClose }: ActionMe
   }
 
   const content = (
-    <>
+    <View {...getArrowKeyProps('menuitem')}>
       {header}
       <View role="menu" aria-label={title}>
         {actions.filter((action) => action !== false).map(renderAction)}
       </View>
-    </>
+    </View>
   );
 
   if (isDesktop && anchor) {

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Modal } from 'react-native';
 import type { OverlayProps } from './Overlay';
 
@@ -23,9 +23,30 @@ function blockEmulatedMouseEvents(): () => void {
   return () => controller.abort();
 }
 
-/** The web `Modal` provides the dialog role, Esc, a focus trap and focus restoration, and it stacks. */
+function getFocusedElement(): HTMLElement | null {
+  return document.activeElement as HTMLElement | null;
+}
+
+/** `Modal` restores the focus only if no field in it has `autoFocus`, so this does it for every overlay. */
+function useFocusRestoration(): void {
+  const [opener] = useState(getFocusedElement);
+  const autoFocusedField = useRef<HTMLElement>(null);
+
+  useLayoutEffect(() => {
+    if (getFocusedElement() !== opener) autoFocusedField.current = getFocusedElement();
+  }, [opener]);
+
+  useEffect(() => {
+    // A menu that closed as this overlay opened has just returned the focus to its own opener.
+    autoFocusedField.current?.focus({ preventScroll: true });
+    return () => opener?.focus({ preventScroll: true });
+  }, [opener]);
+}
+
+/** The web `Modal` provides the dialog role, Esc and a focus trap, and it stacks. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
   useLayoutEffect(blockEmulatedMouseEvents, []);
+  useFocusRestoration();
 
   // The browser's Back button can leave the opening screen mounted, with its overlay above the next screen.
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { radii, sizes, spacing, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -34,6 +35,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        blurOnSubmit={!HAS_MOUSE}
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -44,6 +46,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
           icon="close-circle"
           label={t('ui.clear')}
           variant="plain"
+          tabIndex={HAS_MOUSE ? -1 : undefined}
           onPress={() => props.onChangeText('')}
         />
       )}

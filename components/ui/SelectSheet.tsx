@@ -1,8 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing, useIsWide } from '@/theme';
+import { getArrowKeyProps } from './desktop-props';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -39,6 +41,18 @@ export function SelectSheet<Value extends string | number | null>({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
+  const matches = options.filter(({ label, description, keywords }) =>
+    matchesQuery([label, description, keywords].join(' '), query),
+  );
+
+  function selectOption(option: SelectOption<Value>): void {
+    onClose();
+    onChange(option.value);
+  }
+
+  function selectFirstMatch(): void {
+    if (HAS_MOUSE && query && matches[0]) selectOption(matches[0]);
+  }
 
   function renderOption(option: SelectOption<Value>): ReactElement {
     const isSelected = option.value === value;
@@ -52,10 +66,7 @@ export function SelectSheet<Value extends string | number | null>({
         leading={option.leading}
         isSelected={isSelected}
         trailing={isSelected && <Icon name="checkmark" color="accentText" />}
-        onPress={() => {
-          onClose();
-          onChange(option.value);
-        }}
+        onPress={() => selectOption(option)}
       />
     );
   }
@@ -69,18 +80,24 @@ export function SelectSheet<Value extends string | number | null>({
   }
   return (
     <Sheet title={title} layout="list" onClose={onClose}>
-      <SearchField value={query} onChangeText={setQuery} autoFocus={isWide} style={styles.search} />
-      <FlatList
-        data={options.filter(({ label, description, keywords }) =>
-          matchesQuery([label, description, keywords].join(' '), query),
-        )}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<EmptyState icon="search" title={t('ui.noMatches')} />}
-      />
+      <View {...getArrowKeyProps('searchbox', 'radio')} style={styles.fill}>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={selectFirstMatch}
+          autoFocus={isWide}
+          style={styles.search}
+        />
+        <FlatList
+          data={matches}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => renderOption(item)}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={<EmptyState icon="search" title={t('ui.noMatches')} />}
+        />
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, search: { marginBottom: spacing.sm } });

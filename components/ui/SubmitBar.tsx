@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { radii, sizes, spacing } from '@/theme';
+import { radii, sizes, spacing, useTheme } from '@/theme';
 import { GrowingInput } from './GrowingInput';
 import { IconButton } from './IconButton';
 import { Panel } from './Panel';
@@ -11,6 +11,7 @@ export interface SubmitBarProps {
   submitLabel: string;
   value: string;
   maxLength: number;
+  autoFocus?: boolean;
   /** Blocks submission but not typing. */
   disabled: boolean;
   onChangeText: (text: string) => void;
@@ -25,7 +26,9 @@ export function SubmitBar({
   onSubmit,
   ...inputProps
 }: SubmitBarProps): ReactNode {
+  const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   const canSubmit = !disabled && inputProps.value.trim() !== '';
 
   function handleCommandKey(key: string): boolean {
@@ -36,13 +39,19 @@ export function SubmitBar({
 
   return (
     <View style={styles.row}>
-      <Panel radius={radii.card} padding={0} style={styles.field}>
+      <Panel
+        radius={radii.card}
+        padding={0}
+        style={[styles.field, isFocused && { borderColor: colors.accent }]}
+      >
         <GrowingInput
           {...inputProps}
           ref={inputRef}
           aria-label={label}
           placeholder={label}
           onCommandKey={handleCommandKey}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
         />
       </Panel>
       <IconButton

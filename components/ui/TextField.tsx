@@ -3,23 +3,30 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '@/theme';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
+import { WrappingInput } from './WrappingInput';
 
-export type TextFieldProps = FieldProps & InputProps;
+export type TextFieldProps = FieldProps &
+  InputProps & {
+    /** Wraps a long single-line value, such as a title. */
+    isWrapping?: boolean;
+  };
 
 export function TextField({
   label,
   hint,
   error,
   containerStyle,
+  isWrapping = false,
   style,
   onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const InputComponent = isWrapping ? WrappingInput : Input;
   return (
     <Field label={label} hint={hint} error={error} containerStyle={containerStyle} isFocused={isFocused}>
-      <Input
+      <InputComponent
         {...props}
         aria-label={label}
         aria-invalid={Boolean(error)}

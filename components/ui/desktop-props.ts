@@ -6,6 +6,14 @@ export function getKeyProps(_role: Role): ViewProps {
   return {};
 }
 
+export function getArrowKeyProps(..._roles: Role[]): ViewProps {
+  return {};
+}
+
+export function getPagingKeyProps(_onStep: (step: number) => void): ViewProps {
+  return {};
+}
+
 export function getTooltipProps(_label: string): ViewProps {
   return {};
 }

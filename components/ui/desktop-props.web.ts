@@ -3,32 +3,47 @@ import type { Role } from 'react-native';
 
 type ElementProps = DOMAttributes<HTMLElement>;
 
+const ARROW_KEY_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+const SPACE_KEY_ROLES: Role[] = ['checkbox', 'menuitem', 'radio', 'switch', 'tab'];
+
 function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
   if (event.key !== ' ') return;
   event.preventDefault();
   if (!event.repeat) event.currentTarget.click();
 }
 
-function moveMenuFocus(event: KeyboardEvent<HTMLElement>): void {
-  if (event.key !== 'ArrowDown' && event.key !== 'ArrowUp') return;
+function moveFocus(event: KeyboardEvent<HTMLElement>, roles: Role[]): void {
+  const step = ARROW_KEY_STEPS[event.key];
+  // An input method uses the arrow keys to choose among its candidates.
+  if (!step || event.altKey || event.nativeEvent.isComposing) return;
   event.preventDefault();
-  const menu = event.currentTarget.closest('[role="menu"]');
-  const items = [...(menu?.querySelectorAll<HTMLElement>('[role="menuitem"]') ?? [])];
-  const index = items.indexOf(event.currentTarget) + (event.key === 'ArrowDown' ? 1 : -1);
-  items.at(index % items.length)?.focus();
+  const selector = roles.map((role) => `[role="${role}"]:not([tabindex="-1"])`).join();
+  const items = Array.from(event.currentTarget.querySelectorAll<HTMLElement>(selector));
+  const index = items.findIndex((item) => item === event.target);
+  items.at(Math.max(index + step, -1) % items.length)?.focus();
 }
-
-const KEY_HANDLERS: Partial<Record<Role, ElementProps['onKeyDown']>> = {
-  checkbox: pressOnSpace,
-  radio: pressOnSpace,
-  switch: pressOnSpace,
-  tab: pressOnSpace,
-  menuitem: moveMenuFocus,
-};
 
 /** The keys that ARIA expects of `role`. react-native-web handles only Enter, and Space on buttons. */
 export function getKeyProps(role: Role): ElementProps {
-  return { onKeyDown: KEY_HANDLERS[role] };
+  return { onKeyDown: SPACE_KEY_ROLES.includes(role) ? pressOnSpace : undefined };
+}
+
+/** For a container: the Up and Down keys move the focus among its descendants that have one of `roles`. */
+export function getArrowKeyProps(...roles: Role[]): ElementProps {
+  // Text inputs stop the propagation of key events, so this listens in the capture phase.
+  return { onKeyDownCapture: (event) => moveFocus(event, roles) };
+}
+
+/** For a container: the Left and Right keys call `onStep` with -1 and 1. */
+export function getPagingKeyProps(onStep: (step: number) => void): ElementProps {
+  return {
+    onKeyDown({ key, target }) {
+      // A focused player seeks with these keys.
+      if (target instanceof HTMLMediaElement) return;
+      if (key === 'ArrowLeft') onStep(-1);
+      if (key === 'ArrowRight') onStep(1);
+    },
+  };
 }
 
 /** react-native-web does not forward `title`, so it is set on the element. */

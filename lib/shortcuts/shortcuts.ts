@@ -1,4 +1,11 @@
-export type ShortcutName = 'search' | 'nextUnreadRoom' | 'editLastMessage' | 'closePane' | 'showShortcuts';
+export type ShortcutName =
+  | 'search'
+  | 'previousRoom'
+  | 'nextRoom'
+  | 'nextUnreadRoom'
+  | 'editLastMessage'
+  | 'closePane'
+  | 'showShortcuts';
 
 export type Shortcut = {
   /** `KeyboardEvent.key`. */
@@ -15,6 +22,8 @@ export type Shortcut = {
 
 export const SHORTCUTS: Record<ShortcutName, Shortcut> = {
   search: { key: 'k', code: 'KeyK', label: 'K', hasCommand: true, hasShift: false },
+  previousRoom: { key: 'ArrowUp', label: '↑', hasAlt: true, hasShift: false },
+  nextRoom: { key: 'ArrowDown', label: '↓', hasAlt: true, hasShift: false },
   nextUnreadRoom: { key: 'ArrowDown', label: '↓', hasAlt: true, hasShift: true },
   editLastMessage: { key: 'ArrowUp', label: '↑', hasShift: false },
   closePane: { key: 'Escape', label: 'Esc', hasShift: false },

@@ -18,5 +18,5 @@ test('the keyboard opens the next unread room, edits the last message and lists 
   await expect(page.locator('textarea:focus')).toHaveValue('Meet at three');
 
   await page.keyboard.press('Control+/');
-  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' }).getByRole('listitem')).toHaveCount(5);
+  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' }).getByRole('listitem')).toHaveCount(7);
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header, Screen } from '@/components/layout';
 import { IconButton, Overlay } from '@/components/ui';
+import { getPagingKeyProps } from '@/components/ui/desktop-props';
 import { sizes, spacing } from '@/theme';
 import { clamp } from '@/tree-shaken/es-toolkit';
 import { formatFileDetails } from '../file-description';
@@ -30,37 +31,39 @@ export function FileViewer(): ReactNode {
   const closeButton = <IconButton icon="close" label={t('common.close')} onPress={closeViewer} />;
   return (
     <Overlay label={file.name} onRequestClose={closeViewer}>
-      <Screen
-        width="full"
-        header={<Header title={file.name} subtitle={formatFileDetails(file)} actions={closeButton} />}
-        footer={<ViewerActions key={file.id} file={file} />}
-      >
-        <View style={styles.stage}>
-          <ViewerContent key={file.id} file={file} onSwipe={moveIndex} />
-          {index > 0 && (
-            <IconButton
-              icon="chevron-back"
-              label={t('files.previous')}
-              onPress={() => moveIndex(-1)}
-              style={[styles.arrow, styles.previous]}
-            />
-          )}
-          {index < files.length - 1 && (
-            <IconButton
-              icon="chevron-forward"
-              label={t('files.next')}
-              onPress={() => moveIndex(1)}
-              style={[styles.arrow, styles.next]}
-            />
-          )}
-        </View>
-      </Screen>
+      <View {...getPagingKeyProps(moveIndex)} style={styles.fill}>
+        <Screen
+          width="full"
+          header={<Header title={file.name} subtitle={formatFileDetails(file)} actions={closeButton} />}
+          footer={<ViewerActions key={file.id} file={file} />}
+        >
+          <View style={styles.fill}>
+            <ViewerContent key={file.id} file={file} onSwipe={moveIndex} />
+            {index > 0 && (
+              <IconButton
+                icon="chevron-back"
+                label={t('files.previous')}
+                onPress={() => moveIndex(-1)}
+                style={[styles.arrow, styles.previous]}
+              />
+            )}
+            {index < files.length - 1 && (
+              <IconButton
+                icon="chevron-forward"
+                label={t('files.next')}
+                onPress={() => moveIndex(1)}
+                style={[styles.arrow, styles.next]}
+              />
+            )}
+          </View>
+        </Screen>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  fill: { flex: 1 },
   arrow: { position: 'absolute', top: '50%', marginTop: -sizes.touchTarget / 2 },
   previous: { left: spacing.md },
   next: { right: spacing.md },

@@ -8,6 +8,7 @@ import { SubmitBar } from '@/components/ui/SubmitBar';
 import { type AssistantTurn, QUESTION_MAX_LENGTH } from '@/contract/assistant';
 import { useAskQuestion, useAssistantTurns, useClearAssistantHistory } from '@/lib/hooks/query/assistant';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { Suggestions } from '../components/Suggestions';
 import { TurnView, type TurnViewProps } from '../components/TurnView';
 
@@ -86,6 +87,7 @@ export function AssistantScreen(): ReactNode {
           submitLabel={t('assistant.ask')}
           value={text}
           maxLength={QUESTION_MAX_LENGTH}
+          autoFocus={HAS_MOUSE}
           disabled={!canAsk}
           onChangeText={setText}
           onSubmit={() => submitQuestion(text)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Zoomable } from '@/components/gestures';
 import { IconTile, Panel, Text } from '@/components/ui';
 import { useDisplayName } from '@/lib/hooks/query/members';
 import { radii, spacing } from '@/theme';
@@ -15,7 +16,7 @@ export function ScreenStage({ presenter }: { presenter: Tile }): ReactNode {
 
   if (presenter.isLocal) {
     return (
-      <Panel radius={radii.bubble} style={styles.stage}>
+      <Panel radius={radii.bubble} style={styles.notice}>
         <IconTile icon="desktop-outline" size={64} />
         <Text variant="heading" align="center">
           {t('calls.youAreSharing')}
@@ -25,12 +26,17 @@ export function ScreenStage({ presenter }: { presenter: Tile }): ReactNode {
   }
   return (
     <Panel role="group" aria-label={label} radius={radii.bubble} padding={0} style={styles.stage}>
-      {presenter.tracks.screen && <VideoView track={presenter.tracks.screen} fit="contain" />}
+      {presenter.tracks.screen && (
+        <Zoomable>
+          <VideoView track={presenter.tracks.screen} fit="contain" />
+        </Zoomable>
+      )}
       <TileCaption text={label} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, overflow: 'hidden' },
+  notice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  stage: { flex: 1, overflow: 'hidden' },
 });

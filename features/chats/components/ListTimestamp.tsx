@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui';
 import { formatListTimestamp } from '@/lib/i18n';
+import { spacing } from '@/theme';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
 
@@ -23,4 +24,6 @@ export function ListTimestamp({ instant }: { instant: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ timestamp: { marginLeft: 'auto', flexShrink: 0 } });
+const styles = StyleSheet.create({
+  timestamp: { marginLeft: 'auto', paddingLeft: spacing.sm, flexShrink: 0 },
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Panel, SelectSheet, SwitchRow } from '@/components/ui';
@@ -17,6 +18,12 @@ export function RoomOptionsPanel({ roomId }: { roomId: string }): ReactNode {
 
   return (
     <Panel padding={spacing.xs}>
+      <ListRow
+        icon="search-outline"
+        title={t('chats.searchRoom')}
+        hasChevron
+        onPress={() => router.push(`/search?room=${roomId}`)}
+      />
       <ListRow
         icon="pin-outline"
         title={t('chats.details.pins')}

@@ -12,30 +12,30 @@ export function RoomProfile({ room }: { room: Room }): ReactNode {
   const title = useRoomTitle(room.id);
   return (
     <View style={styles.profile}>
-      <RoomAvatar room={room} size={64} />
-      <Text variant="heading" align="center" style={styles.text}>
-        {title}
-      </Text>
-      {room.topic !== null && (
-        <Text variant="small" color="mutedText" align="center" selectable style={styles.text}>
-          {room.topic}
-        </Text>
-      )}
-      <View style={styles.chips}>
-        {room.type === 'group' && <StatusChip label={t('chats.details.group')} />}
-        {room.type === 'channel' && (
-          <StatusChip
-            label={t(room.isPublic ? 'chats.details.publicChannel' : 'chats.details.privateChannel')}
-          />
+      <RoomAvatar room={room} size={56} />
+      <View style={styles.texts}>
+        <Text variant="heading">{title}</Text>
+        {room.topic !== null && (
+          <Text variant="small" color="mutedText" selectable>
+            {room.topic}
+          </Text>
         )}
-        {room.archived && <StatusChip label={t('chats.filters.archived')} tone="warning" />}
+        <View style={styles.chips}>
+          {room.type === 'group' && <StatusChip label={t('chats.details.group')} />}
+          {room.type === 'channel' && (
+            <StatusChip
+              label={t(room.isPublic ? 'chats.details.publicChannel' : 'chats.details.privateChannel')}
+            />
+          )}
+          {room.archived && <StatusChip label={t('chats.filters.archived')} tone="warning" />}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  profile: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  text: { alignSelf: 'stretch' },
-  chips: { flexDirection: 'row', gap: spacing.sm },
+  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
+  texts: { flex: 1, gap: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -12,10 +12,8 @@ function FilterEmptyState({ filter }: { filter: RoomFilter }): ReactNode {
   const isOnlyMember = useMembersById().size === 1;
   const title = t(`chats.emptyTitles.${filter}`);
   if (filter === 'unread' || filter === 'archived') return <EmptyState icon="checkmark-done" title={title} />;
-  if (filter === 'channels') {
-    const action = { label: t('chats.browse.title'), onPress: () => router.navigate('/chats/browse') };
-    return <EmptyState icon="hash" title={title} action={action} />;
-  }
+  const browseAction = { label: t('chats.browse.title'), onPress: () => router.navigate('/chats/browse') };
+  if (filter === 'channels') return <EmptyState icon="hash" title={title} action={browseAction} />;
   const inviteAction = {
     label: t('admin.invitePeople'),
     icon: 'person-add-outline',
@@ -27,7 +25,7 @@ function FilterEmptyState({ filter }: { filter: RoomFilter }): ReactNode {
       title={title}
       message={t('chats.emptyMessage')}
       action={{ label: t('chats.startChat'), onPress: () => router.navigate('/chats/new-direct') }}
-      secondaryAction={isAdmin && isOnlyMember ? inviteAction : undefined}
+      secondaryAction={isAdmin && isOnlyMember ? inviteAction : browseAction}
     />
   );
 }

@@ -1,25 +1,55 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { MemberAvatar } from '@/components/members';
 import { ListRow, QueryState, Sheet, Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
-import { useUnreadMemberList } from '@/lib/hooks/chat';
+import { useMessageUnreadCount, useUnreadMemberList } from '@/lib/hooks/chat';
 import { getDisplayName, useMember } from '@/lib/hooks/query/members';
+
+/** A sheet fits its height to this many rows. A longer list is virtualised. */
+const MAX_SHORT_LIST_LENGTH = 8;
 
 interface MemberListSheetProps {
   message: Message;
   onClose: () => void;
 }
 
-function MemberRow({ memberId, trailing }: { memberId: string; trailing?: ReactNode }): ReactNode {
+interface MemberRowProps {
+  memberId: string;
+  emoji?: string;
+}
+
+interface MemberRowsProps {
+  rows: MemberRowProps[];
+  isLong: boolean;
+  onEndReached?: () => void;
+}
+
+function getRowKey({ memberId, emoji = '' }: MemberRowProps): string {
+  return emoji + memberId;
+}
+
+function MemberRow({ memberId, emoji }: MemberRowProps): ReactNode {
   const member = useMember(memberId);
   return (
     <ListRow
       title={getDisplayName(member)}
       subtitle={member?.title}
       leading={<MemberAvatar memberId={memberId} size={38} />}
-      trailing={trailing}
+      trailing={emoji && <Text variant="title">{emoji}</Text>}
+    />
+  );
+}
+
+function MemberRows({ rows, isLong, onEndReached }: MemberRowsProps): ReactNode {
+  if (!isLong) return rows.map((row) => <MemberRow key={getRowKey(row)} {...row} />);
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item }) => <MemberRow {...item} />}
+      onEndReached={onEndReached}
     />
   );
 }
@@ -27,14 +57,15 @@ function MemberRow({ memberId, trailing }: { memberId: string; trailing?: ReactN
 export function UnreadMembersSheet({ message, onClose }: MemberListSheetProps): ReactNode {
   const { t } = useTranslation();
   const list = useUnreadMemberList(message);
+  // Fixed at opening, so that an arriving receipt does not change the sheet's layout.
+  const [isLong] = useState(useMessageUnreadCount(message) > MAX_SHORT_LIST_LENGTH);
   return (
-    <Sheet title={t('conversation.notReadYet')} layout="list" onClose={onClose}>
+    <Sheet title={t('conversation.notReadYet')} layout={isLong ? 'list' : 'rows'} onClose={onClose}>
       <QueryState query={list} empty={{ icon: 'checkmark-done', title: t('conversation.readByEveryone') }}>
         {(memberIds) => (
-          <FlatList
-            data={memberIds}
-            keyExtractor={(memberId) => memberId}
-            renderItem={({ item }) => <MemberRow memberId={item} />}
+          <MemberRows
+            rows={memberIds.map((memberId) => ({ memberId }))}
+            isLong={isLong}
             onEndReached={list.loadMore}
           />
         )}
@@ -45,17 +76,13 @@ export function UnreadMembersSheet({ message, onClose }: MemberListSheetProps): 
 
 export function ReactionsSheet({ message, onClose }: MemberListSheetProps): ReactNode {
   const { t } = useTranslation();
+  const rows = message.reactions.flatMap(({ emoji, memberIds }) =>
+    memberIds.map((memberId) => ({ emoji, memberId })),
+  );
+  const [isLong] = useState(rows.length > MAX_SHORT_LIST_LENGTH);
   return (
-    <Sheet title={t('conversation.whoReacted')} layout="list" onClose={onClose}>
-      <FlatList
-        data={message.reactions.flatMap(({ emoji, memberIds }) =>
-          memberIds.map((memberId) => ({ emoji, memberId })),
-        )}
-        keyExtractor={({ emoji, memberId }) => emoji + memberId}
-        renderItem={({ item }) => (
-          <MemberRow memberId={item.memberId} trailing={<Text variant="title">{item.emoji}</Text>} />
-        )}
-      />
+    <Sheet title={t('conversation.whoReacted')} layout={isLong ? 'list' : 'rows'} onClose={onClose}>
+      <MemberRows rows={rows} isLong={isLong} />
     </Sheet>
   );
 }

@@ -1,29 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { MemberAvatar } from '@/components/members';
-import { IconTile, Text, Touchable } from '@/components/ui';
+import { MemberAvatarLink } from '@/components/members/MemberAvatarLink';
+import { IconTile, Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
 import { useDepartmentTree } from '@/lib/hooks/query/departments';
-import { getDisplayName, useDisplayName, useMember } from '@/lib/hooks/query/members';
-import { radii, spacing } from '@/theme';
+import { getDisplayName, useMember } from '@/lib/hooks/query/members';
 import { AVATAR_SIZE } from './row-styles';
 
 export function SenderAvatar({ message: { senderId } }: { message: Message }): ReactNode {
-  const name = useDisplayName(senderId);
   if (!senderId) return <IconTile icon="extension-puzzle" size={AVATAR_SIZE} />;
-  return (
-    <Touchable
-      role="link"
-      aria-label={name}
-      hitSlop={spacing.sm}
-      onPress={() => router.push(`/members/${senderId}`)}
-      style={styles.avatar}
-    >
-      <MemberAvatar memberId={senderId} size={AVATAR_SIZE} />
-    </Touchable>
-  );
+  return <MemberAvatarLink memberId={senderId} size={AVATAR_SIZE} />;
 }
 
 export function SenderName({ message }: { message: Message }): ReactNode {
@@ -40,5 +26,3 @@ export function SenderName({ message }: { message: Message }): ReactNode {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ avatar: { borderRadius: radii.pill } });

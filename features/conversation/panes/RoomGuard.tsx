@@ -19,6 +19,7 @@ function MissingRoom(): ReactNode {
         title={t('conversation.unavailableTitle')}
         message={t('conversation.unavailableMessage')}
         action={{ label: t('conversation.backToChats'), onPress: () => router.dismissTo('/') }}
+        secondaryAction={{ label: t('chats.browse.title'), onPress: () => router.push('/chats/browse') }}
       />
     );
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Text } from '@/components/ui';
 import { useDevices } from '@/lib/hooks/query/devices';
+import { sortBy } from '@/tree-shaken/es-toolkit';
 import { DeviceCard } from './DeviceCard';
 
 export function DeviceList({ memberId }: { memberId: string }): ReactNode {
@@ -22,7 +23,7 @@ export function DeviceList({ memberId }: { memberId: string }): ReactNode {
           <Text variant="small" color="mutedText">
             {t('devices.introduction')}
           </Text>
-          {devices.map((device) => (
+          {sortBy(devices, [({ isCurrent }) => !isCurrent]).map((device) => (
             <DeviceCard key={device.id} memberId={memberId} device={device} />
           ))}
         </>

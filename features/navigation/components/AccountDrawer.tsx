@@ -2,10 +2,10 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAccountActions } from '@/components/account/useAccountActions';
 import { Divider, ListRow, Panel } from '@/components/ui';
 import { useMyWorkspaces } from '@/lib/hooks/query/workspace';
 import { spacing } from '@/theme';
-import { useAccountActions } from '../hooks/useAccountActions';
 import { AccountSummary } from './AccountSummary';
 
 export function AccountDrawer({ onClose }: { onClose: () => void }): ReactNode {

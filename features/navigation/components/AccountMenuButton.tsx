@@ -1,9 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
+import { useAccountActions } from '@/components/account/useAccountActions';
 import { ActionMenu, type Anchor, Icon, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/theme';
-import { useAccountActions } from '../hooks/useAccountActions';
 import { AccountSummary } from './AccountSummary';
 
 function AccountMenu({ anchor, onClose }: { anchor: Anchor; onClose: () => void }): ReactNode {

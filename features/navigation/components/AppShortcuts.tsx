@@ -14,6 +14,12 @@ export function AppShortcuts(): ReactNode {
   const pathname = usePathname();
   const [isListOpen, setIsListOpen] = useState(false);
 
+  function openAdjacentRoom(step: number): void {
+    const roomPaths = listRoomIds(sync.store.getState().rooms, 'all').map(getRoomPath);
+    const adjacentPath = roomPaths[roomPaths.findIndex((path) => path === pathname) + step];
+    if (adjacentPath) router.navigate(adjacentPath);
+  }
+
   function openNextUnreadRoom(): void {
     const { rooms } = sync.store.getState();
     const roomId = listRoomIds(rooms, 'unread').find(
@@ -24,6 +30,8 @@ export function AppShortcuts(): ReactNode {
   }
 
   useShortcut('search', () => router.navigate('/search'));
+  useShortcut('previousRoom', () => openAdjacentRoom(-1));
+  useShortcut('nextRoom', () => openAdjacentRoom(1));
   useShortcut('nextUnreadRoom', openNextUnreadRoom);
   useShortcut('showShortcuts', () => setIsListOpen(true));
 

@@ -52,7 +52,7 @@ export function ProfileActions({ member, isOwn }: { member: Member; isOwn: boole
     <View style={styles.actions}>
       <ActionButton
         icon="chatbubble-outline"
-        label={t('org.chat')}
+        label={t(isOwn ? 'rooms.notesToSelf' : 'org.chat')}
         disabled={isPending}
         onPress={() => openDirectChat(member.id)}
       />
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     maxWidth: 104,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.bubble,
   },

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountActions } from '@/components/account/useAccountActions';
 import { Header, Screen } from '@/components/layout';
 import { ListRow, Panel, SectionTitle } from '@/components/ui';
 import { useCurrentMember, useSession } from '@/lib/hooks/useSession';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const serverUrl = useSession((state) => state.serverUrl);
+  const accountActions = useAccountActions();
 
   return (
     <Screen
@@ -47,6 +49,9 @@ export function SettingsScreen(): ReactNode {
           hasChevron
           onPress={() => router.push('/settings/devices')}
         />
+        {accountActions.map(({ label, ...action }, index) => (
+          <ListRow {...action} key={index} title={label} hasChevron={!action.isDestructive} />
+        ))}
       </Panel>
     </Screen>
   );

@@ -3,12 +3,22 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Checkbox, confirmAction, IconButton, MenuButton, Panel, Text, Touchable } from '@/components/ui';
-import type { Todo } from '@/contract/todos';
+import {
+  Checkbox,
+  confirmAction,
+  IconButton,
+  MenuButton,
+  Panel,
+  showToast,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import type { Todo, TodoStatus } from '@/contract/todos';
 import { getMessagePath } from '@/lib/chat';
 import { useDeleteTodo, useUpdateTodo } from '@/lib/hooks/query/todos';
 import { formatRelativeDay, formatTime } from '@/lib/i18n';
 import { radii, sizes, spacing } from '@/theme';
+import { noop } from '@/tree-shaken/es-toolkit';
 
 export interface TodoRowProps {
   todo: Todo;
@@ -35,6 +45,13 @@ export function TodoRow({ todo, onEdit }: TodoRowProps): ReactNode {
   const deletion = useDeleteTodo();
   const isDone = (update.isPending ? update.variables.status : todo.status) === 'done';
 
+  // The row leaves its list before the mutation settles, so a callback passed to `mutate` would not run.
+  async function changeStatus(status: TodoStatus): Promise<void> {
+    await update.mutateAsync({ id, status });
+    const action = { label: t('common.undo'), onPress: () => update.mutate({ id, status: 'open' }) };
+    if (status === 'done') showToast(t('todos.completed'), { tone: 'success', action });
+  }
+
   async function handleDelete(): Promise<void> {
     const options = {
       title: t('todos.deleteTitle'),
@@ -50,7 +67,7 @@ export function TodoRow({ todo, onEdit }: TodoRowProps): ReactNode {
       <Checkbox
         label={title}
         isChecked={isDone}
-        onChange={(isChecked) => update.mutate({ id, status: isChecked ? 'done' : 'open' })}
+        onChange={(isChecked) => changeStatus(isChecked ? 'done' : 'open').catch(noop)}
       />
       <Touchable onPress={() => onEdit(todo)} style={styles.content}>
         <Text color={isDone ? 'mutedText' : 'text'} style={isDone && styles.doneTitle}>

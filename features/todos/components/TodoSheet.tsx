@@ -7,6 +7,7 @@ import { FormTextField, useFieldErrorText } from '@/components/ui';
 import { DateField } from '@/components/ui/date/DateField';
 import { TimeField } from '@/components/ui/date/TimeField';
 import type { TodoFields } from '@/contract/todos';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { convertToFields, convertToForm, todoFormSchema } from '../todo-form';
 
 export interface TodoSheetProps {
@@ -47,7 +48,8 @@ export function TodoSheet({ title, initialFields, isSaving, onSave, onClose }: T
         control={control}
         name="title"
         label={t('todos.titleLabel')}
-        autoFocus={!initialFields.title}
+        isWrapping
+        autoFocus={HAS_MOUSE || !initialFields.title}
         onSubmitEditing={submitForm}
       />
       <DateField

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberAvatar } from '@/components/members';
+import { MemberAvatarLink } from '@/components/members/MemberAvatarLink';
 import { Text } from '@/components/ui';
 import { useDisplayName } from '@/lib/hooks/query/members';
 import { formatRelativeDay, formatTime } from '@/lib/i18n';
@@ -19,7 +19,7 @@ export function Byline({ authorId, createdAt, note, children }: BylineProps): Re
   const time = `${formatRelativeDay(createdAt)} ${formatTime(createdAt)}`;
   return (
     <View style={styles.row}>
-      <MemberAvatar memberId={authorId} size={36} />
+      <MemberAvatarLink memberId={authorId} size={36} />
       <View style={styles.texts}>
         <Text variant="small" weight="semibold" numberOfLines={1}>
           {authorName}

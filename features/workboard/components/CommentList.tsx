@@ -44,7 +44,9 @@ export function CommentList({ post: { id, commentCount } }: { post: Post }): Rea
   const comments = useComments(id);
   return (
     <>
-      <SectionTitle>{t('workboard.commentCount', { count: commentCount })}</SectionTitle>
+      <SectionTitle>
+        {commentCount > 0 ? t('workboard.commentCount', { count: commentCount }) : t('workboard.noComments')}
+      </SectionTitle>
       <QueryState query={comments}>
         {(data) => (
           <>

@@ -29,7 +29,7 @@ export function FeedItem({ post }: { post: Post }): ReactNode {
       {preview !== post.body && <Button variant="text" label={t('workboard.readMore')} onPress={openPost} />}
     </View>
   );
-  return <PostCard post={post} body={preview} footer={footer} />;
+  return <PostCard post={post} body={preview} footer={footer} onOpen={openPost} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FileAttachment } from '@/components/files';
 import { MarkdownText } from '@/components/markdown';
-import { Panel, StatusChip, Text } from '@/components/ui';
+import { Panel, StatusChip, Text, Touchable } from '@/components/ui';
 import type { Post } from '@/contract/posts';
 import { spacing } from '@/theme';
 import { Byline } from './Byline';
@@ -14,11 +14,18 @@ export interface PostCardProps {
   /** Defaults to the whole body. */
   body?: string;
   footer?: ReactNode;
+  /** Makes the title a link. */
+  onOpen?: () => void;
 }
 
-export function PostCard({ post, body = post.body, footer }: PostCardProps): ReactNode {
+export function PostCard({ post, body = post.body, footer, onOpen }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const { authorId, title, createdAt, updatedAt, fileIds, files } = post;
+  const heading = (
+    <Text variant="heading" role="heading" aria-level={2}>
+      {title}
+    </Text>
+  );
   return (
     <Panel role="article" aria-label={title} padding={spacing.lg} style={styles.card}>
       <Byline
@@ -29,10 +36,14 @@ export function PostCard({ post, body = post.body, footer }: PostCardProps): Rea
         {post.pinned && <StatusChip label={t('workboard.pinned')} icon="pin" tone="accent" />}
         <PostMenu post={post} />
       </Byline>
-      <View>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
+      <View style={styles.texts}>
+        {onOpen ? (
+          <Touchable role="link" hitSlop={spacing.sm} onPress={onOpen} style={styles.link}>
+            {heading}
+          </Touchable>
+        ) : (
+          heading
+        )}
         <MarkdownText>{body}</MarkdownText>
       </View>
       {fileIds.length > 0 && (
@@ -53,5 +64,7 @@ export function PostCard({ post, body = post.body, footer }: PostCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  texts: { gap: spacing.xs },
+  link: { borderRadius: spacing.xs },
   attachments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
 });

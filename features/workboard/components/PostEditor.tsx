@@ -53,7 +53,13 @@ export function PostEditor({ post }: { post?: Post }): ReactNode {
         isScrollable
       >
         <Panel padding={spacing.lg} style={styles.form}>
-          <FormTextField control={control} name="title" label={t('workboard.titleLabel')} autoFocus={!post} />
+          <FormTextField
+            control={control}
+            name="title"
+            label={t('workboard.titleLabel')}
+            isWrapping
+            autoFocus={!post}
+          />
           <PostBodyField control={control} />
         </Panel>
         {hasTooManyFiles && (

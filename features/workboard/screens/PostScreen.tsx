@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Header, Screen } from '@/components/layout';
+import { Header, readableColumnStyle, Screen } from '@/components/layout';
 import { spacing } from '@/theme';
 import { CommentBar } from '../components/CommentBar';
 import { CommentList } from '../components/CommentList';
@@ -20,13 +20,14 @@ export function PostScreen(): ReactNode {
     <PostLoader title={t('workboard.post')}>
       {(post) => (
         <Screen
+          width="readableList"
           header={<Header title={t('workboard.post')} leading="back" backHref="/workboard" />}
           footer={<CommentBar postId={post.id} onCreated={scrollToNewComment} />}
         >
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[readableColumnStyle, styles.content]}
           >
             <PostCard post={post} />
             <CommentList post={post} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Header, Screen } from '@/components/layout';
+import { Header, readableColumnStyle, Screen } from '@/components/layout';
 import { IconButton, QueryState } from '@/components/ui';
 import { usePosts } from '@/lib/hooks/query/posts';
 import { spacing } from '@/theme';
@@ -18,6 +18,7 @@ export function WorkboardScreen(): ReactNode {
   const action = { icon: 'add', label: t('workboard.new'), onPress: openEditor } as const;
   return (
     <Screen
+      width="readableList"
       header={
         <Header title={t('destinations.workboard')} leading="menu" actions={<IconButton {...action} />} />
       }
@@ -38,7 +39,7 @@ export function WorkboardScreen(): ReactNode {
             renderItem={({ item }) => <FeedItem post={item} />}
             initialNumToRender={5}
             onEndReached={posts.loadMore}
-            contentContainerStyle={styles.list}
+            contentContainerStyle={[readableColumnStyle, styles.list]}
           />
         )}
       </QueryState>

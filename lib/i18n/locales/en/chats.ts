@@ -99,4 +99,5 @@ export const chats = {
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They will stop receiving this room’s messages.',
   },
+  searchRoom: 'Search this chat',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: 'This is taking longer than usual…',
   retryAfterMinutes_one: 'Too many attempts. Try again in {{count}} minute.',
   retryAfterMinutes_other: 'Too many attempts. Try again in {{count}} minutes.',
+  undo: 'Undo',
 };

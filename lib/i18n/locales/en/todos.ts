@@ -18,4 +18,5 @@ export const todos = {
   emptyDone: 'Finished to-dos appear here',
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
+  completed: 'Marked as done',
 };

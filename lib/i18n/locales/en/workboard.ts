@@ -28,4 +28,5 @@ export const workboard = {
   sendComment: 'Send comment',
   deleteComment: 'Delete comment',
   deleteCommentTitle: 'Delete this comment?',
+  noComments: 'No comments yet',
 };

@@ -100,4 +100,5 @@ export const chats = {
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage: 'Dejará de recibir los mensajes de esta sala.',
   },
+  searchRoom: 'Buscar en este chat',
 };

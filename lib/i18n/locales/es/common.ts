@@ -31,4 +31,5 @@ export const common = {
   retryAfterMinutes_one: 'Demasiados intentos. Reinténtalo en {{count}} minuto.',
   retryAfterMinutes_many: 'Demasiados intentos. Reinténtalo en {{count}} minutos.',
   retryAfterMinutes_other: 'Demasiados intentos. Reinténtalo en {{count}} minutos.',
+  undo: 'Deshacer',
 };

@@ -3,7 +3,9 @@ export const shortcuts = {
   search: 'Buscar',
   nextUnreadRoom: 'Abrir el siguiente chat sin leer',
   editLastMessage: 'Editar mi último mensaje',
-  closePane: 'Cerrar el hilo o los detalles',
+  closePane: 'Cerrar el hilo, los detalles o la búsqueda',
   showShortcuts: 'Mostrar esta lista',
   noUnreadRoom: 'No hay más chats sin leer',
+  previousRoom: 'Abrir el chat anterior',
+  nextRoom: 'Abrir el chat siguiente',
 };

@@ -19,4 +19,5 @@ export const todos = {
   openCount_one: '{{count}} pendiente',
   openCount_many: '{{count}} pendientes',
   openCount_other: '{{count}} pendientes',
+  completed: 'Marcada como hecha',
 };

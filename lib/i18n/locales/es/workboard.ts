@@ -29,4 +29,5 @@ export const workboard = {
   sendComment: 'Enviar comentario',
   deleteComment: 'Eliminar comentario',
   deleteCommentTitle: '¿Eliminar este comentario?',
+  noComments: 'Aún no hay comentarios',
 };

@@ -100,4 +100,5 @@ export const chats = {
     removeTitle: 'Keluarkan {{name}}?',
     removeMessage: 'Ia tidak akan menerima pesan dari ruang ini lagi.',
   },
+  searchRoom: 'Cari di obrolan ini',
 };

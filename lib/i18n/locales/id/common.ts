@@ -29,4 +29,5 @@ export const common = {
   unknownMember: 'Anggota',
   slowRequest: 'Proses ini lebih lama dari biasanya…',
   retryAfterMinutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count}} menit.',
+  undo: 'Urungkan',
 };

@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: 'Tambahkan di sini, atau ketuk dua kali pesan mana pun.',
   emptyDone: 'Tugas yang selesai muncul di sini',
   openCount_other: '{{count}} belum selesai',
+  completed: 'Ditandai selesai',
 };

@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: 'Kirim komentar',
   deleteComment: 'Hapus komentar',
   deleteCommentTitle: 'Hapus komentar ini?',
+  noComments: 'Belum ada komentar',
 };

@@ -98,4 +98,5 @@ export const chats = {
     removeTitle: '{{name}}を削除しますか？',
     removeMessage: 'このルームのメッセージは届かなくなります。',
   },
+  searchRoom: 'このチャット内を検索',
 };

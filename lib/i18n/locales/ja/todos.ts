@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: 'ここで追加するか、メッセージをダブルタップしてください。',
   emptyDone: '完了したToDoはここに表示されます',
   openCount_other: '未完了{{count}}件',
+  completed: '完了にしました',
 };

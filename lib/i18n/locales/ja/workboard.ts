@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: 'コメントを送信',
   deleteComment: 'コメントを削除',
   deleteCommentTitle: 'このコメントを削除しますか？',
+  noComments: 'まだコメントはありません',
 };

@@ -98,4 +98,5 @@ export const chats = {
     removeTitle: '{{name}}님을 내보낼까요?',
     removeMessage: '이 방의 메시지를 더 이상 받지 못합니다.',
   },
+  searchRoom: '이 채팅방에서 검색',
 };

@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: '여기에서 추가하거나 메시지를 두 번 탭하세요.',
   emptyDone: '완료한 할 일이 여기에 표시됩니다',
   openCount_other: '{{count}}개 남음',
+  completed: '완료로 표시했습니다',
 };

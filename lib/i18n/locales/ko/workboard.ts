@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: '댓글 등록',
   deleteComment: '댓글 삭제',
   deleteCommentTitle: '이 댓글을 삭제할까요?',
+  noComments: '아직 댓글이 없습니다',
 };

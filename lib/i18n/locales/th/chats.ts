@@ -98,4 +98,5 @@ export const chats = {
     removeTitle: 'นำ {{name}} ออกหรือไม่',
     removeMessage: 'สมาชิกคนนี้จะไม่ได้รับข้อความของห้องนี้อีก',
   },
+  searchRoom: 'ค้นหาในแชทนี้',
 };

@@ -29,4 +29,5 @@ export const common = {
   unknownMember: 'สมาชิก',
   slowRequest: 'ใช้เวลานานกว่าปกติ…',
   retryAfterMinutes_other: 'ลองหลายครั้งเกินไป โปรดลองใหม่ในอีก {{count}} นาที',
+  undo: 'เลิกทำ',
 };

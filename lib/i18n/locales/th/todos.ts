@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: 'เพิ่มที่นี่ หรือแตะสองครั้งที่ข้อความใดก็ได้',
   emptyDone: 'รายการที่เสร็จแล้วจะแสดงที่นี่',
   openCount_other: 'ค้าง {{count}} รายการ',
+  completed: 'ทำเครื่องหมายว่าเสร็จแล้ว',
 };

@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: 'ส่งความคิดเห็น',
   deleteComment: 'ลบความคิดเห็น',
   deleteCommentTitle: 'ลบความคิดเห็นนี้ไหม',
+  noComments: 'ยังไม่มีความคิดเห็น',
 };

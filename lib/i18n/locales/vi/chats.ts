@@ -98,4 +98,5 @@ export const chats = {
     removeTitle: 'Xóa {{name}} khỏi phòng?',
     removeMessage: 'Người này sẽ không nhận tin nhắn của phòng nữa.',
   },
+  searchRoom: 'Tìm trong cuộc trò chuyện',
 };

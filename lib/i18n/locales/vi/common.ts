@@ -29,4 +29,5 @@ export const common = {
   unknownMember: 'Thành viên',
   slowRequest: 'Thao tác này lâu hơn bình thường…',
   retryAfterMinutes_other: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{count}} phút.',
+  undo: 'Hoàn tác',
 };

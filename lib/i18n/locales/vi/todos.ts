@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: 'Thêm tại đây hoặc nhấn đúp vào một tin nhắn.',
   emptyDone: 'Việc đã xong sẽ hiện ở đây',
   openCount_other: '{{count}} chưa xong',
+  completed: 'Đã đánh dấu hoàn thành',
 };

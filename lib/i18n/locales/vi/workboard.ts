@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: 'Gửi bình luận',
   deleteComment: 'Xóa bình luận',
   deleteCommentTitle: 'Xóa bình luận này?',
+  noComments: 'Chưa có bình luận',
 };

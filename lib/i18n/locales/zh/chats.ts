@@ -98,4 +98,5 @@ export const chats = {
     removeTitle: '要移除{{name}}吗？',
     removeMessage: '对方将不再收到此聊天的消息。',
   },
+  searchRoom: '搜索聊天记录',
 };

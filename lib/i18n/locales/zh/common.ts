@@ -29,4 +29,5 @@ export const common = {
   unknownMember: '成员',
   slowRequest: '用时比平时久，请稍候…',
   retryAfterMinutes_other: '尝试次数过多，请在 {{count}} 分钟后重试。',
+  undo: '撤销',
 };

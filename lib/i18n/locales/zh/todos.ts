@@ -17,4 +17,5 @@ export const todos = {
   emptyOpenHint: '在这里添加，或双击任意消息。',
   emptyDone: '已完成的待办会显示在这里',
   openCount_other: '{{count}} 项未完成',
+  completed: '已标记为完成',
 };

@@ -27,4 +27,5 @@ export const workboard = {
   sendComment: '发送评论',
   deleteComment: '删除评论',
   deleteCommentTitle: '删除这条评论？',
+  noComments: '还没有评论',
 };

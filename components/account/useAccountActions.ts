@@ -6,7 +6,7 @@ import { confirmAction, type MenuAction } from '@/components/ui';
 import { useMyWorkspaces } from '@/lib/hooks/query/workspace';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 
-/** My profile, my other workspaces and sign-out: the phone's drawer and the PC's account menu. */
+/** My profile, my other workspaces and sign-out, for the drawer, the account menu and Settings. */
 export function useAccountActions(): MenuAction[] {
   const { t } = useTranslation();
   const member = useCurrentMember();
