@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import type { Message } from '@/contract/messages';
-import { useMessageUnreadCount } from '@/lib/hooks/chat';
+import { usePolledUnreadCount, useRoomState, useSyncedUnreadCount } from '@/lib/hooks/chat';
 import { formatTime } from '@/lib/i18n';
 import { spacing } from '@/theme';
 import { useConversationActions } from '../conversation-context';
@@ -45,10 +45,18 @@ const MessageMetaContent = memo(function MessageMetaContent({
   );
 });
 
+function PolledMessageMeta(props: MessageMetaProps): ReactNode {
+  return <MessageMetaContent {...props} unreadCount={usePolledUnreadCount(props.message)} />;
+}
+
+function SyncedMessageMeta(props: MessageMetaProps): ReactNode {
+  return <MessageMetaContent {...props} unreadCount={useSyncedUnreadCount(props.message)} />;
+}
+
 /** The time beside a message and, above it, how many members have not read it. A receipt re-renders only this. */
-export function MessageMeta({ message, isOwn }: MessageMetaProps): ReactNode {
-  const unreadCount = useMessageUnreadCount(message);
-  return <MessageMetaContent message={message} isOwn={isOwn} unreadCount={unreadCount} />;
+export function MessageMeta(props: MessageMetaProps): ReactNode {
+  const isLargeRoom = useRoomState(props.message.roomId, ({ room }) => room.isLarge);
+  return isLargeRoom ? <PolledMessageMeta {...props} /> : <SyncedMessageMeta {...props} />;
 }
 
 const styles = StyleSheet.create({ time: { flexShrink: 0 }, button: { borderRadius: spacing.xs } });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { GestureLoader } from '@/components/gestures';
 import { useToggleReaction } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/query/members';
@@ -15,7 +15,7 @@ interface ConversationProps extends TimelineProps {
 }
 
 /** The messages and the composer of a room, or with `parentId` of a thread. */
-export function Conversation({
+export const Conversation = memo(function Conversation({
   roomId,
   parentId,
   linkedMessageId,
@@ -58,4 +58,4 @@ export function Conversation({
       {overlay && <MessageOverlays roomId={roomId} overlay={overlay} onClose={() => setOverlay(null)} />}
     </ConversationContext>
   );
-}
+});

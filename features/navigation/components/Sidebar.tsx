@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,14 +13,30 @@ import { AccountMenuButton } from './AccountMenuButton';
 import { SidebarItem } from './SidebarItem';
 import { SidebarSearch } from './SidebarSearch';
 
-export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
+interface SidebarContentProps {
+  hasLabels: boolean;
+  selectedName?: string;
+}
+
+/** Memoised, because the drawer renders on every navigation, also from one room to another. */
+const SidebarContent = memo(function SidebarContent({
+  hasLabels,
+  selectedName,
+}: SidebarContentProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const mainDestinations = useDestinations('tabs');
   const moreDestinations = [...useDestinations('tools'), ...useDestinations('workspace')];
 
   function renderItem(destination: Destination): ReactNode {
-    return <SidebarItem key={destination.name} destination={destination} hasLabel={hasLabels} />;
+    return (
+      <SidebarItem
+        key={destination.name}
+        destination={destination}
+        isSelected={destination.name === selectedName}
+        hasLabel={hasLabels}
+      />
+    );
   }
 
   return (
@@ -45,6 +62,11 @@ export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
       </View>
     </Background>
   );
+});
+
+export function Sidebar({ hasLabels }: { hasLabels: boolean }): ReactNode {
+  const [, selectedName] = usePathname().split('/');
+  return <SidebarContent hasLabels={hasLabels} selectedName={selectedName} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +9,12 @@ import { DestinationLink } from './DestinationLink';
 
 export interface SidebarItemProps {
   destination: Destination;
+  isSelected: boolean;
   hasLabel: boolean;
 }
 
-export function SidebarItem({ destination, hasLabel }: SidebarItemProps): ReactNode {
+export function SidebarItem({ destination, isSelected, hasLabel }: SidebarItemProps): ReactNode {
   const { t } = useTranslation();
-  const isSelected = usePathname().split('/')[1] === destination.name;
   const label = t(`destinations.${destination.name}`);
   return (
     <DestinationLink

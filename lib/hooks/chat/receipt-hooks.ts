@@ -18,28 +18,28 @@ function listActiveUnreadIds(message: Message, { members }: RoomState, membersBy
   return listUnreadMemberIds(message, members, (memberId) => membersById.get(memberId)?.status === 'active');
 }
 
-function useLargeRoomUnreadCount({ roomId, seq }: Message): number | undefined {
+/** How many active members have not read a message in a large room. */
+export function usePolledUnreadCount({ roomId, seq }: Message): number {
   const firstSeq = seq - (seq % SEQS_PER_REQUEST);
-  const lastSeq = useRoomState(roomId, (state) =>
-    state.room.isLarge ? Math.min(state.lastSeq, firstSeq + SEQS_PER_REQUEST - 1) : undefined,
-  );
-  return useQuery({
+  const lastSeq = useRoomState(roomId, (state) => Math.min(state.lastSeq, firstSeq + SEQS_PER_REQUEST - 1));
+  const { data: unreadCount } = useQuery({
     queryKey: chatKeys.getRoomResource(roomId, 'unread-counts', { firstSeq, lastSeq }),
     queryFn: () => listUnreadCounts(roomId, range(firstSeq, Math.max(lastSeq ?? seq, seq) + 1)),
     select: (counts) => counts.find((count) => count.seq === seq)?.unreadCount,
     enabled: lastSeq !== undefined,
     refetchInterval: POLL_INTERVAL_MS,
     placeholderData: keepPreviousData,
-  }).data;
+  });
+  return unreadCount ?? 0;
 }
 
-/** The number beside a message: how many active members have not read it. */
-export function useMessageUnreadCount(message: Message): number {
-  const syncedCount = useRoomState(
+/** How many active members have not read a message in a room that sends receipts. */
+export function useSyncedUnreadCount(message: Message): number {
+  const unreadCount = useRoomState(
     message.roomId,
     (state, membersById) => listActiveUnreadIds(message, state, membersById).length,
   );
-  return useLargeRoomUnreadCount(message) ?? syncedCount ?? 0;
+  return unreadCount ?? 0;
 }
 
 /** Returns `syncedIds`, or in a large room pages the same list from the server. */

@@ -7,7 +7,12 @@ import {
   updateDepartment,
 } from '@/api/departments/departments.api';
 import { buildDepartmentTree, type DepartmentTree } from '@/contract/department-tree';
-import { DEPARTMENTS_TOPIC, type DepartmentUpdate, type NewDepartment } from '@/contract/departments';
+import {
+  type Department,
+  DEPARTMENTS_TOPIC,
+  type DepartmentUpdate,
+  type NewDepartment,
+} from '@/contract/departments';
 import { MEMBERS_TOPIC } from '@/contract/members';
 import { PERSISTED_QUERY } from '@/lib/query';
 import { useTopicMutation } from '../useTopicMutation';
@@ -15,11 +20,20 @@ import { departmentKeys } from './keys';
 
 const EMPTY_TREE = buildDepartmentTree([]);
 
+const treeByDepartments = new WeakMap<Department[], DepartmentTree>();
+
+/** Memoised, because `select` runs once for each observer, and every message row with a name is one. */
+function getDepartmentTree(departments: Department[]): DepartmentTree {
+  const tree = treeByDepartments.get(departments) ?? buildDepartmentTree(departments);
+  treeByDepartments.set(departments, tree);
+  return tree;
+}
+
 export function useDepartmentTreeQuery(): UseQueryResult<DepartmentTree> {
   return useQuery({
     queryKey: departmentKeys.list,
     queryFn: listDepartments,
-    select: buildDepartmentTree,
+    select: getDepartmentTree,
     ...PERSISTED_QUERY,
   });
 }
