@@ -1,3 +1,4 @@
+import './images';
 import './notifications';
 import './precache';
 import './push';

@@ -4,7 +4,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 declare const self: ServiceWorkerGlobalScope;
 
-// Only the app's own files are cached here. Members' data stays in storage that sign-out erases.
+// Only the app's own files are precached. Members' data stays in storage that sign-out erases.
 precacheAndRoute(self.__WB_MANIFEST);
 
 // The same answers as the server's: every screen is `index.html`, and `/` leads to the app.

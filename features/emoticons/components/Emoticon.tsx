@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FileImage } from '@/components/files';
 import { Icon } from '@/components/ui';
 import { getEmoticonFileId } from '@/contract/emoticons';
 import { STARTER_EMOTICON_BY_REF } from '../starter-pack';
+import { LinkedEmoticonImage } from './LinkedEmoticonImage';
 
 const MESSAGE_SIZE = 128;
 
@@ -29,7 +29,7 @@ export function Emoticon({ emoticonRef = '', size = MESSAGE_SIZE }: EmoticonProp
     const placeholder = <Icon name="happy-outline" size={28} color="mutedText" />;
     if (starter) return <Image {...imageProps} source={starter.image} />;
     return fileId ? (
-      <FileImage {...imageProps} fileId={fileId} variant="original" fallback={placeholder} />
+      <LinkedEmoticonImage {...imageProps} fileId={fileId} fallback={placeholder} />
     ) : (
       placeholder
     );
