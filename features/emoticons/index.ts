@@ -1,3 +1,3 @@
 export { Emoticon } from './components/Emoticon';
-export { EmoticonButton } from './components/EmoticonButton';
+export { EmoticonPicker } from './components/EmoticonPicker';
 export { LinkedEmoticonsScreen } from './screens/LinkedEmoticonsScreen';

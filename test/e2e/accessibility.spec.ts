@@ -54,6 +54,20 @@ test('a member signs in, opens a room and replies in a thread by keyboard alone'
   await expect(getMessageRow(getTimeline(page), 'Lunch?')).toContainText('1 reply');
 });
 
+test('a to-do is added by keyboard alone, and the focus returns to its button', async ({
+  admin,
+  openPage,
+}) => {
+  const page = await openPage(admin, '/todos');
+  const addButton = page.getByRole('button', { name: 'New to-do' }).first();
+
+  await activateByKeyboard(page, addButton);
+  await submitByKeyboard(page, page.getByRole('textbox', { name: 'Title' }), 'Book the room');
+
+  await expect(page.getByRole('checkbox', { name: 'Book the room' })).toBeVisible();
+  await expect(addButton).toBeFocused();
+});
+
 test("only another member's new message in the open room reaches the live region", async ({
   server,
   openPage,

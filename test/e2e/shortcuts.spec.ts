@@ -20,3 +20,35 @@ test('the keyboard opens the next unread room, edits the last message and lists 
   await page.keyboard.press('Control+/');
   await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' }).getByRole('listitem')).toHaveCount(7);
 });
+
+test('search is left with Esc, and its results are chosen with the arrow keys', async ({
+  server,
+  openPage,
+}) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, '/chats');
+  await page.getByText('Launch').waitFor();
+
+  await test.step('Esc', async () => {
+    await page.keyboard.press('Control+k');
+    await page.getByRole('searchbox').press('Escape');
+    await expect(page).toHaveURL('/app/chats');
+  });
+
+  await test.step('arrow keys', async () => {
+    await page.keyboard.press('Control+k');
+    await page.getByRole('searchbox').press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await expect(page).toHaveURL(`/app/chats/${room.id}`);
+  });
+});
+
+test('Enter in the member picker opens the chat with the first match', async ({ server, openPage }) => {
+  const { alice } = await createChatGroup(server);
+  const page = await openPage(alice, '/chats/new-direct');
+  await page.getByText('Carol Nguyen').waitFor();
+
+  await page.keyboard.type('carol\n');
+
+  await expect(page.getByRole('heading', { name: 'Carol Nguyen' })).toBeVisible();
+});

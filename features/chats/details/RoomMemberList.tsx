@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { AddMembersSheet } from '@/components/chat/AddMembersSheet';
 import { ErrorState, ListRow, LoadingState, SectionTitle } from '@/components/ui';
 import type { Room } from '@/contract/rooms';
 import { useRoomMemberList } from '@/lib/hooks/chat';
 import { useMembersById } from '@/lib/hooks/query/members';
 import { spacing } from '@/theme';
-import { AddMembersSheet } from './AddMembersSheet';
 import { RoomMemberRow } from './RoomMemberRow';
 
 /** The room's members as a virtualised list, which scrolls together with `children` above it. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getAppUrl } from '@/components/message-text/app-links';
 import { ActionMenu, confirmAction, type ActionMenuProps, type Anchor } from '@/components/ui';
 import { copyText } from '@/components/ui/copy-text';
 import { canDeleteMessage, canEditMessage, type Message } from '@/contract/messages';
@@ -9,7 +10,6 @@ import { useCurrentMember, useMembersById } from '@/lib/hooks/query/members';
 import { useConversationActions } from '../conversation-context';
 import { QuickReactions } from '../reactions/QuickReactions';
 import { useReadOnlyReason } from '../read-only';
-import { getAppUrl } from '../text/app-links';
 
 interface MessageMenuProps {
   message: Message;

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/ui';
 import { MessageTodoSheet } from '@/features/todos';
 import { useMessage } from '@/lib/hooks/chat';
 import { useConversationActions, type MessageOverlay } from '../conversation-context';
-import { EmojiPickerSheet } from '../reactions/EmojiPickerSheet';
+import { EmojiPicker } from '../reactions/EmojiPicker';
 import { ForwardSheet } from './ForwardSheet';
 import { ReactionsSheet, UnreadMembersSheet } from './MemberListSheets';
 import { MessageMenu } from './MessageMenu';
@@ -14,6 +16,7 @@ interface MessageOverlaysProps {
 }
 
 export function MessageOverlays({ roomId, overlay, onClose }: MessageOverlaysProps): ReactNode {
+  const { t } = useTranslation();
   const { toggleReaction } = useConversationActions();
   const message = useMessage(roomId, overlay.messageId);
   if (!message || message.deletedAt) return null;
@@ -29,7 +32,11 @@ export function MessageOverlays({ roomId, overlay, onClose }: MessageOverlaysPro
         <MessageMenu message={message} anchor={overlay.anchor} onReact={handleReact} onClose={onClose} />
       );
     case 'emojiPicker':
-      return <EmojiPickerSheet onSelect={handleReact} onClose={onClose} />;
+      return (
+        <Sheet title={t('conversation.addReaction')} layout="list" onClose={onClose}>
+          <EmojiPicker onSelect={handleReact} />
+        </Sheet>
+      );
     case 'reactions':
       return <ReactionsSheet message={message} onClose={onClose} />;
     case 'unreadMembers':

@@ -1,11 +1,13 @@
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner, GrowingInput, IconButton, Panel, type IconName } from '@/components/ui';
 import { useShortcut } from '@/lib/shortcuts';
 import { radii, sizes, spacing, useTheme } from '@/theme';
+import { ComposerInputContext } from './composer-context';
 import { MentionSuggestions } from './MentionSuggestions';
 import { useComposer, type ComposerOptions } from './useComposer';
+import { useTypingFocus } from './useTypingFocus';
 
 const SubmitButton = memo(IconButton);
 
@@ -34,8 +36,18 @@ export function Composer({
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { inputProps, suggestions, activeIndex, excessLength, canSubmit, selectSuggestion, submitDraft } =
-    useComposer(options);
+  const {
+    inputProps,
+    suggestions,
+    activeIndex,
+    excessLength,
+    canSubmit,
+    selectSuggestion,
+    insertText,
+    submitDraft,
+  } = useComposer(options);
+  const input = useMemo(() => ({ insertText, focusInput: () => inputRef.current?.focus() }), [insertText]);
+  useTypingFocus(inputRef);
   useShortcut('editLastMessage', () => onEditLastMessage?.(), isFocused);
 
   return (
@@ -69,7 +81,7 @@ export function Composer({
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
-          {inputButton}
+          <ComposerInputContext value={input}>{inputButton}</ComposerInputContext>
         </Panel>
         <SubmitButton
           {...submitButton}

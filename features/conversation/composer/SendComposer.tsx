@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { truncateLine } from '@/contract/text-truncation';
 import { noop } from '@/tree-shaken/es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachButton, UploadTray } from '@/components/files';
 import { canEditMessage } from '@/contract/messages';
-import { EmoticonButton } from '@/features/emoticons';
 import { useStagedFiles } from '@/features/files';
 import { useChatServices, useDraft, useRoomState } from '@/lib/hooks/chat';
 import { HAS_MOUSE } from '@/lib/pointer';
@@ -12,6 +12,11 @@ import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
 import { useConversationActions } from '../conversation-context';
 import { Composer, type ComposerProps } from './Composer';
+import { EmoticonButton } from './EmoticonButton';
+
+const NAMED_PLACEHOLDER_MIN_WINDOW_WIDTH = 1024;
+/** A placeholder has no ellipsis of its own. */
+const PLACEHOLDER_NAME_MAX_LENGTH = 20;
 
 type DraftComposerProps = TimelineRef & Omit<ComposerProps, 'value' | 'onChange'>;
 
@@ -33,7 +38,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const { outbox, sync } = useChatServices();
   const { startEditing } = useConversationActions();
   const { mutateAsync: enqueueMessage } = useMutation({ mutationFn: outbox.enqueueMessage });
-  const isWide = useIsWide();
+  const isWide = useIsWide(NAMED_PLACEHOLDER_MIN_WINDOW_WIDTH);
   const channelName = useRoomState(roomId, ({ room }) => (room.type === 'channel' ? room.name : null));
   const timeline = { roomId, parentId };
   const stagedFiles = useStagedFiles(timeline);
@@ -64,7 +69,11 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
         {...timeline}
         label={label}
         placeholder={
-          isWide && channelName && !parentId ? t('conversation.messageChannel', { name: channelName }) : label
+          isWide && channelName && !parentId
+            ? t('conversation.messageChannel', {
+                name: truncateLine(channelName, PLACEHOLDER_NAME_MAX_LENGTH),
+              })
+            : label
         }
         autoFocus={HAS_MOUSE}
         submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}

@@ -36,6 +36,7 @@ interface ComposerState {
   excessLength: number;
   canSubmit: boolean;
   selectSuggestion: (suggestion: MentionSuggestion) => void;
+  insertText: (text: string) => void;
   submitDraft: () => Promise<void>;
 }
 
@@ -59,7 +60,7 @@ export function useComposer({
   const [caretRequest, setCaretRequest] = useState(autoFocus ? { offset: draft.caret } : null);
   /** `null` while the suggestions are dismissed. */
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
-  const selectionStart = useRef<number>(undefined);
+  const selection = useRef({ start: draft.caret, end: draft.caret });
   const isSubmitting = useRef(false);
 
   const query = activeIndex === null ? null : findMentionQuery(draft);
@@ -80,6 +81,19 @@ export function useComposer({
     updateDraft(newDraft);
     setCaretRequest({ offset: newDraft.caret });
   }
+
+  function handleChangeText(text: string): void {
+    const { start, end } = selection.current;
+    updateDraft(editDraft(draft, text, start === end ? undefined : start));
+  }
+
+  const insertText = useLatestCallback((text: string) => {
+    const textBeforeCaret = draft.text.slice(0, selection.current.start) + text;
+    const offset = textBeforeCaret.length;
+    handleChangeText(textBeforeCaret + draft.text.slice(selection.current.end));
+    selection.current = { start: offset, end: offset };
+    setCaretRequest({ offset });
+  });
 
   // Keeps whatever was typed while `onSubmit` was pending.
   const removeSubmittedText = useLatestCallback((submittedText: string) => {
@@ -112,9 +126,9 @@ export function useComposer({
   const inputProps: ComposerState['inputProps'] = {
     value: draft.text,
     caretRequest,
-    onChangeText: (text) => updateDraft(editDraft(draft, text, selectionStart.current)),
-    onSelectionChange({ nativeEvent: { selection } }) {
-      selectionStart.current = selection.start === selection.end ? undefined : selection.start;
+    onChangeText: handleChangeText,
+    onSelectionChange({ nativeEvent }) {
+      selection.current = nativeEvent.selection;
     },
     onCommandKey(key) {
       const handleKey = getKeyHandlers()[key];
@@ -130,6 +144,7 @@ export function useComposer({
     excessLength,
     canSubmit,
     selectSuggestion,
+    insertText,
     submitDraft,
   };
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAlertAppearance } from '@/components/chat/alert-appearance';
+import { MessageText } from '@/components/message-text/MessageText';
 import { Icon, Text } from '@/components/ui';
 import { describeAlert } from '@/contract/alert-text';
 import type { Alert } from '@/contract/alerts';
 import { getLanguage } from '@/lib/i18n';
 import { spacing } from '@/theme';
-import { MessageText } from '../text/MessageText';
 import { Bubble } from './Bubble';
 
 export function AlertBubble({ alert }: { alert: Alert }): ReactNode {

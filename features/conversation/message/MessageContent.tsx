@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileAttachment } from '@/components/files';
+import { MessageText } from '@/components/message-text/MessageText';
 import { Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
 import { Emoticon } from '@/features/emoticons';
 import { PendingFileCard } from '@/features/files';
 import type { OutboxEntry } from '@/services/outbox';
 import { noop } from '@/tree-shaken/es-toolkit';
-import { MessageText } from '../text/MessageText';
 import { AlertBubble } from './AlertBubble';
 import { Bubble } from './Bubble';
 

@@ -2,12 +2,12 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { TapArea } from '@/components/gestures';
+import { containsLink } from '@/components/message-text/parse-body';
 import type { Anchor } from '@/components/ui';
 import { ContextMenuArea } from '@/components/ui/ContextMenuArea';
 import type { Message } from '@/contract/messages';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { useConversationActions } from '../conversation-context';
-import { containsLink } from '../text/parse-body';
 
 /** A single tap waits this long before it opens the menu. A click has no action of its own. */
 const DOUBLE_TAP_MAX_DELAY_MS = HAS_MOUSE ? 500 : 280;

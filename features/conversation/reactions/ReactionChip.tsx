@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pulse } from '@/components/gestures';
 import { Text, Touchable } from '@/components/ui';
+import { getTooltipProps } from '@/components/ui/desktop-props';
 import type { Message, Reaction } from '@/contract/messages';
-import { useCurrentMember } from '@/lib/hooks/query/members';
+import { formatMemberNames } from '@/lib/chat/member-names';
+import { useCurrentMember, useDirectoryValue } from '@/lib/hooks/query/members';
 import { radii, spacing, useTheme } from '@/theme';
 import { useConversationActions } from '../conversation-context';
+
+const MAX_TOOLTIP_NAME_COUNT = 10;
 
 export function ReactionChip({
   message,
@@ -18,10 +22,14 @@ export function ReactionChip({
   const { toggleReaction, openOverlay } = useConversationActions();
   const isSelected = memberIds.includes(useCurrentMember().id);
   const count = memberIds.length;
+  const names = useDirectoryValue((membersById) =>
+    formatMemberNames(memberIds.slice(0, MAX_TOOLTIP_NAME_COUNT), count, membersById),
+  );
 
   return (
     <Pulse value={count}>
       <Touchable
+        {...getTooltipProps(names)}
         aria-pressed={isSelected}
         accessibilityState={{ selected: isSelected }}
         hitSlop={{ top: spacing.sm, bottom: spacing.sm }}

@@ -81,7 +81,13 @@ export const Timeline = memo(function Timeline({
   const hasContent =
     timeline.status === 'ready' ? rows.length > 0 || parent : entries.length > 0 && !anchorKey;
   if (!hasContent) {
-    return <TimelinePlaceholder timeline={timeline} onJumpToLatest={anchorKey ? jumpToLatest : undefined} />;
+    return (
+      <TimelinePlaceholder
+        roomId={roomId}
+        timeline={timeline}
+        onJumpToLatest={anchorKey ? jumpToLatest : undefined}
+      />
+    );
   }
   return (
     <TimelineFrame label={t(parentId ? 'conversation.thread' : 'conversation.messages')}>

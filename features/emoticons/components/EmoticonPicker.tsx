@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import { Divider, IconButton, Sheet, Touchable } from '@/components/ui';
+import { Divider, IconButton, Touchable } from '@/components/ui';
 import { useEmoticonLinks } from '@/lib/hooks/query/emoticons';
 import { radii, spacing, useIsWide } from '@/theme';
 import { STARTER_REFS } from '../starter-pack';
@@ -13,11 +13,12 @@ import { PackTabs } from './PackTabs';
 /** Outlives the picker, so that it reopens on the pack that was last used. */
 const useSelectionStore = create<{ packId?: string }>(() => ({}));
 
-export interface EmoticonPickerProps {
+interface EmoticonPickerProps {
   onSelect: (emoticonRef: string) => void;
   onClose: () => void;
 }
 
+/** The content of a sheet with the `list` layout. */
 export function EmoticonPicker({ onSelect, onClose }: EmoticonPickerProps): ReactNode {
   const { t } = useTranslation();
   const { data: links = [] } = useEmoticonLinks();
@@ -39,7 +40,7 @@ export function EmoticonPicker({ onSelect, onClose }: EmoticonPickerProps): Reac
   }
 
   return (
-    <Sheet title={t('emoticons.title')} layout="list" onClose={onClose}>
+    <>
       <View style={styles.toolbar}>
         <PackTabs
           packs={[starterPack, ...linkedPacks]}
@@ -66,7 +67,7 @@ export function EmoticonPicker({ onSelect, onClose }: EmoticonPickerProps): Reac
           </Touchable>
         )}
       />
-    </Sheet>
+    </>
   );
 }
 

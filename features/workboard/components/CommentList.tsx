@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, confirmAction, IconButton, Panel, QueryState, SectionTitle, Text } from '@/components/ui';
+import { MessageText } from '@/components/message-text/MessageText';
+import { Button, confirmAction, IconButton, Panel, QueryState, SectionTitle } from '@/components/ui';
 import type { Post, PostComment } from '@/contract/posts';
 import { useCurrentMember } from '@/lib/hooks/query/members';
 import { useComments, useDeleteComment } from '@/lib/hooks/query/posts';
@@ -34,7 +35,7 @@ function CommentRow({ comment }: { comment: PostComment }): ReactNode {
           />
         )}
       </Byline>
-      <Text selectable>{comment.body}</Text>
+      <MessageText body={comment.body} isOwn={false} isSelectable />
     </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseBody } from '@/features/conversation/text/parse-body';
+import { parseBody } from '@/components/message-text/parse-body';
 
 const MEMBER_ID = '0b9d6c1e-52a4-4c57-9a55-3f1f4a6d7e80';
 

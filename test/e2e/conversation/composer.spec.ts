@@ -82,3 +82,20 @@ test('a message is sent without crypto.randomUUID, as over plain HTTP', async ({
 
   await expect.poll(() => listBodies(alice, room.id)).toEqual(['hello']);
 });
+
+test('a picked emoji is inserted at the caret, and Enter then sends', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, `/chats/${room.id}`);
+  await getComposer(page).pressSequentially('Lunch?');
+  await page.keyboard.press('ArrowLeft');
+
+  await page.getByRole('button', { name: 'Emoticons' }).click();
+  await page.getByRole('radio', { name: 'Emoji' }).click();
+  await page.keyboard.type('sushi');
+  await page.getByRole('button', { name: 'sushi' }).waitFor();
+  await page.keyboard.press('Enter');
+  await expect(getComposer(page)).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect.poll(() => listBodies(alice, room.id)).toEqual(['Lunch🍣?']);
+});

@@ -1,6 +1,6 @@
 import { createChatGroup } from '../../support/chat';
 import { expect, test as baseTest } from '../support';
-import { chooseMessageAction, getTimeline } from './room-page';
+import { chooseMessageAction, getComposer, getTimeline } from './room-page';
 
 const test = baseTest.extend({
   /** A PC that opened a room from the list, and then a thread. */
@@ -41,4 +41,18 @@ test('a second Back leaves the room', async ({ page }) => {
   await page.goBack();
 
   await expect(page.getByText('Choose a conversation')).toBeVisible();
+});
+
+test("closing the thread returns the focus to the room's composer", async ({ page }) => {
+  await page.keyboard.press('Escape');
+
+  await expect(getComposer(page)).toBeFocused();
+});
+
+test("typing outside any field goes to the thread's composer", async ({ page }) => {
+  await page.getByRole('heading', { name: 'Thread' }).click();
+
+  await page.keyboard.type('Approved');
+
+  await expect(getComposer(page, 'Reply')).toHaveValue('Approved');
 });

@@ -4,7 +4,7 @@ import { difference, uniq } from 'es-toolkit';
 import * as ja from '@/lib/i18n/locales/ja';
 import * as th from '@/lib/i18n/locales/th';
 
-const CATALOGUES = { ja, th };
+export const CATALOGUES = { ja, th };
 
 export type NonLatinLanguage = keyof typeof CATALOGUES;
 

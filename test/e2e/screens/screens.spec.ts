@@ -2,12 +2,13 @@ import type { Page } from '@playwright/test';
 import { buildScreenPath, listRoutePatterns } from '../../support/screen-paths';
 import { expect, PC_WIDTH, PHONE_WIDTH, test } from '../support';
 import {
+  CATALOGUES,
   listAxeViolations,
   listOverflowingContainers,
   listUntranslatedWords,
   type NonLatinLanguage,
 } from './screen-checks';
-import { seedCompany } from './seed-company';
+import { LONG_TEXT, seedCompany } from './seed-company';
 
 const DEVICES = [
   { width: PHONE_WIDTH, colorScheme: 'light', language: 'th', hasTouch: true, isMobile: true },
@@ -50,6 +51,32 @@ for (const device of DEVICES) {
         await navigateInPage(page, buildScreenPath(pattern, params));
         await checkScreen(page, pattern, device.language);
       }
+    });
+
+    test("a room's thread, menu and sheets pass the screen checks", async ({ server, openPage }) => {
+      const { admin, params } = await seedCompany(server);
+      const { common, conversation } = CATALOGUES[device.language];
+      const page = await openPage(admin, `/chats/${params.roomId}`, device);
+      const dialog = page.getByRole('dialog');
+
+      async function openMessageMenu() {
+        await page.getByRole('log').getByText(LONG_TEXT, { exact: true }).click({ button: 'right' });
+        await dialog.getByRole('menu').waitFor();
+      }
+
+      for (const name of [conversation.addReaction, conversation.makeTodo, conversation.forward]) {
+        await openMessageMenu();
+        await dialog.getByRole('menuitem', { name }).or(dialog.getByRole('button', { name })).click();
+        await dialog.getByRole('textbox').or(dialog.getByRole('searchbox')).waitFor();
+        await checkScreen(page, name, device.language);
+        await dialog.getByRole('button', { name: common.close, exact: true }).click();
+      }
+
+      await openMessageMenu();
+      await checkScreen(page, conversation.actions, device.language);
+      await dialog.getByRole('menuitem', { name: conversation.replyInThread }).click();
+      await page.getByRole('log', { name: conversation.thread }).waitFor();
+      await checkScreen(page, conversation.thread, device.language);
     });
 
     test('every signed-out screen passes the screen checks', async ({ openPage }) => {

@@ -9,7 +9,7 @@ import { createPost } from '../../support/search';
 import type { ServerAddress } from '../../support/server-environment';
 
 /** Greek, so that any English on a screen comes from the app. It is one long word, to test wrapping. */
-const LONG_TEXT = 'Παπακωνσταντίνου'.repeat(3);
+export const LONG_TEXT = 'Παπακωνσταντίνου'.repeat(3);
 
 /** Returns the admin of a company with content for each feature, and the ids that dynamic routes take. */
 export async function seedCompany(server: ServerAddress) {

@@ -32,6 +32,17 @@ test('a query without matches shows the empty state', async () => {
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
 
+test('the room in the address limits the search to that room', async () => {
+  const roomId = '00000000-0000-4000-8000-000000000020';
+  const handleSearch = jest.fn(() => NO_RESULTS);
+  stubEndpoint(searchEndpoints.searchWorkspace, handleSearch);
+
+  await renderApp(`/search?room=${roomId}&q=bud`);
+  await screen.findByText('No results');
+
+  expect(handleSearch.mock.lastCall).toMatchObject([{ query: { q: 'bud', roomId } }]);
+});
+
 test('search is disabled offline', async () => {
   const socket = createFakeSocket();
   await renderApp('/search', { services: { createSocket: () => socket } });

@@ -61,6 +61,16 @@ test('a checked to-do moves to the done list', async () => {
   expect(await screen.findByRole('checkbox', { name: TODO.title })).toBeChecked();
 });
 
+test('Undo reopens a checked to-do', async () => {
+  await renderTodos([TODO]);
+  await userEvent.press(await screen.findByRole('checkbox', { name: TODO.title }));
+  await screen.findByText('Nothing to do');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByRole('checkbox', { name: TODO.title })).not.toBeChecked();
+});
+
 test('a failed refetch shows a toast over the cached list', async () => {
   await renderTodos([TODO]);
   await screen.findByText(TODO.title);

@@ -55,4 +55,5 @@ export const emoticons = {
   starter_coffee: 'Coffee break',
   starter_lunch: 'Lunchtime',
   starter_sleepy: 'Good night',
+  emoji: 'Emoji',
 };

@@ -19,7 +19,7 @@ export const notifications = {
   caughtUpHint: 'When your off hours end, what you missed is summarised here.',
   dismiss: 'Hide this notice',
   allow: 'Allow alerts',
-  allowHint: 'They pause when you are off work',
+  allowHint: 'They pause after work',
   offHours: 'Off hours',
   offHoursHint: 'Messages still arrive, in silence. You get one summary when you are back.',
   holdsAfterClockOut: 'Hold after I clock out',

@@ -53,7 +53,7 @@ export const chats = {
     empty: 'Aún no hay canales públicos',
     join: 'Unirse',
     joinChannel: 'Unirse a {{name}}',
-    joined: 'Eres miembro',
+    joined: 'Miembro',
   },
   activity: {
     title: 'Menciones y respuestas',

@@ -12,7 +12,7 @@ export const conversation = {
   peerLeft: 'Esta persona dejó el espacio de trabajo. Aún puedes leer la conversación.',
   newMessages: 'Mensajes nuevos',
   jumpToLatest: 'Ir al más reciente',
-  jumpToUnread: 'Primero sin leer',
+  jumpToUnread: 'Primer no leído',
   loadMore: 'Cargar más mensajes',
   message: 'Mensaje',
   messageChannel: 'Mensaje a #{{name}}',

@@ -1,6 +1,6 @@
 export const destinations = {
   chats: 'Chats',
-  org: 'Equipo',
+  org: 'Organigrama',
   workboard: 'Tablón',
   more: 'Más',
   todos: 'Tareas',

@@ -58,4 +58,5 @@ export const emoticons = {
   starter_coffee: 'Pausa para el café',
   starter_lunch: 'Hora de comer',
   starter_sleepy: 'Buenas noches',
+  emoji: 'Emojis',
 };

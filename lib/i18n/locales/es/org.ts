@@ -8,7 +8,7 @@ export const org = {
   profile: 'Perfil',
   memberNotFound: 'No se encontró a este miembro',
   chat: 'Chat',
-  phoneCall: 'Telefonear',
+  phoneCall: 'Llamar por teléfono',
   saveContact: 'Guardar contacto',
   phoneCallFailed: 'Este dispositivo no puede hacer llamadas.',
   saveContactFailed: 'No se pudo guardar el contacto.',

@@ -52,4 +52,5 @@ export const emoticons = {
   starter_coffee: 'Rehat kopi',
   starter_lunch: 'Makan siang',
   starter_sleepy: 'Selamat tidur',
+  emoji: 'Emoji',
 };

@@ -90,9 +90,9 @@ export const chats = {
   },
   members: {
     add: 'メンバーを追加',
-    manager: '管理者',
-    makeManager: '管理者にする',
-    makeManagerTitle: '{{name}}を管理者にしますか？',
+    manager: 'オーナー',
+    makeManager: 'オーナーにする',
+    makeManagerTitle: '{{name}}をオーナーにしますか？',
     makeManagerMessage: '名前の変更、アーカイブ、メンバーの削除はできなくなります。',
     remove: 'ルームから削除',
     removeTitle: '{{name}}を削除しますか？',

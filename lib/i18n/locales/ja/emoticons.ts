@@ -53,4 +53,5 @@ export const emoticons = {
   starter_coffee: 'コーヒー休憩',
   starter_lunch: 'お昼ごはん',
   starter_sleepy: 'おやすみ',
+  emoji: '絵文字',
 };

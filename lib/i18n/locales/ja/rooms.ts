@@ -19,7 +19,7 @@ export const rooms = {
     member_joined: '{{actor}}が参加しました',
     member_left: '{{actor}}が退出しました',
     member_removed: '{{actor}}が{{names}}を退出させました',
-    manager_changed: '{{names}}がルームの管理者になりました',
+    manager_changed: '{{names}}がルームのオーナーになりました',
     room_renamed: '{{actor}}がルーム名を「{{name}}」に変更しました',
     topic_changed: '{{actor}}がトピックを「{{topic}}」に変更しました',
     topic_cleared: '{{actor}}がトピックを削除しました',

@@ -51,4 +51,5 @@ export const emoticons = {
   starter_coffee: '커피 한잔',
   starter_lunch: '점심시간',
   starter_sleepy: '잘 자요',
+  emoji: '이모지',
 };

@@ -50,4 +50,5 @@ export const emoticons = {
   starter_coffee: 'พักดื่มกาแฟ',
   starter_lunch: 'พักเที่ยง',
   starter_sleepy: 'ฝันดี',
+  emoji: 'อีโมจิ',
 };

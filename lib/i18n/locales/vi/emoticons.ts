@@ -52,4 +52,5 @@ export const emoticons = {
   starter_coffee: 'Nghỉ uống cà phê',
   starter_lunch: 'Ăn trưa thôi',
   starter_sleepy: 'Ngủ ngon',
+  emoji: 'Emoji',
 };

@@ -50,4 +50,5 @@ export const emoticons = {
   starter_coffee: '喝杯咖啡',
   starter_lunch: '吃饭啦',
   starter_sleepy: '晚安',
+  emoji: '表情符号',
 };

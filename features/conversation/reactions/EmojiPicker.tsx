@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, QueryState, SearchField, Sheet } from '@/components/ui';
+import { create } from 'zustand';
+import { EmptyState, IconButton, QueryState, SearchField } from '@/components/ui';
 import { getLanguage } from '@/lib/i18n';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
@@ -12,12 +13,11 @@ import { EmojiButton } from './EmojiButton';
 
 const COLUMN_COUNT = 7;
 
-interface EmojiPickerSheetProps {
-  onSelect: (emoji: string) => void;
-  onClose: () => void;
-}
+/** Outlives the picker, so that it reopens with the skin tone that was last chosen. */
+const useSkinToneStore = create(() => ({ skinTone: '' }));
 
-export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): ReactNode {
+/** The content of a sheet with the `list` layout. */
+export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): ReactNode {
   const { t } = useTranslation();
   const language = getLanguage();
   const entriesQuery = useQuery({
@@ -27,19 +27,26 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): 
   });
   const [searchText, setSearchText] = useState('');
   const [selectedGroup, setSelectedGroup] = useState(0);
-  const [skinTone, setSkinTone] = useState('');
+  const { skinTone } = useSkinToneStore();
   const query = useDeferredValue(searchText.trim());
 
   function isEntryListed(entry: EmojiEntry): boolean {
     return query ? matchesQuery(entry.keywords, query) : entry.group === selectedGroup;
   }
 
+  function selectFirstMatch(): void {
+    const text = searchText.trim();
+    const firstMatch = entriesQuery.data?.find(({ keywords }) => matchesQuery(keywords, text));
+    if (HAS_MOUSE && text && firstMatch) onSelect(applySkinTone(firstMatch, skinTone));
+  }
+
   return (
-    <Sheet title={t('conversation.addReaction')} layout="list" onClose={onClose}>
+    <>
       <SearchField
         label={t('conversation.searchEmoji')}
         value={searchText}
         onChangeText={setSearchText}
+        onSubmitEditing={selectFirstMatch}
         autoFocus={HAS_MOUSE}
       />
       {!query && (
@@ -94,11 +101,11 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps): 
             emoji={`✋${tone}`}
             label={t('conversation.skinTone', { number: index + 1 })}
             isSelected={tone === skinTone}
-            onPress={() => setSkinTone(tone)}
+            onPress={() => useSkinToneStore.setState({ skinTone: tone })}
           />
         ))}
       </View>
-    </Sheet>
+    </>
   );
 }
 

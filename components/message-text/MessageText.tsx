@@ -28,9 +28,12 @@ function Mention({ target, isOwn }: { target: string; isOwn: boolean }): ReactNo
 export const MessageText = memo(function MessageText({
   body,
   isOwn,
+  isSelectable,
 }: {
   body: string;
   isOwn: boolean;
+  /** Lets a long press select the text on a phone. */
+  isSelectable?: boolean;
 }): ReactNode {
   const { colors } = useTheme();
   const textColor = isOwn ? 'onAccent' : 'text';
@@ -75,12 +78,12 @@ export const MessageText = memo(function MessageText({
   return parseBody(body).map(({ type, spans }, index) =>
     type === 'codeBlock' ? (
       <View key={index} style={[styles.codeBlock, codeFill]}>
-        <Text color={textColor} style={styles.code}>
+        <Text selectable={isSelectable} color={textColor} style={styles.code}>
           {spans.map(renderSpan)}
         </Text>
       </View>
     ) : (
-      <Text key={index} color={textColor}>
+      <Text key={index} selectable={isSelectable} color={textColor}>
         {spans.map(renderSpan)}
       </Text>
     ),

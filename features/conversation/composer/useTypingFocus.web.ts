@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type RefObject, useEffect } from 'react';
+import type { TextInput } from 'react-native';
+import { HAS_MOUSE } from '@/lib/pointer';
+
+type InputRef = RefObject<TextInput | null>;
+
+/** Space is left out, because it presses the focused button. */
+const CHARACTER_KEY_PATTERN = /^\S$/u;
+
+/** The composers on screen, oldest first. A thread's comes after its room's. */
+let inputRefs: InputRef[] = [];
+
+function focusNewestInput(): void {
+  inputRefs.at(-1)?.current?.focus();
+}
+
+function recoverLostFocus(): void {
+  if (document.activeElement === document.body) focusNewestInput();
+}
+
+function handleKeyDown({ key, ctrlKey, metaKey }: KeyboardEvent): void {
+  if (!CHARACTER_KEY_PATTERN.test(key) || ctrlKey || metaKey) return;
+  if (!document.querySelector('[aria-modal], input:focus, textarea:focus')) focusNewestInput();
+}
+
+/** Focuses the input when nothing else has the focus, or when a character is typed outside any field. */
+export function useTypingFocus(inputRef: InputRef): void {
+  const isEnabled = useIsFocused() && HAS_MOUSE;
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    inputRefs.push(inputRef);
+    document.addEventListener('keydown', handleKeyDown);
+    recoverLostFocus();
+    return () => {
+      inputRefs = inputRefs.filter((otherRef) => otherRef !== inputRef);
+      if (inputRefs.length === 0) document.removeEventListener('keydown', handleKeyDown);
+      recoverLostFocus();
+    };
+  }, [isEnabled, inputRef]);
+}
