@@ -1,5 +1,5 @@
 export const todos = {
-  open: 'Terbuka',
+  open: 'Belum selesai',
   done: 'Selesai',
   new: 'Tugas baru',
   edit: 'Edit tugas',
