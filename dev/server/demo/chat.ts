@@ -60,7 +60,7 @@ async function seedMemberships(
 ): Promise<void> {
   const { unreadCounts = {}, favoriteOf = [], mutedBy = [] } = conversation;
   const receipts = listMemberKeys(actors, conversation).map((key) => {
-    const firstUnreadSeq = seqs[seqs.length - (unreadCounts[key] ?? 0)] ?? Infinity;
+    const firstUnreadSeq = seqs[seqs.length - (unreadCounts[key] ?? 0)] ?? Math.max(...seqs) + 1;
     return { roomId, memberId: actors[key].memberId, seq: firstUnreadSeq - 1 };
   });
   await Promise.all(receipts.map(getReceiptQueue(context).enqueueItem));
