@@ -35,6 +35,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // One per platform, so that each compiles the app once. On two cores, the default is one worker.
+  maxWorkers: 2,
   // With an empty cache, the first test that renders the app also compiles it.
   testTimeout: 300_000,
 };

@@ -1,8 +1,13 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-/** `vi.mock` has no effect on a module that another file has already loaded. */
-const MODULE_MOCKING_FILES = ['test/server/security/access.test.ts'];
+const ISOLATED_FILES = [
+  // `vi.mock` has no effect on a module that another file has already loaded.
+  'test/server/security/access.test.ts',
+  // These change the process's language, time zone or `Intl`.
+  'test/app/i18n/*.test.ts',
+  'test/app/chat/room-text.test.ts',
+  'test/contract/attendance/zoned-time.test.ts',
+];
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
@@ -10,23 +15,21 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
-    // Each worker's servers open up to 20 of PostgreSQL's default 100 connections.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // Tests often wait for a timer or a job, so four workers help on two cores too. More would not fit:
+    // each worker's servers open up to 20 of PostgreSQL's default 100 connections.
+    maxWorkers: 4,
     projects: [
-      // Server state lives in its context, so files can share one loaded copy of the server's modules.
+      // The server and the client's services keep no state in modules, so files can share one loaded copy.
       {
         extends: true,
         test: {
           name: 'shared',
-          include: ['test/server/**/*.test.ts'],
-          exclude: MODULE_MOCKING_FILES,
+          include: ['test/{app,contract,server}/**/*.test.ts'],
+          exclude: ISOLATED_FILES,
           isolate: false,
         },
       },
-      {
-        extends: true,
-        test: { name: 'isolated', include: ['test/{contract,app}/**/*.test.ts', ...MODULE_MOCKING_FILES] },
-      },
+      { extends: true, test: { name: 'isolated', include: ISOLATED_FILES } },
     ],
   },
 });
