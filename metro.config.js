@@ -3,6 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores, the default is one worker.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 config.resolver.assetExts.push('woff2');
 config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 // Metro's cache key leaves out the Babel options and the versions of the libraries that the transformer inlines.

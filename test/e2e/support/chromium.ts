@@ -8,8 +8,28 @@ const MACOS_PATHS = [
 ];
 const WINDOWS_SUBPATHS = ['Chromium/Application/chrome.exe', 'Google/Chrome/Application/chrome.exe'];
 
-/** The browser resolves no host but loopback, so neither it nor a test reaches the network. */
+const DISABLED_FEATURES = [
+  // These start two unused renderer processes for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // From Playwright's own `--disable-features`, which a second one replaces.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  // The browser resolves no host but loopback, so neither it nor a test reaches the network.
   '--disable-background-networking',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];
