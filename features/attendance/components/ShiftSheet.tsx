@@ -44,12 +44,13 @@ export function ShiftSheet({ shift, timeZone, onClose }: ShiftSheetProps): React
   const [clockInTime, clockOutTime] = useWatch({ control, name: ['clockInTime', 'clockOutTime'] });
   const endsNextDay = timeOfDaySchema.safeParse(clockOutTime).success && clockOutTime < clockInTime;
 
-  const submitForm = handleSubmit((correction) =>
+  const submitForm = handleSubmit((correction) => {
+    if (saveShift.isPending) return;
     saveShift.mutate(correction, {
       onSuccess: onClose,
       onError: (error) => applyFieldErrors(error, setError),
-    }),
-  );
+    });
+  });
 
   async function deleteAfterConfirmation(recordId: string): Promise<void> {
     const isConfirmed = await confirmAction({

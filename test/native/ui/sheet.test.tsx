@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { Select, Sheet } from '@/components/ui';
 import { DateField } from '@/components/ui/date/DateField';
-import { createMember, renderScreen } from '../support';
+import { systemLinkEndpoints } from '@/contract/system-links';
+import { SystemLinkSheet } from '@/features/admin/components/links/SystemLinkSheet';
+import { createMember, renderScreen, stubEndpoint } from '../support';
 
 /** Records Back handlers, and returns a function that calls them as Android does: the newest first. */
 function stubBackHandler() {
@@ -46,6 +48,20 @@ test('Back asks before it discards unsaved changes', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the return key does not submit a form that is still saving', async () => {
+  const createLink = stubEndpoint(systemLinkEndpoints.createSystemLink, () => new Promise(() => {}));
+  await renderScreen(<SystemLinkSheet onClose={jest.fn()} />);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Payroll');
+  fireEvent.changeText(screen.getByPlaceholderText('https://'), 'https://payroll.example.com');
+
+  for (let pressCount = 0; pressCount < 2; pressCount += 1) {
+    fireEvent(screen.getByPlaceholderText('https://'), 'submitEditing');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+
+  expect(createLink).toHaveBeenCalledTimes(1);
 });
 
 test('a Thai calendar shows the Buddhist year and reports a Gregorian date', async () => {

@@ -49,7 +49,9 @@ export function DepartmentSheet({ department, parentId = null, onClose }: Depart
     resolver: zodResolver(departmentFieldsSchema),
     defaultValues: department ?? { name: '', parentId, headId: null },
   });
+  const isSaving = createDepartment.isPending || updateDepartment.isPending;
   const saveDepartment = handleSubmit((fields) => {
+    if (isSaving) return;
     if (department) updateDepartment.mutate({ id: department.id, update: fields }, { onSuccess: onClose });
     else createDepartment.mutate(fields, { onSuccess: onClose });
   });
@@ -58,7 +60,7 @@ export function DepartmentSheet({ department, parentId = null, onClose }: Depart
     <FormSheet
       title={t(department ? 'admin.editDepartment' : 'admin.addDepartment')}
       isDirty={formState.isDirty}
-      isSaving={createDepartment.isPending || updateDepartment.isPending}
+      isSaving={isSaving}
       onSubmit={saveDepartment}
       onClose={onClose}
     >

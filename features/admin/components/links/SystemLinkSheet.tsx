@@ -21,7 +21,9 @@ export function SystemLinkSheet({ link, onClose }: SystemLinkSheetProps): ReactN
     resolver: zodResolver(newSystemLinkSchema),
     defaultValues: link ?? { label: '', url: '' },
   });
+  const isSaving = createLink.isPending || updateLink.isPending;
   const saveLink = handleSubmit((fields) => {
+    if (isSaving) return;
     if (link) updateLink.mutate({ id: link.id, update: fields }, { onSuccess: onClose });
     else createLink.mutate(fields, { onSuccess: onClose });
   });
@@ -30,7 +32,7 @@ export function SystemLinkSheet({ link, onClose }: SystemLinkSheetProps): ReactN
     <FormSheet
       title={t(link ? 'admin.editLink' : 'admin.addLink')}
       isDirty={formState.isDirty}
-      isSaving={createLink.isPending || updateLink.isPending}
+      isSaving={isSaving}
       onSubmit={saveLink}
       onClose={onClose}
     >
