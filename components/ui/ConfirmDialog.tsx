@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { Button } from './Button';
-import { useConfirmStore } from './confirm-action';
+import { cancelConfirmation, useConfirmStore } from './confirm-action';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -11,6 +11,8 @@ import { Text } from './Text';
 export function ConfirmDialog(): ReactNode {
   const { t } = useTranslation();
   const request = useConfirmStore((state) => state.request);
+  // The dialog unmounts when a session ends, and the next member must not see or confirm its request.
+  useEffect(() => cancelConfirmation, []);
   if (!request) return null;
 
   const {

@@ -14,9 +14,13 @@ interface ConfirmRequest extends ConfirmOptions {
 
 export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => ({ request: null }));
 
+export function cancelConfirmation(): void {
+  useConfirmStore.getState().request?.resolveRequest(false);
+}
+
 /** Shows the confirm dialog. Resolves to false when it is cancelled, dismissed or replaced. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
-  useConfirmStore.getState().request?.resolveRequest(false);
+  cancelConfirmation();
   return new Promise((resolve) => {
     function resolveRequest(isConfirmed: boolean): void {
       useConfirmStore.setState({ request: null });

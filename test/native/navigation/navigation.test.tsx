@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { session } from '@/api/session';
+import { confirmAction } from '@/components/ui';
 import { memberEndpoints } from '@/contract/members';
 import { createMember, renderApp, stubEndpoint } from '../support';
 
@@ -23,6 +25,18 @@ test('an unknown address shows the not-found screen', async () => {
   await renderApp('/no-such-screen');
 
   expect(screen.getByText('This page doesn’t exist')).toBeOnTheScreen();
+});
+
+test('an open confirmation is cancelled when the session ends', async () => {
+  const onAnswer = jest.fn();
+  await renderApp('/settings');
+  act(() => void confirmAction({ title: 'Delete this to-do?', confirmLabel: 'Delete' }).then(onAnswer));
+  await screen.findByText('Delete this to-do?');
+
+  await act(() => session.signOut());
+
+  expect(onAnswer).toHaveBeenCalledWith(false);
+  expect(screen.queryByText('Delete this to-do?')).toBeNull();
 });
 
 test("a new device starts in the member's language", async () => {
