@@ -12,7 +12,7 @@ import {
   subscribeToConnection,
   type Unsubscribe,
 } from '@/services/socket';
-import { chunk, noop, throttle } from '@/tree-shaken/es-toolkit';
+import { chunk, throttle } from '@/tree-shaken/es-toolkit';
 
 const SNAPSHOT_BATCH_INTERVAL_MS = 200;
 const STALE_SNAPSHOT_DELAY_MS = 3000;
@@ -57,9 +57,10 @@ export function createPresence(socket: SocketClient): Presence {
 
   function requestMissingSnapshots(): void {
     const missingIds = [...new Set(watchedMemberIds)].filter((memberId) => !requestedMemberIds.has(memberId));
-    // A request fails when the connection drops, and the next connect repeats it.
-    for (const memberIds of chunk(missingIds, MAX_SNAPSHOT_MEMBER_IDS))
-      requestSnapshot(memberIds).catch(noop);
+    for (const memberIds of chunk(missingIds, MAX_SNAPSHOT_MEMBER_IDS)) {
+      // The next connect or `watchMember` call repeats a failed request.
+      requestSnapshot(memberIds).catch(() => memberIds.forEach((id) => requestedMemberIds.delete(id)));
+    }
   }
 
   function refreshSnapshots(): void {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { ApiError } from '@/api/http/api-error';
 import {
   presenceEvent,
   presenceSnapshotEvent,
@@ -46,6 +47,19 @@ describe('presence', () => {
     socket.setReachable(true);
     await advanceTime();
     expect(isPeerOnline()).toBe(false);
+  });
+
+  test('is requested again at the next display after a failed request', async () => {
+    const { socket, presence } = await startFakeChat();
+    socket.stubEvent(presenceSnapshotEvent, () => Promise.reject(new ApiError('unavailable')));
+    presence.watchMember(PEER_ID);
+    await advanceTime(1000);
+
+    socket.stubEvent(presenceSnapshotEvent, () => ({ onlineMemberIds: [PEER_ID], attendanceStatuses: {} }));
+    presence.watchMember(PEER_ID);
+    await advanceTime(1000);
+
+    expect(presence.store.getState().presenceByMemberId[PEER_ID]?.isOnline).toBe(true);
   });
 
   test('is requested again when the server reports it stale', async () => {
