@@ -54,7 +54,7 @@ export function RoomFilesSheet({ roomId, onClose }: { roomId: string; onClose: (
             data={items}
             keyExtractor={({ messageId }) => messageId}
             renderItem={renderItem}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={query.loadMore}
           />
         )}
       </QueryState>

@@ -50,7 +50,7 @@ export function FreeSpaceScreen(): ReactNode {
             data={files}
             extraData={selectedIds}
             keyExtractor={({ id }) => id}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={query.loadMore}
             renderItem={({ item }) => (
               <UsageFileRow
                 file={item}

@@ -11,13 +11,13 @@ export type PagedList<Item> = {
 
 export function createPagedList<Item>(query: UseInfiniteQueryResult<Item[]>): PagedList<Item> {
   const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  return {
-    data,
-    error,
-    refetch,
-    hasMore: hasNextPage,
-    loadMore() {
-      if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
-    },
-  };
+
+  async function loadMore(): Promise<void> {
+    if (!hasNextPage || isFetchingNextPage) return;
+    // Joins a refetch in progress. Cancelling it would leave the loaded pages stale.
+    if (query.isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { data, error, refetch, hasMore: hasNextPage, loadMore };
 }

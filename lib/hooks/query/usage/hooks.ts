@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
@@ -14,6 +13,7 @@ import {
   type UsageScope,
 } from '@/contract/usage';
 import { PERSISTED_QUERY } from '@/lib/query';
+import { createPagedList, type PagedList } from '../paged-list';
 import { useTopicMutation } from '../useTopicMutation';
 import { usageKeys } from './keys';
 
@@ -28,8 +28,8 @@ export function useUsage(): UseQueryResult<Usage> {
   });
 }
 
-export function useUsageFiles(scope: UsageScope): UseInfiniteQueryResult<UsageFile[]> {
-  return useInfiniteQuery({
+export function useUsageFiles(scope: UsageScope): PagedList<UsageFile> {
+  const query = useInfiniteQuery({
     queryKey: usageKeys.getFiles(scope),
     queryFn: ({ pageParam }) => listUsageFiles(scope, pageParam),
     initialPageParam: undefined as UsageFile | undefined,
@@ -37,6 +37,7 @@ export function useUsageFiles(scope: UsageScope): UseInfiniteQueryResult<UsageFi
     select: ({ pages }) => pages.flat(),
     staleTime: 0,
   });
+  return createPagedList(query);
 }
 
 export function useRemoveFiles(): UseMutationResult<number, Error, string[]> {
