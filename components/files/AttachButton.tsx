@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  type IconName,
-  type MenuAction,
-  MenuButton,
-  showToast,
-  useIsDesktop,
-} from '@/components/ui';
+import { IconButton, type IconName, type MenuAction, MenuButton, useIsDesktop } from '@/components/ui';
 import type { LocalFile } from '@/api/files/local-file';
 import { pickAudioFiles, pickDocuments, pickFromCamera, pickFromGallery } from '@/lib/files';
 import { type PermissionName, usePermissionStore } from '@/lib/permissions';
-
-type PickFiles = () => Promise<LocalFile[]>;
+import { type PickFiles, runPicker } from './run-picker';
 
 type AttachmentSource = {
   name: 'camera' | 'gallery' | 'audio' | 'document';
@@ -44,12 +36,8 @@ export function AttachButton({ onPick, icon = 'add', disabled }: AttachButtonPro
   const refusedNames = usePermissionStore((state) => state.refusedNames);
 
   async function handlePick(pickFiles: PickFiles): Promise<void> {
-    try {
-      const files = await pickFiles();
-      if (files.length > 0) onPick(files);
-    } catch {
-      showToast(t('files.pickFailed'), { tone: 'danger' });
-    }
+    const files = await runPicker(pickFiles);
+    if (files.length > 0) onPick(files);
   }
 
   function createAction({ name, icon: sourceIcon, permission, pickFiles }: AttachmentSource): MenuAction {

@@ -5,5 +5,6 @@ export { FileCard } from './FileCard';
 export { FileDropZone } from './FileDropZone';
 export { FileImage } from './FileImage';
 export { FileThumbnail } from './FileThumbnail';
+export { runPicker } from './run-picker';
 export { UploadTray } from './UploadTray';
 export { openFile } from './viewer/open-file';

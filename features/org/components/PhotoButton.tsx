@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { runPicker } from '@/components/files';
 import { IconButton, MenuButton } from '@/components/ui';
 import { pickFromGallery } from '@/lib/files';
 import { useSetOwnPhoto } from '@/lib/hooks/query/members';
@@ -13,7 +14,7 @@ export function PhotoButton({ hasPhoto }: { hasPhoto: boolean }): ReactNode {
   const setPhoto = useSetOwnPhoto();
 
   async function choosePhoto(): Promise<void> {
-    const [image] = await pickFromGallery();
+    const [image] = await runPicker(pickFromGallery);
     if (image) setPhoto.mutate(image);
   }
 

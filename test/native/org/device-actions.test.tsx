@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { PermissionsAndroid } from 'react-native';
 import { systemLinkEndpoints } from '@/contract/system-links';
+import { PhotoButton } from '@/features/org/components/PhotoButton';
 import { ProfileActions } from '@/features/org/components/ProfileActions';
 import { SystemsScreen } from '@/features/systems';
 import { closePermissionPrompt } from '@/lib/permissions';
@@ -18,6 +19,9 @@ jest.mock('expo-contacts', () => ({
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),
+}));
+jest.mock('@/lib/files/pick-files', () => ({
+  pickFromGallery: () => Promise.reject(new Error('The picker failed.')),
 }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -66,6 +70,12 @@ test('Phone call opens the dialler', async () => {
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
   await pressProfileAction('Phone call');
   await waitFor(() => expect(openURL).toHaveBeenCalledWith('tel:+842455500101'));
+});
+
+test('a failure of the photo picker is shown', async () => {
+  await renderScreen(<PhotoButton hasPhoto={false} />);
+  fireEvent.press(screen.getByRole('button', { name: /photo/ }));
+  expect(await screen.findByText('That couldn’t be attached. Try again.')).toBeOnTheScreen();
 });
 
 test('an internal system opens in the in-app browser', async () => {
