@@ -1,5 +1,5 @@
 import { parse as parseContentDisposition } from 'content-disposition';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAdmin, type TestAccount, verifyEmail } from '../../support/accounts';
 import { createApiClient } from '../../support/api-client';
 import { downloadFile, uploadFile } from '../../support/files';
@@ -65,6 +65,16 @@ describe('ranges', () => {
 test('a cached copy is revalidated with 304', async () => {
   const { headers } = await downloadFile(owner, fileId);
   expect((await downloadFile(owner, fileId, { 'if-none-match': headers.etag })).status).toBe(304);
+});
+
+test('a revalidation does not read the storage', async () => {
+  const { headers } = await downloadFile(owner, fileId);
+  const readObject = vi.spyOn(server.getContext().fileStorage, 'readObject');
+  onTestFinished(() => readObject.mockRestore());
+
+  await downloadFile(owner, fileId, { 'if-none-match': headers.etag });
+
+  expect(readObject).not.toHaveBeenCalled();
 });
 
 describe('the file cookie', () => {

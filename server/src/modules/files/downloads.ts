@@ -38,10 +38,22 @@ function selectRange({ request, response }: Exchange, file: FileRow): ByteRange 
   return Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 }
 
+function isCachedByClient({ request, response }: Exchange, file: FileRow): boolean {
+  // `request.fresh` reads the response's `ETag`, which an error response must not keep.
+  response.set('ETag', getEntityTag(file));
+  const isFresh = request.fresh;
+  response.removeHeader('ETag');
+  return isFresh;
+}
+
+function sendNotModified({ response }: Exchange, file: FileRow): void {
+  response.set({ ...FILE_HEADERS, ETag: getEntityTag(file) });
+  response.status(304).end();
+}
+
 async function sendContent({ request, response }: Exchange, file: FileRow, content: Readable): Promise<void> {
   response.set({ ...FILE_HEADERS, ETag: getEntityTag(file) });
-  if (request.fresh) response.status(304);
-  if (request.fresh || request.method === 'HEAD') {
+  if (request.method === 'HEAD') {
     content.destroy();
     response.end();
     return;
@@ -53,6 +65,7 @@ async function sendContent({ request, response }: Exchange, file: FileRow, conte
 }
 
 export async function sendFile(exchange: Exchange, file: FileRow): Promise<void> {
+  if (isCachedByClient(exchange, file)) return sendNotModified(exchange, file);
   const { context, response } = exchange;
   const range = selectRange(exchange, file);
   const content = await context.fileStorage.readObject(file.storageKey, range);
@@ -68,6 +81,7 @@ export async function sendFile(exchange: Exchange, file: FileRow): Promise<void>
 
 export async function sendPreview(exchange: Exchange, file: FileRow): Promise<void> {
   if (!file.hasPreview) throw createNotFoundError('Preview');
+  if (isCachedByClient(exchange, file)) return sendNotModified(exchange, file);
   const content = await exchange.context.fileStorage.readObject(getPreviewKey(file.storageKey));
   exchange.response.type(PREVIEW_MIME);
   await sendContent(exchange, file, content);
