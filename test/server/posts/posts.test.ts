@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { assistantEndpoints } from '@/contract/assistant';
 import { auditEndpoints } from '@/contract/audit';
-import { postEndpoints, POSTS_TOPIC } from '@/contract/posts';
+import { COMMENT_PAGE_SIZE, postEndpoints, POSTS_TOPIC } from '@/contract/posts';
 import { changedEvent } from '@/contract/realtime';
 import { postComments, posts } from '@/server/src/modules/posts/posts.tables';
 import { createAdmin } from '@/test/support/accounts';
@@ -156,6 +156,16 @@ describe('a deleted post', () => {
     const history = await admin.callEndpoint(assistantEndpoints.listTurns, { query: {} });
     expect(JSON.stringify(history)).not.toContain('level B2');
   });
+});
+
+test('a last page of comments that is exactly full has no next cursor', async () => {
+  const admin = await createAdmin(server);
+  const { id } = await createPost(admin);
+  for (let index = 0; index < COMMENT_PAGE_SIZE; index++) await createComment(admin, id);
+
+  const page = await admin.callEndpoint(postEndpoints.listComments, { params: { id }, query: {} });
+
+  expect(page).toMatchObject({ comments: { length: COMMENT_PAGE_SIZE }, nextCursor: null });
 });
 
 describe('a deleted comment', () => {

@@ -8,6 +8,7 @@ import {
 } from '@/contract/assistant';
 import type { Actor, ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
+import { splitPage } from '../../db/pages';
 import { publishChange } from '../../realtime/change-notices';
 import { buildSearchableCondition } from '../files/file-access';
 import { files } from '../files/files.tables';
@@ -58,18 +59,19 @@ export async function listTurns(
     .from(assistantTurns)
     .where(and(eq(assistantTurns.memberId, actor.memberId), lt(assistantTurns.id, before)))
     .orderBy(desc(assistantTurns.id))
-    .limit(ASSISTANT_PAGE_SIZE);
+    .limit(ASSISTANT_PAGE_SIZE + 1);
+  const { page, nextCursor } = splitPage(rows, ASSISTANT_PAGE_SIZE, (row) => row.id);
   const editTimeById = await getEditTimes(
     executor,
     actor,
-    rows.flatMap((row) => row.sourceIds),
+    page.flatMap((row) => row.sourceIds),
   );
-  const turns = rows.map((row) =>
+  const turns = page.map((row) =>
     serializeTurn(
       hasUnchangedSources(row, editTimeById) ? row : { ...row, kind: 'withdrawn', answer: '', citations: [] },
     ),
   );
-  return { turns, nextCursor: rows[ASSISTANT_PAGE_SIZE - 1]?.id ?? null };
+  return { turns, nextCursor };
 }
 
 export async function clearHistory(context: ServerContext, memberId: string): Promise<void> {

@@ -2,6 +2,7 @@ import { and, desc, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { COMMENT_PAGE_SIZE, type CommentPage, type PostComment } from '@/contract/posts';
 import type { Actor, ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
+import { splitPage } from '../../db/pages';
 import { createRowId } from '../../db/row-id';
 import { createNotFoundError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
@@ -30,13 +31,14 @@ export async function listComments(
   before = Number.MAX_SAFE_INTEGER,
 ): Promise<CommentPage> {
   await getReadablePost(executor, actor, postId);
-  const comments = await executor
+  const rows = await executor
     .select()
     .from(postComments)
     .where(and(matchComments(postId), lt(postComments.ordinal, before)))
     .orderBy(desc(postComments.ordinal))
-    .limit(COMMENT_PAGE_SIZE);
-  return { comments, nextCursor: comments[COMMENT_PAGE_SIZE - 1]?.ordinal ?? null };
+    .limit(COMMENT_PAGE_SIZE + 1);
+  const { page, nextCursor } = splitPage(rows, COMMENT_PAGE_SIZE, (row) => row.ordinal);
+  return { comments: page, nextCursor };
 }
 
 export function createComment(

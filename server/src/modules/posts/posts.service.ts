@@ -11,6 +11,7 @@ import {
 } from '@/contract/posts';
 import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
+import { splitPage } from '../../db/pages';
 import { createRowId } from '../../db/row-id';
 import { ApiError } from '../../errors/api-error';
 import { publishDomainEvent } from '../../events/domain-events';
@@ -45,11 +46,9 @@ export async function listPosts(executor: Executor, workspaceId: string, before?
     .from(posts)
     .where(and(matchPinState(workspaceId, false), isFirstPage ? undefined : lt(posts.ordinal, before)))
     .orderBy(desc(posts.ordinal))
-    .limit(POST_PAGE_SIZE);
-  return {
-    posts: await serializePosts(executor, [...pinnedRows, ...rows]),
-    nextCursor: rows[POST_PAGE_SIZE - 1]?.ordinal ?? null,
-  };
+    .limit(POST_PAGE_SIZE + 1);
+  const { page, nextCursor } = splitPage(rows, POST_PAGE_SIZE, (row) => row.ordinal);
+  return { posts: await serializePosts(executor, [...pinnedRows, ...page]), nextCursor };
 }
 
 export async function getPost(executor: Executor, actor: Actor, postId: string): Promise<Post> {
