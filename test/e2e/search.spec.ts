@@ -32,7 +32,7 @@ for (const width of [PHONE_WIDTH, PC_WIDTH]) {
     for (const [group, expectedPath] of Object.entries(pathByGroup)) {
       await page.getByRole('group', { name: group }).getByRole('link').click();
       await expect(page).toHaveURL(`/app${expectedPath}`);
-      await page.goto('/app/search?q=harbor');
+      await page.goBack();
     }
   });
 }
