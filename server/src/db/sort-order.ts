@@ -1,5 +1,6 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { bindIds } from './arrays';
 import type { Transaction } from './database';
 
 type OrderedRow = { id: string; sortOrder: number };
@@ -14,7 +15,7 @@ export function getNextSortOrder(rows: OrderedRow[]): number {
 export async function writeSortOrder(tx: Transaction, table: OrderedTable, ids: string[]): Promise<void> {
   await tx
     .update(table)
-    .set({ sortOrder: sql`array_position(${sql.param(ids)}::uuid[], ${table.id}) - 1` })
+    .set({ sortOrder: sql`array_position(${bindIds(ids)}, ${table.id}) - 1` })
     .where(inArray(table.id, ids));
 }
 

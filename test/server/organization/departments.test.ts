@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { departmentEndpoints, DEPARTMENTS_TOPIC, MAX_DEPARTMENT_DEPTH } from '@/contract/departments';
 import { memberEndpoints } from '@/contract/members';
 import { changedEvent } from '@/contract/realtime';
-import { listOverseenMemberIds } from '@/server/src/modules/departments/oversight.service';
+import { isOverseenBy } from '@/server/src/modules/departments/oversight.service';
+import { members } from '@/server/src/modules/members/members.tables';
 import { createAdmin, deactivateMember, inviteMember } from '@/test/support/accounts';
 import { createDepartment, getMember, listDepartmentPaths, updateMember } from '@/test/support/organization';
 import { setUpTestServer } from '@/test/support/test-server';
@@ -18,6 +19,11 @@ function deleteDepartment(admin, id, destinationId?) {
     params: { id },
     query: { destinationId },
   });
+}
+
+async function listOverseenMemberIds(headId: string) {
+  const rows = await server.getContext().db.select().from(members).where(isOverseenBy(headId));
+  return rows.map((row) => row.id);
 }
 
 /** Sales > Hanoi, with Mai in Hanoi, and Finance. */
@@ -103,14 +109,14 @@ test('a department time zone applies to the members of its subtree only', async 
 test('a head oversees the members of the departments below theirs', async () => {
   const { admin, sales, mai } = await createCompany();
   await updateDepartment(admin, sales.id, { headId: admin.id });
-  expect(await listOverseenMemberIds(server.getContext().db, admin.id)).toEqual([mai.id]);
+  expect(await listOverseenMemberIds(admin.id)).toEqual([mai.id]);
 });
 
 test('a deactivated member stops being a head', async () => {
   const { admin, hanoi, mai } = await createCompany();
   await updateDepartment(admin, hanoi.id, { headId: mai.id });
   await deactivateMember(admin, mai.id);
-  expect(await listOverseenMemberIds(server.getContext().db, mai.id)).toEqual([]);
+  expect(await listOverseenMemberIds(mai.id)).toEqual([]);
 });
 
 test('ids from another workspace are not found', async () => {

@@ -1,5 +1,4 @@
 import { type SQL, sql } from 'drizzle-orm';
-import type { Executor } from '../../db/database';
 import { departments, members } from '../members/members.tables';
 
 /** A condition on `members`: the member is in a department that matches `rootCondition`, or in one below it. */
@@ -18,10 +17,4 @@ export function isInDepartmentSubtree(rootCondition: SQL): SQL {
 /** A condition on `members`: `headId` heads the member's department or one above it. */
 export function isOverseenBy(headId: string): SQL {
   return isInDepartmentSubtree(sql`${departments.headId} = ${headId}`);
-}
-
-/** Returns the ids of the members, of any status, whom `headId` oversees. Empty if `headId` heads nothing. */
-export async function listOverseenMemberIds(executor: Executor, headId: string): Promise<string[]> {
-  const rows = await executor.select({ id: members.id }).from(members).where(isOverseenBy(headId));
-  return rows.map((row) => row.id);
 }

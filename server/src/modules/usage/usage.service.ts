@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, not, or, type SQL, sql } from 'drizzle-orm';
 import { MAX_EMOTICON_BYTES } from '@/contract/emoticons';
 import { fileSummarySchema } from '@/contract/files';
 import {
@@ -12,7 +12,7 @@ import type { Actor, ServerContext } from '../../context';
 import { type Executor, runTransaction } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { recordAuditEntry } from '../audit/audit.service';
-import { buildReadableCondition } from '../files/file-access';
+import { buildReadableCondition, matchFileHolder } from '../files/file-access';
 import { fileAttachments, files } from '../files/files.tables';
 import { deleteFiles } from '../files/removal.service';
 import { getStorageUsage } from '../files/storage-usage.service';
@@ -35,15 +35,10 @@ function buildRemovableCondition(executor: Executor, actor: Actor, scope: UsageS
     inArray(fileAttachments.holderType, ['emoticon_link', 'emoticon_message']),
     lte(files.sizeBytes, MAX_EMOTICON_BYTES),
   );
-  const excludingHolders = executor
-    .select({ holderId: fileAttachments.holderId })
-    .from(fileAttachments)
-    .where(
-      and(eq(fileAttachments.fileId, files.id), or(eq(fileAttachments.holderType, 'profile'), isEmoticon)),
-    );
+  const isExcluded = matchFileHolder(executor, or(eq(fileAttachments.holderType, 'profile'), isEmoticon));
   const isInScope =
     scope === 'mine' ? eq(files.ownerId, actor.memberId) : eq(files.workspaceId, actor.workspaceId);
-  return and(isInScope, notExists(excludingHolders));
+  return and(isInScope, not(isExcluded));
 }
 
 export async function listRemovableFiles(
