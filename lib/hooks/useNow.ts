@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 
-const UPDATE_INTERVAL_MS = 10_000;
-
-/** The current time in epoch milliseconds, recent enough for a display of minutes. */
-export function useNow(): number {
+/** The current time in epoch milliseconds. The default `intervalMs` suits a display of minutes. */
+export function useNow(intervalMs = 10_000): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), UPDATE_INTERVAL_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
     return () => clearInterval(timer);
-  }, []);
+  }, [intervalMs]);
   return nowMs;
 }

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestSignInCode, type SignInAddress } from '@/api/auth/sign-in.api';
 import { Button, showToast } from '@/components/ui';
+import { useNow } from '@/lib/hooks/useNow';
 import { getLanguage } from '@/lib/i18n';
 
 /** A new code cancels the previous one, so the button waits for the first e-mail to arrive. */
@@ -11,8 +12,8 @@ const TICK_MS = 1000;
 
 export function ResendButton({ address }: { address: SignInAddress }): ReactNode {
   const { t } = useTranslation();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const [nowMs, setNowMs] = useState(sentAtMs);
+  const nowMs = useNow(TICK_MS);
+  const [sentAtMs, setSentAtMs] = useState(nowMs);
   const resendCode = useMutation({
     mutationFn: () => requestSignInCode(address, getLanguage()),
     onSuccess() {
@@ -20,12 +21,6 @@ export function ResendButton({ address }: { address: SignInAddress }): ReactNode
       showToast(t('auth.codeResent'), { tone: 'success' });
     },
   });
-
-  useEffect(() => {
-    // Reads the clock, because timers pause while the member is in the mail app.
-    const timer = setInterval(() => setNowMs(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
 
   const seconds = Math.ceil((sentAtMs + RESEND_DELAY_MS - nowMs) / 1000);
   return (

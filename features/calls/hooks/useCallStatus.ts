@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/lib/hooks/useNow';
 import type { JoinedCall } from '@/services/calls/call-store';
 import { formatCallStatus, formatElapsedTime } from '../call-text';
 
@@ -7,12 +7,7 @@ import { formatCallStatus, formatElapsedTime } from '../call-text';
 export function useCallStatus(joinedCall: JoinedCall): string {
   // Subscribes to the language, which `formatCallStatus` reads.
   useTranslation();
-  const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useNow(1000);
 
   const status = formatCallStatus(joinedCall);
   const answeredAt = joinedCall.call?.answeredAt;

@@ -1,17 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, showToast, Text } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
+import { copyText } from '@/components/ui/copy-text';
 import { MONOSPACE_FONT_FAMILY, radii, spacing, useTheme } from '@/theme';
 
 export function WebhookAddress({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-
-  async function copyAddress(): Promise<void> {
-    if (await setStringAsync(url)) showToast(t('common.copied'), { tone: 'success' });
-  }
 
   return (
     <View style={styles.container}>
@@ -23,7 +19,7 @@ export function WebhookAddress({ url }: { url: string }): ReactNode {
           icon="copy-outline"
           label={t('integrations.copyAddress')}
           variant="plain"
-          onPress={copyAddress}
+          onPress={() => copyText(url)}
         />
       </View>
       <Text variant="caption" color="mutedText">
