@@ -1,9 +1,10 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { buildCalendar, buildEvent, buildSyncEvent } from '@/test/support/calendars';
 import { connectSource, setUpScanServer, stopScheduledScans } from './scan-setup';
 
 // The scanner's child process runs from TypeScript source.
 vi.stubEnv('NODE_OPTIONS', '--import tsx');
+afterAll(() => vi.unstubAllEnvs());
 
 const server = setUpScanServer();
 const EVENT = buildSyncEvent('DTSTART:20270323T090000Z');

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { departmentEndpoints } from '@/contract/departments';
 import { createMentionToken } from '@/contract/mentions';
 import { postEndpoints } from '@/contract/posts';
@@ -11,6 +11,7 @@ import { setUpTestServer } from '@/test/support/test-server';
 
 // The text extractor is a child process, and here it runs from TypeScript source.
 vi.stubEnv('NODE_OPTIONS', '--import tsx');
+afterAll(() => vi.unstubAllEnvs());
 
 const server = setUpTestServer({ RATE_LIMIT_SCALE: '100' });
 
