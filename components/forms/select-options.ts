@@ -7,13 +7,17 @@ import { useDepartmentTree } from '@/lib/hooks/query/departments';
 import { useTimeZones, useWorkspace } from '@/lib/hooks/query/workspace';
 import { formatTimeZone } from '@/lib/time-zones';
 
-/** Every department by its path, after a `null` option named `nullLabel`. */
+/** Every department, described by its parent's path, after a `null` option named `nullLabel`. */
 export function useDepartmentOptions(nullLabel: string): SelectOption<string | null>[] {
   const tree = useDepartmentTree();
   return useMemo(
     () => [
       { value: null, label: nullLabel },
-      ...listDescendants(tree, null).map(({ id }) => ({ value: id, label: formatDepartmentPath(tree, id) })),
+      ...listDescendants(tree, null).map(({ id, name, parentId }) => ({
+        value: id,
+        label: name,
+        description: formatDepartmentPath(tree, parentId),
+      })),
     ],
     [tree, nullLabel],
   );

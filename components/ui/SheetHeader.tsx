@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: 2,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.sm },
 });

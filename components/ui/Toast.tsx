@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast, ToastProvider } from 'react-native-toast-notifications';
 import { sizes, spacing, type ColorName } from '@/theme';
@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Text } from './Text';
+import { ToastLayer } from './ToastLayer';
 import { useIsMotionReduced } from './useIsMotionReduced';
 
 type ToastTone = 'info' | 'success' | 'danger';
@@ -35,10 +36,12 @@ function ToastCard({ message, tone = 'info', action }: ToastOptions & { message:
 
   return (
     <Panel role="alert" padding={0} style={styles.card}>
-      <Icon {...TONE_ICONS[tone]} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon {...TONE_ICONS[tone]} />
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button label={action.label} variant="text" onPress={handleActionPress} />}
     </Panel>
   );
@@ -56,25 +59,34 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   return (
-    <ToastProvider
-      placement="top"
-      animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
-      offsetTop={insets.top + sizes.header + spacing.md}
-      renderToast={(toast) => <>{toast.message}</>}
-    >
+    <>
       {children}
-    </ToastProvider>
+      <ToastLayer>
+        <ToastProvider
+          placement="top"
+          animationDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+          offsetTop={insets.top + sizes.header + spacing.md}
+          renderToast={(toast) => <>{toast.message}</>}
+        >
+          {null}
+        </ToastProvider>
+      </ToastLayer>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    // The action moves below the message when both do not fit on one line.
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     maxWidth: 480,
     marginHorizontal: spacing.lg,
     marginVertical: spacing.sm,
     paddingLeft: spacing.lg,
   },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   message: { flexShrink: 1, paddingVertical: spacing.md, paddingLeft: spacing.sm, paddingRight: spacing.lg },
 });

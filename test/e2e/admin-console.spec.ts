@@ -88,7 +88,7 @@ test('an admin adds, moves, reorders and deletes departments', async ({ admin, o
   await expect(page.getByText(`Head: ${admin.member.name}`)).toBeVisible();
 
   await chooseRowAction(page, 'Hanoi', 'Edit department');
-  await selectOption(page, 'Parent department', 'Sales / Seoul');
+  await selectOption(page, 'Parent department', 'Seoul');
   await saveForm(page);
   await createDepartment(admin, 'Finance', { parentId: sales.id });
   await chooseRowAction(page, 'Finance', 'Move up');
@@ -121,6 +121,18 @@ test('an admin imports a CSV after its preview and sets the time zone of an offi
   await selectOption(page, 'Time zone', 'Asia/Ho Chi Minh', { query: 'vietnam' });
   await saveForm(page);
   await expect(page.getByText('Time zone changed for 2 members')).toBeVisible();
+});
+
+test("a refused save shows its toast above the dialog's backdrop", async ({ admin, openPage }) => {
+  await createDepartment(admin, 'Sales');
+  const page = await openPage(admin, '/admin/departments');
+  await page.getByRole('button', { name: 'Add department' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('sales');
+  await page.keyboard.press('Enter');
+
+  // A trial click fails if another element covers its target.
+  await page.getByRole('alert').getByText('already has this name').click({ trial: true });
+  await expect(page.getByRole('dialog', { name: 'Add department' })).toBeVisible();
 });
 
 test('an admin adds one system link and deletes another', async ({ admin, openPage }) => {
