@@ -81,6 +81,7 @@ test('an admin filters the team view and exports the week', async ({ admin, open
 
   await page.getByRole('radio', { name: 'Near or over the limit 1' }).click();
   await expect(page.getByRole('button', { name: /Đỗ Bình/ })).toContainText('48 h');
+  await expect(page.getByRole('img', { name: 'Thu 12 h, Fri 0 min' })).toBeVisible();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -67,12 +67,14 @@ export function DayRow({ memberId, day, today, onEditShift }: DayRowProps): Reac
   return (
     <View style={[styles.row, { borderColor: colors.divider }]}>
       <View style={styles.content}>
-        <Text variant="label" color={day.date === today.date ? 'accentText' : 'text'}>
-          {dateText}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="label" color={day.date === today.date ? 'accentText' : 'text'}>
+            {dateText}
+          </Text>
+          {day.workedMinutes > 0 && <Text variant="small">{formatDuration(day.workedMinutes)}</Text>}
+        </View>
         <DayDetails day={day} timeZone={today.timeZone} />
       </View>
-      {day.workedMinutes > 0 && <Text variant="small">{formatDuration(day.workedMinutes)}</Text>}
       <View style={styles.menu}>
         {canCorrect && (
           <MenuButton
@@ -98,7 +100,13 @@ const styles = StyleSheet.create({
     marginRight: spacing.xs,
     borderTopWidth: 1,
   },
-  content: { flex: 1, paddingVertical: spacing.sm },
+  content: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

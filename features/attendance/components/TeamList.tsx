@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { PanelList } from '@/components/layout/PanelList';
 import { FilterChips, QueryState } from '@/components/ui';
 import { formatNumber } from '@/lib/i18n';
-import { spacing } from '@/theme';
+import { spacing, useIsWide } from '@/theme';
 import { useTeam } from '../hooks/useTeam';
 import { TEAM_FILTERS, type TeamFilter } from '../team-filters';
+import { TeamHoursHeading } from './TeamHours';
 import { TeamRow } from './TeamRow';
 
 interface TeamListProps {
@@ -18,6 +19,7 @@ interface TeamListProps {
 
 export function TeamList({ weekDate, searchText, filter, onFilterChange }: TeamListProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const teamQuery = useTeam({ week: weekDate, q: searchText.trim() }, filter);
   const filterOptions = TEAM_FILTERS.map((value) => {
     const name = t(`attendance.filter_${value}`);
@@ -50,6 +52,7 @@ export function TeamList({ weekDate, searchText, filter, onFilterChange }: TeamL
             keyExtractor={(row) => row.memberId}
             renderItem={({ item }) => <TeamRow row={item} policy={policy} weekDate={weekDate} />}
             onEndReached={loadMore}
+            ListHeaderComponent={isWide ? <TeamHoursHeading weekDate={weekDate} /> : null}
           />
         )}
       </QueryState>

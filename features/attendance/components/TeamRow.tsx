@@ -9,7 +9,8 @@ import { StatusChip, Text, Touchable } from '@/components/ui';
 import type { AttendancePolicy, TeamMemberWeek } from '@/contract/attendance';
 import { useDisplayName } from '@/lib/hooks/query/members';
 import { formatDuration } from '@/lib/i18n';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsWide } from '@/theme';
+import { TeamHours } from './TeamHours';
 
 interface TeamRowProps {
   row: TeamMemberWeek;
@@ -20,6 +21,8 @@ interface TeamRowProps {
 export function TeamRow({ row, policy, weekDate }: TeamRowProps): ReactNode {
   const { t } = useTranslation();
   const name = useDisplayName(row.memberId);
+  const isWide = useIsWide();
+  const statusChip = <AttendanceStatusChip status={row.status} />;
   return (
     <Touchable onPress={() => router.push(`/attendance/${row.memberId}?week=${weekDate}`)} style={styles.row}>
       <MemberAvatar memberId={row.memberId} />
@@ -28,18 +31,23 @@ export function TeamRow({ row, policy, weekDate }: TeamRowProps): ReactNode {
           <Text variant="label" numberOfLines={1} style={styles.content}>
             {name}
           </Text>
-          <AttendanceStatusChip status={row.status} />
+          {!isWide && statusChip}
         </View>
         <View style={styles.details}>
-          <Text variant="small" color="mutedText">
-            {formatDuration(row.workedMinutes)}
-          </Text>
+          {isWide ? (
+            statusChip
+          ) : (
+            <Text variant="small" color="mutedText">
+              {formatDuration(row.workedMinutes)}
+            </Text>
+          )}
           <LimitChip weekMinutes={row.workedMinutes} policy={policy} />
           {row.missingClockOutCount > 0 && (
             <StatusChip label={t('attendance.clockOutMissing')} tone="warning" />
           )}
         </View>
       </View>
+      {isWide && <TeamHours row={row} weekDate={weekDate} />}
     </Touchable>
   );
 }

@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: 'Daily unpaid break (minutes)',
   dailyBreakHint: 'Deducted once from each day worked. From 0 to {{max}}.',
   policyAppliesToHistory: 'These rules apply to every week, including earlier ones.',
+  weekTotal: 'Total',
 };

@@ -58,8 +58,8 @@ export const attendance = {
   team: 'Kehadiran tim',
   teamFilter: 'Tampilkan',
   filter_all: 'Semua',
-  filter_in: 'Sedang masuk',
-  filter_out: 'Tidak masuk',
+  filter_in: 'Sedang bekerja',
+  filter_out: 'Tidak bekerja',
   filter_onLeave: 'Sedang cuti',
   filter_nearLimit: 'Dekat atau lewat batas',
   noTeamMembers: 'Tidak ada yang cocok',
@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: 'Istirahat harian tak dibayar (menit)',
   dailyBreakHint: 'Dipotong sekali per hari kerja. Dari 0 sampai {{max}}.',
   policyAppliesToHistory: 'Aturan ini berlaku untuk semua minggu, termasuk yang lalu.',
+  weekTotal: 'Total',
 };

@@ -46,7 +46,7 @@ export const attendance = {
   part_am: '午前半休',
   part_pm: '午後半休',
   kind: '休暇の種類',
-  kindIsPrivate: '種類は本人、上位の部門長、管理者にのみ表示されます。',
+  kindIsPrivate: '種類は本人、上位の部署長、管理者にのみ表示されます。',
   annualLeave: '年次有給休暇',
   sickLeave: '病気休暇',
   familyLeave: '家族・慶弔休暇',
@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: '1日の無給休憩（分）',
   dailyBreakHint: '勤務日ごとに1回差し引かれます。0〜{{max}}で入力してください。',
   policyAppliesToHistory: 'このルールは過去を含むすべての週に適用されます。',
+  weekTotal: '合計',
 };

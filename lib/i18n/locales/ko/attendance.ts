@@ -62,7 +62,7 @@ export const attendance = {
   filter_out: '근무 외',
   filter_onLeave: '휴가 중',
   filter_nearLimit: '한도 임박·초과',
-  noTeamMembers: '해당하는 멤버가 없습니다',
+  noTeamMembers: '해당하는 구성원이 없습니다',
   noTeamMembersHint: '다른 필터나 이름으로 찾아보세요.',
   exportCsv: 'CSV 내보내기',
   policy: '근태 규칙',
@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: '일일 무급 휴게 시간(분)',
   dailyBreakHint: '근무일마다 한 번 차감됩니다. 0~{{max}} 사이로 입력하세요.',
   policyAppliesToHistory: '이 규칙은 지난 주를 포함한 모든 주에 적용됩니다.',
+  weekTotal: '합계',
 };

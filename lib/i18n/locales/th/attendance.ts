@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: 'เวลาพักที่ไม่ได้รับค่าจ้างต่อวัน (นาที)',
   dailyBreakHint: 'หักหนึ่งครั้งต่อวันทำงาน ตั้งแต่ 0 ถึง {{max}}',
   policyAppliesToHistory: 'กฎนี้ใช้กับทุกสัปดาห์ รวมถึงสัปดาห์ที่ผ่านมา',
+  weekTotal: 'รวม',
 };

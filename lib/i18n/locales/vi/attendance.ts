@@ -32,7 +32,7 @@ export const attendance = {
   clockOutTime: 'Giờ ra',
   endsNextDay: 'Vào ngày hôm sau',
   reason: 'Lý do (không bắt buộc)',
-  correctionIsAudited: 'Quản trị viên thấy các lần sửa trong nhật ký kiểm tra.',
+  correctionIsAudited: 'Quản trị viên thấy các lần sửa trong nhật ký quản trị.',
   timeZoneNote: 'Giờ tính theo múi giờ {{timeZone}}.',
   vacations: 'Nghỉ phép',
   addVacation: 'Thêm kỳ nghỉ',
@@ -49,7 +49,7 @@ export const attendance = {
   kindIsPrivate: 'Chỉ bạn, các trưởng bộ phận cấp trên và quản trị viên thấy loại nghỉ.',
   annualLeave: 'Phép năm',
   sickLeave: 'Nghỉ ốm',
-  familyLeave: 'Nghỉ việc gia đình',
+  familyLeave: 'Nghỉ việc riêng',
   unpaidLeave: 'Nghỉ không lương',
   otherLeave: 'Khác',
   cancelVacation: 'Hủy kỳ nghỉ',
@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: 'Giờ nghỉ không lương mỗi ngày (phút)',
   dailyBreakHint: 'Trừ một lần cho mỗi ngày làm việc. Từ 0 đến {{max}}.',
   policyAppliesToHistory: 'Quy định này áp dụng cho mọi tuần, kể cả các tuần trước.',
+  weekTotal: 'Tổng',
 };

@@ -71,4 +71,5 @@ export const attendance = {
   dailyBreak: '每日无薪休息（分钟）',
   dailyBreakHint: '每个出勤日扣除一次。范围为 0 至 {{max}}。',
   policyAppliesToHistory: '这些规则适用于所有周，包括以往的记录。',
+  weekTotal: '合计',
 };
