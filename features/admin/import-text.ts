@@ -1,5 +1,6 @@
 import type { ImportChange, ImportError, ImportResult } from '@/contract/member-import';
 import { i18n, translateFieldError } from '@/lib/i18n';
+import { formatTimeZone } from '@/lib/time-zones';
 import { compact } from '@/tree-shaken/es-toolkit';
 
 export const PREVIEW_GROUPS = ['errors', 'created', 'updated', 'newDepartments'] as const;
@@ -32,7 +33,13 @@ function formatError({ row, code, column, value }: ImportError): PreviewRow {
 }
 
 function formatChange({ name, email, values }: ImportChange): PreviewRow {
-  const details = compact([email, values.title, values.department, values.phone, values.timeZone]);
+  const details = compact([
+    email,
+    values.title,
+    values.department,
+    values.phone,
+    values.timeZone && formatTimeZone(values.timeZone),
+  ]);
   return { title: name, subtitle: details.join(' · ') };
 }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
@@ -47,6 +48,11 @@ export function DepartmentsScreen(): ReactNode {
           title: t('admin.noDepartmentsTitle'),
           message: t('admin.noDepartmentsMessage'),
           action: addButton,
+          secondaryAction: {
+            label: t('memberImport.title'),
+            icon: 'cloud-upload-outline',
+            onPress: () => router.navigate('/admin/import'),
+          },
         }}
       >
         {(tree) => (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useImportMembers, usePreviewImport } from '@/lib/hooks/query/member-imp
 import { translateError } from '@/lib/i18n';
 import { spacing } from '@/theme';
 import { ImportInstructions } from '../components/import/ImportInstructions';
+import { ImportOutcome } from '../components/import/ImportOutcome';
 import { ImportPreview } from '../components/import/ImportPreview';
 import { SectionHeader } from '../components/SectionHeader';
 
@@ -31,17 +31,7 @@ export function MemberImportScreen(): ReactNode {
         {preview.isError && (
           <Banner tone="danger" icon="alert-circle-outline" message={translateError(preview.error)} />
         )}
-        {memberImport.isSuccess && (
-          <Banner
-            tone="success"
-            icon="checkmark-circle-outline"
-            message={t('memberImport.finished', {
-              created: memberImport.data.created,
-              updated: memberImport.data.updated,
-            })}
-            action={{ label: t('destinations.org'), onPress: () => router.navigate('/org') }}
-          />
-        )}
+        {memberImport.isSuccess && <ImportOutcome result={memberImport.data} />}
         <ImportInstructions isLoading={preview.isPending} onChooseFile={chooseFile} />
       </Screen>
     );

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTimeZoneOptions } from '@/components/forms/select-options';
 import { Screen } from '@/components/layout';
 import { ListRow, Panel, QueryState } from '@/components/ui';
 import { useWorkspace } from '@/lib/hooks/query/workspace';
 import { LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
-import { formatTimeZone } from '@/lib/time-zones';
 import { spacing } from '@/theme';
 import { SectionHeader } from '../components/SectionHeader';
 import { WorkspaceSettingsSheet } from '../components/WorkspaceSettingsSheet';
@@ -12,6 +12,7 @@ import { WorkspaceSettingsSheet } from '../components/WorkspaceSettingsSheet';
 export function WorkspaceSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const workspaceQuery = useWorkspace();
+  const [timeZoneOption] = useTimeZoneOptions(workspaceQuery.data?.timeZone);
   const [isEditing, setIsEditing] = useState(false);
   const rowProps = { hasChevron: true, onPress: () => setIsEditing(true) };
 
@@ -30,7 +31,7 @@ export function WorkspaceSettingsScreen(): ReactNode {
               {...rowProps}
               icon="globe-outline"
               title={t('fields.timeZone')}
-              subtitle={formatTimeZone(workspace.timeZone)}
+              subtitle={timeZoneOption?.label}
             />
             <ListRow
               {...rowProps}

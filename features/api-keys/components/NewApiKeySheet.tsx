@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { CheckboxRow, FormTextField, Text } from '@/components/ui';
 import { newApiKeySchema } from '@/contract/api-keys';
 import { API_SCOPES } from '@/contract/endpoint';
 import { useCreateApiKey } from '@/lib/hooks/query/api-keys';
 import { xor } from '@/tree-shaken/es-toolkit';
+import { spacing } from '@/theme';
 import { LABEL_KEY_BY_SCOPE } from '../scope-labels';
 
 interface NewApiKeySheetProps {
@@ -46,15 +47,17 @@ export function NewApiKeySheet({ onCreated, onClose }: NewApiKeySheetProps): Rea
         <Text variant="small" weight="semibold">
           {t('apiKeys.scopes')}
         </Text>
-        {API_SCOPES.map((scope) => (
-          <CheckboxRow
-            key={scope}
-            title={t(LABEL_KEY_BY_SCOPE[scope])}
-            subtitle={scope}
-            isChecked={scopesField.value.includes(scope)}
-            onChange={() => scopesField.onChange(xor(scopesField.value, [scope]))}
-          />
-        ))}
+        <View style={styles.scopes}>
+          {API_SCOPES.map((scope) => (
+            <CheckboxRow
+              key={scope}
+              title={t(LABEL_KEY_BY_SCOPE[scope])}
+              subtitle={scope}
+              isChecked={scopesField.value.includes(scope)}
+              onChange={() => scopesField.onChange(xor(scopesField.value, [scope]))}
+            />
+          ))}
+        </View>
         {scopesState.invalid && (
           <Text role="alert" variant="caption" color="dangerText">
             {t('apiKeys.scopeRequired')}
@@ -64,3 +67,5 @@ export function NewApiKeySheet({ onCreated, onClose }: NewApiKeySheetProps): Rea
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ scopes: { marginTop: spacing.xs, marginHorizontal: -spacing.md } });

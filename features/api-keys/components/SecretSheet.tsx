@@ -3,11 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { useSession } from '@/lib/hooks/useSession';
 import { MONOSPACE_FONT_FAMILY, radii, spacing, useTheme } from '@/theme';
 
 export function SecretSheet({ secret, onClose }: { secret: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const serverUrl = useSession((state) => state.serverUrl);
   const [isCopied, setIsCopied] = useState(false);
 
   async function copySecret(): Promise<void> {
@@ -23,6 +25,9 @@ export function SecretSheet({ secret, onClose }: { secret: string; onClose: () =
       <Banner tone="warning" icon="eye-off-outline" message={t('apiKeys.secretWarning')} />
       <Text selectable variant="small" style={[styles.secret, { backgroundColor: colors.hover }]}>
         {secret}
+      </Text>
+      <Text selectable variant="caption" color="mutedText">
+        {t('apiKeys.secretUsage', { url: `${serverUrl}/api/v1` })}
       </Text>
       <Button
         label={t(isCopied ? 'common.copied' : 'common.copy')}

@@ -42,6 +42,10 @@ export function CodeStep({ address, onVerified, onRestart }: CodeStepProps): Rea
   const verifyCode = useMutation({
     mutationFn: (digits: string) => verifySignInCode(address, digits),
     onSuccess: completeVerification,
+    onError(error) {
+      // A full field accepts no further digits.
+      if (hasErrorCode(error, 'invalid_code')) setCode('');
+    },
     meta: { isErrorHandled: true },
   });
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requestSignInCode, type SignInAddress } from '@/api/auth/sign-in.api';
-import { Banner, Button, FormTextField } from '@/components/ui';
+import { Banner, Button, FormTextField, useIsDesktop } from '@/components/ui';
 import { useSession } from '@/lib/hooks/useSession';
 import { getLanguage } from '@/lib/i18n';
 import { signInAddressSchema } from '../sign-in-address';
@@ -24,6 +24,7 @@ export interface EmailStepProps {
 
 export function EmailStep({ defaultAddress, hasServerField, onCodeSent }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
   const endReason = useSession((state) => state.endReason);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInAddressSchema),
@@ -62,6 +63,7 @@ export function EmailStep({ defaultAddress, hasServerField, onCodeSent }: EmailS
         placeholder="name@company.com"
         inputMode="email"
         autoComplete="email"
+        autoFocus={isDesktop}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,11 @@ export function IntegrationSheet({ kind, integration, onClose }: IntegrationShee
     if (result.status === 'connected') onClose();
   }
 
+  function openNewChannel(): void {
+    onClose();
+    router.navigate('/chats/new-channel');
+  }
+
   return (
     <FormSheet
       title={t(`integrations.${kind}`)}
@@ -61,6 +67,12 @@ export function IntegrationSheet({ kind, integration, onClose }: IntegrationShee
       )}
       onClose={onClose}
     >
+      {!saved && roomOptions.length === 0 && (
+        <Banner
+          message={t('integrations.noRooms')}
+          action={{ label: t('chats.create.channel'), onPress: openNewChannel }}
+        />
+      )}
       <FormTextField
         control={control}
         name="label"
@@ -73,6 +85,7 @@ export function IntegrationSheet({ kind, integration, onClose }: IntegrationShee
           name="targetRoomId"
           label={t('integrations.room')}
           options={roomOptions}
+          disabled={roomOptions.length === 0}
         />
       )}
       {kind !== 'custom' && (

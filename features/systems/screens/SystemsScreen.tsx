@@ -46,6 +46,7 @@ export function SystemsScreen(): ReactNode {
             {links.map(({ id, label, url }) => (
               <ListRow
                 key={id}
+                isTruncated
                 icon="globe-outline"
                 title={label}
                 subtitle={new URL(url).host}

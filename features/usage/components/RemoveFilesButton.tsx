@@ -17,7 +17,7 @@ export function RemoveFilesButton({ files }: { files: UsageFile[] }): ReactNode 
     const isConfirmed = await confirmAction({
       title: t('usage.removeTitle', { count: files.length }),
       message: t('usage.removeMessage'),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('usage.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

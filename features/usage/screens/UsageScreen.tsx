@@ -53,6 +53,9 @@ function UsageDetails({ usage }: { usage: Usage }): ReactNode {
       </Panel>
       <SectionTitle>{t('usage.plans')}</SectionTitle>
       <PlanList currentPlan={usage.plan} />
+      <Text variant="caption" color="mutedText" style={styles.note}>
+        {t('usage.changePlanNote')}
+      </Text>
     </>
   );
 }
@@ -70,4 +73,4 @@ export function UsageScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.lg } });
+const styles = StyleSheet.create({ summary: { gap: spacing.lg }, note: { paddingHorizontal: spacing.md } });

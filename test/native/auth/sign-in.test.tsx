@@ -44,6 +44,13 @@ test('a wrong code shows its error', async () => {
   expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
 });
 
+test('a wrong code is cleared from the field', async () => {
+  await submitCode({ error: { code: 'invalid_code' } });
+  await screen.findByText('That code is wrong or has expired.');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
 test('an address without an invitation is prompted to request one', async () => {
   await submitCode({ ticket: 'ticket', workspaces: [], canCreate: false });
 

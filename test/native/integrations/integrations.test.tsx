@@ -69,6 +69,14 @@ test('a calendar requires a name, a room and an address', async () => {
   expect(await screen.findAllByText(/required/i)).toHaveLength(3);
 });
 
+test('an admin without a room is offered a new channel', async () => {
+  await renderConsole([]);
+
+  await userEvent.press(screen.getByRole('button', { name: /Webhook/ }));
+
+  expect(await screen.findByRole('button', { name: 'New channel' })).toBeOnTheScreen();
+});
+
 test('the feed describes an alert', async () => {
   await renderFeed({ isUnread: false });
 

@@ -73,6 +73,12 @@ test.each([
   expect(parseCsv(`Staff\n${HEADER}\n\n${ROW}\n${invalidRow}`).errors).toMatchObject([{ row: 5, code }]);
 });
 
+test('a cell that breaks two rules is reported once', () => {
+  const { errors } = parseCsv(`email,name,time zone\nkim@example.com,Kim,${'x'.repeat(65)}`);
+
+  expect(errors).toMatchObject([{ column: 'timeZone', code: 'too_long' }]);
+});
+
 test('two columns for one field are reported instead of guessed', () => {
   expect(parseCsv(`${HEADER},mobile\n${ROW},010-5550-0101`)).toEqual({
     values: [],

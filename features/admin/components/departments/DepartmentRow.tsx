@@ -18,6 +18,13 @@ interface DepartmentRowProps {
   onAction: (action: DepartmentAction) => void;
 }
 
+const FULL_INDENT_LEVEL_COUNT = 3;
+
+/** Deeper levels indent less, so that the tenth still has width for its name on a phone. */
+function getIndent(depth: number): number {
+  return depth * spacing.xs + Math.min(depth, FULL_INDENT_LEVEL_COUNT) * spacing.md;
+}
+
 export function DepartmentRow({ tree, department, onAction }: DepartmentRowProps): ReactNode {
   const { t } = useTranslation();
   const { id, name, parentId, headId } = department;
@@ -59,7 +66,7 @@ export function DepartmentRow({ tree, department, onAction }: DepartmentRowProps
         <MenuButton label={t('admin.actionsFor', { name })} title={name} variant="plain" actions={actions} />
       }
       onPress={openEditor}
-      style={{ marginLeft: getDepartmentPath(tree, parentId).length * spacing.lg }}
+      style={{ marginLeft: getIndent(getDepartmentPath(tree, parentId).length) }}
     />
   );
 }

@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: 'Revoke “{{name}}”?',
   revokeMessage: 'The key stops working at once. This can’t be undone.',
   reference: 'API reference (OpenAPI)',
+  secretUsage: 'Your system sends it as a bearer token to {{url}}',
 };

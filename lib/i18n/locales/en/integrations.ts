@@ -21,7 +21,7 @@ export const integrations = {
   status_connected: 'Connected',
   status_error: 'Error',
   status_revoked: 'Disconnected',
-  postsTo: 'Posts to {{room}}',
+  postsTo: 'Posts to “{{room}}”',
   postsToPrivateRoom: 'Posts to a private room',
   lastActive: 'Last active {{time}}',
   connectedBy: 'Connected by {{name}}',
@@ -50,4 +50,5 @@ export const integrations = {
   newCount_one: '{{count}} new',
   newCount_other: '{{count}} new',
   newOverMaximum: '99+ new',
+  noRooms: 'Alerts are posted in a room, and you aren’t in one yet.',
 };

@@ -3,7 +3,7 @@ export const memberImport = {
   introduction:
     'Add or update many people from a spreadsheet saved as CSV. You see a preview before anything changes.',
   columns:
-    'The columns email and name are required. title, department (such as Sales/Hanoi), phone and time zone (such as Asia/Seoul) are optional. An empty cell keeps the current value.',
+    'Required columns: email and name. Optional columns: title, department (such as Sales/Hanoi), phone and time zone (such as Asia/Seoul). An empty cell keeps the current value.',
   downloadTemplate: 'Download template',
   chooseFile: 'Choose CSV file',
   created: 'New',
@@ -25,4 +25,5 @@ export const memberImport = {
   duplicate_column: 'Two columns have this meaning. Remove or rename one.',
   unclosed_quote: 'A quotation mark in this row is not closed, so the file cannot be read.',
   invalid_character: 'This cell has a line break or a hidden character. Remove it.',
+  skippedRows: 'Rows skipped because of errors: {{skippedRowCount}}',
 };

@@ -25,4 +25,6 @@ export const usage = {
   removeMessage: 'Messages and posts will show “File removed” to everyone. This can’t be undone.',
   removedCount_one: '{{count}} file removed',
   removedCount_other: '{{count}} files removed',
+  changePlanNote: 'To change the plan, ask whoever runs your company’s Madang server.',
+  remove: 'Remove',
 };

@@ -21,4 +21,5 @@ export const apiKeys = {
   revokeTitle: '¿Revocar «{{name}}»?',
   revokeMessage: 'La clave deja de funcionar al instante. No se puede deshacer.',
   reference: 'Referencia de la API (OpenAPI)',
+  secretUsage: 'Tu sistema la envía como token Bearer a {{url}}',
 };

@@ -16,5 +16,5 @@ export const fields = {
   clockOut: 'Salida',
   reason: 'Motivo',
   weeklyLimitMinutes: 'Límite semanal',
-  breakMinutes: 'Descanso diario no remunerado',
+  breakMinutes: 'Pausa diaria no remunerada',
 };

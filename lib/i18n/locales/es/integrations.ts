@@ -22,7 +22,7 @@ export const integrations = {
   status_connected: 'Conectado',
   status_error: 'Error',
   status_revoked: 'Desconectado',
-  postsTo: 'Publica en {{room}}',
+  postsTo: 'Publica en «{{room}}»',
   postsToPrivateRoom: 'Publica en una sala privada',
   lastActive: 'Última actividad: {{time}}',
   connectedBy: 'Conectado por {{name}}',
@@ -55,4 +55,5 @@ export const integrations = {
   newCount_many: '{{count}} nuevos',
   newCount_other: '{{count}} nuevos',
   newOverMaximum: '99+ nuevos',
+  noRooms: 'Los avisos se publican en una sala y aún no estás en ninguna.',
 };

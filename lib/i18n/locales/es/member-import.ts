@@ -3,7 +3,7 @@ export const memberImport = {
   introduction:
     'Añade o actualiza a muchas personas desde una hoja de cálculo guardada como CSV. Verás una vista previa antes de cualquier cambio.',
   columns:
-    'Las columnas email y name son obligatorias. title, department (como Ventas/Hanói), phone y time zone (como Europe/Madrid) son opcionales. Una celda vacía conserva el valor actual.',
+    'Columnas obligatorias: email y name. Opcionales: title, department (como Ventas/Hanói), phone y time zone (como Europe/Madrid). Una celda vacía conserva el valor actual.',
   downloadTemplate: 'Descargar plantilla',
   chooseFile: 'Elegir archivo CSV',
   created: 'Nuevos',
@@ -26,4 +26,5 @@ export const memberImport = {
   duplicate_column: 'Hay dos columnas con este significado. Quita una o cámbiale el nombre.',
   unclosed_quote: 'Hay unas comillas sin cerrar en esta fila y no se puede leer el archivo.',
   invalid_character: 'Esta celda tiene un salto de línea o un carácter oculto. Quítalo.',
+  skippedRows: 'Filas omitidas por errores: {{skippedRowCount}}',
 };

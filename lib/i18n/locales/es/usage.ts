@@ -28,4 +28,6 @@ export const usage = {
   removedCount_one: '{{count}} archivo eliminado',
   removedCount_many: '{{count}} archivos eliminados',
   removedCount_other: '{{count}} archivos eliminados',
+  changePlanNote: 'Para cambiar de plan, consulta a quien gestiona el servidor de Madang de tu empresa.',
+  remove: 'Eliminar',
 };

@@ -37,7 +37,7 @@ export const admin = {
   addSubDepartment: 'Tambah subdepartemen',
   editDepartment: 'Edit departemen',
   topLevel: 'Tidak ada (tingkat teratas)',
-  noHead: 'Tanpa kepala',
+  noHead: 'Belum ada pimpinan',
   moveMembersTo: 'Pindahkan anggotanya ke',
   subDepartmentsMoveUp: 'Subdepartemennya naik satu tingkat bersama anggotanya.',
   setTimeZone: 'Atur zona waktu anggota',

@@ -21,4 +21,5 @@ export const apiKeys = {
   revokeTitle: 'Cabut “{{name}}”?',
   revokeMessage: 'Kunci langsung berhenti berfungsi. Ini tidak dapat dibatalkan.',
   reference: 'Referensi API (OpenAPI)',
+  secretUsage: 'Sistem Anda mengirimnya sebagai token Bearer ke {{url}}',
 };

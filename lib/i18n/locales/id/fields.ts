@@ -16,5 +16,5 @@ export const fields = {
   clockOut: 'Jam pulang',
   reason: 'Alasan',
   weeklyLimitMinutes: 'Batas mingguan',
-  breakMinutes: 'Istirahat harian tanpa upah',
+  breakMinutes: 'Istirahat harian tak dibayar',
 };

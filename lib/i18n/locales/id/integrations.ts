@@ -21,7 +21,7 @@ export const integrations = {
   status_connected: 'Terhubung',
   status_error: 'Bermasalah',
   status_revoked: 'Terputus',
-  postsTo: 'Mengirim ke {{room}}',
+  postsTo: 'Mengirim ke “{{room}}”',
   postsToPrivateRoom: 'Mengirim ke ruang privat',
   lastActive: 'Terakhir aktif {{time}}',
   connectedBy: 'Dihubungkan oleh {{name}}',
@@ -49,4 +49,5 @@ export const integrations = {
   cause_room_archived: 'Ruang diarsipkan. Notifikasi berlanjut setelah arsip dibatalkan.',
   newCount_other: '{{count}} baru',
   newOverMaximum: '99+ baru',
+  noRooms: 'Notifikasi dikirim ke ruang, tetapi Anda belum bergabung di ruang mana pun.',
 };

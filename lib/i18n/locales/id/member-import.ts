@@ -25,4 +25,5 @@ export const memberImport = {
   duplicate_column: 'Ada dua kolom dengan arti ini. Hapus atau ganti nama salah satunya.',
   unclosed_quote: 'Tanda kutip di baris ini tidak ditutup, sehingga file tidak dapat dibaca.',
   invalid_character: 'Sel ini berisi pemisah baris atau karakter tersembunyi. Hapus karakter itu.',
+  skippedRows: 'Baris yang dilewati karena kesalahan: {{skippedRowCount}}',
 };

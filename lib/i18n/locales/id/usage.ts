@@ -12,7 +12,7 @@ export const usage = {
   full: 'Penyimpanan penuh. Hapus file untuk membagikan yang baru.',
   plans: 'Batas tiap paket',
   planLimits: '{{members}} anggota · {{storage}}',
-  freeUpSpace: 'Kosongkan ruang',
+  freeUpSpace: 'Kosongkan penyimpanan',
   largestFirst: 'Terbesar lebih dulu',
   scope_mine: 'File saya',
   scope_workspace: 'File semua orang',
@@ -22,4 +22,6 @@ export const usage = {
   removeTitle_other: 'Hapus {{count}} file?',
   removeMessage: 'Pesan dan postingan akan menampilkan “File dihapus”. Tindakan ini tidak dapat dibatalkan.',
   removedCount_other: '{{count}} file dihapus',
+  changePlanNote: 'Untuk mengganti paket, hubungi pengelola server Madang perusahaan Anda.',
+  remove: 'Hapus',
 };

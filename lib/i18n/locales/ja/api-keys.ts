@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: '「{{name}}」を無効にしますか？',
   revokeMessage: 'キーはすぐに使えなくなります。元に戻すことはできません。',
   reference: 'APIリファレンス（OpenAPI）',
+  secretUsage: '社内システムからBearerトークンとして送信します。送信先：{{url}}',
 };

@@ -24,7 +24,7 @@ export const auditActions = {
   post_removed: '投稿「{{title}}」を削除',
   comment_removed: '「{{title}}」のコメントを削除',
   api_key_created: 'APIキー「{{name}}」を作成',
-  api_key_revoked: 'APIキー「{{name}}」を失効',
+  api_key_revoked: 'APIキー「{{name}}」を無効化',
   device_signed_out: '{{name}}さんのデバイスをログアウト',
   admin_restored: 'サーバー運用者により管理者に設定',
   integration_created: 'サービス「{{name}}」を接続',

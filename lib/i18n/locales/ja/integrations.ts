@@ -48,4 +48,5 @@ export const integrations = {
   cause_room_archived: 'ルームはアーカイブされています。解除すると通知が再開します。',
   newCount_other: '新着{{count}}件',
   newOverMaximum: '新着99+件',
+  noRooms: '通知はルームに投稿されますが、参加中のルームがまだありません。',
 };

@@ -4,7 +4,7 @@ export const memberImport = {
     'CSVで保存した表から、メンバーをまとめて追加・更新します。変更の前にプレビューを確認できます。',
   columns:
     'emailとnameの列は必須です。title、department（例: 営業/ハノイ）、phone、time zone（例: Asia/Tokyo）は任意です。空のセルは現在の値を保持します。',
-  downloadTemplate: 'テンプレートを入手',
+  downloadTemplate: 'テンプレートをダウンロード',
   chooseFile: 'CSVファイルを選択',
   created: '新規',
   updated: '更新',
@@ -24,4 +24,5 @@ export const memberImport = {
   duplicate_column: '同じ意味の列が2つあります。片方を削除するか名前を変更してください。',
   unclosed_quote: 'この行の引用符が閉じられていないため、ファイルを読み込めません。',
   invalid_character: 'セルに改行または見えない文字があります。削除してください。',
+  skippedRows: 'エラーでスキップした行：{{skippedRowCount}}件',
 };

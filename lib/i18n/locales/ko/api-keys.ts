@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: '‘{{name}}’ 키를 폐기할까요?',
   revokeMessage: '키가 즉시 작동을 멈춥니다. 되돌릴 수 없습니다.',
   reference: 'API 명세(OpenAPI)',
+  secretUsage: '사내 시스템에서 Bearer 토큰으로 보낼 주소: {{url}}',
 };

@@ -9,5 +9,5 @@ export const devices = {
   signOutMessage:
     '기기의 접근이 즉시 차단됩니다. 다음에 연결될 때 기기에 저장된 채팅, 임시 저장 글, 보내지 못한 메시지가 삭제됩니다.',
   emptyTitle: '로그인된 기기가 없습니다',
-  emptyMessage: '이 멤버가 로그인하면 기기가 여기에 표시됩니다.',
+  emptyMessage: '이 구성원이 로그인하면 기기가 여기에 표시됩니다.',
 };

@@ -19,5 +19,5 @@ export const fieldErrors = {
   overlapping: '다른 기록과 겹칩니다.',
   date_mismatch: '날짜가 일치하지 않는 시각입니다.',
   conflicting: '이 중 하나만 입력하세요.',
-  unknown_member: '일치하는 멤버가 없습니다.',
+  unknown_member: '일치하는 구성원이 없습니다.',
 };

@@ -48,4 +48,5 @@ export const integrations = {
   cause_room_archived: '채팅방이 보관되었습니다. 보관을 해제하면 알림이 재개됩니다.',
   newCount_other: '새 알림 {{count}}개',
   newOverMaximum: '새 알림 99+',
+  noRooms: '알림은 채팅방에 게시되는데, 아직 참여 중인 채팅방이 없습니다.',
 };

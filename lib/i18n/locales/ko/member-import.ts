@@ -24,4 +24,5 @@ export const memberImport = {
   duplicate_column: '같은 의미의 열이 두 개 있습니다. 하나를 삭제하거나 이름을 바꾸세요.',
   unclosed_quote: '이 행의 따옴표가 닫히지 않아 파일을 읽을 수 없습니다.',
   invalid_character: '칸에 줄 바꿈이나 보이지 않는 문자가 있습니다. 삭제하세요.',
+  skippedRows: '오류로 건너뛴 행: {{skippedRowCount}}개',
 };

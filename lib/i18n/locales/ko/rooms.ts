@@ -3,11 +3,11 @@ export const rooms = {
   emptyGroup: '대화 상대 없음',
   nameSeparator: ', ',
   namesAndOthers_other: '{{names}} 외 {{count}}명',
-  memberCount_other: '멤버 {{count}}명',
+  memberCount_other: '구성원 {{count}}명',
   everyone: '모두',
   online: '온라인',
   searchMembers: '이름, 직책, 이메일로 검색',
-  noMembersToPick: '선택할 수 있는 멤버가 없습니다',
+  noMembersToPick: '선택할 수 있는 구성원이 없습니다',
   deselectMember: '{{name}} 선택 해제',
   preview: {
     deleted: '삭제된 메시지입니다',

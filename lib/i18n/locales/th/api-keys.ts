@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: 'เพิกถอน “{{name}}” หรือไม่',
   revokeMessage: 'คีย์จะใช้ไม่ได้ทันทีและไม่สามารถย้อนกลับได้',
   reference: 'เอกสารอ้างอิง API (OpenAPI)',
+  secretUsage: 'ให้ระบบของคุณส่งคีย์นี้เป็นโทเค็น Bearer ไปที่ {{url}}',
 };

@@ -17,7 +17,7 @@ export const auditActions = {
   system_link_deleted: 'ลบลิงก์ {{name}}',
   workspace_updated: 'เปลี่ยนการตั้งค่าพื้นที่ทำงาน',
   attendance_corrected: 'แก้ไขเวลาทำงานของ {{name}} วันที่ {{date}}',
-  attendance_rules_updated: 'เปลี่ยนกฎเวลาทำงาน',
+  attendance_rules_updated: 'เปลี่ยนกฎการลงเวลา',
   files_removed: 'ลบไฟล์ {{fileCount}} ไฟล์',
   post_pinned: 'ปักหมุดโพสต์ “{{title}}”',
   post_unpinned: 'เลิกปักหมุดโพสต์ “{{title}}”',

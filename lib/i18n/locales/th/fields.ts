@@ -16,5 +16,5 @@ export const fields = {
   clockOut: 'เวลาออกงาน',
   reason: 'เหตุผล',
   weeklyLimitMinutes: 'ขีดจำกัดต่อสัปดาห์',
-  breakMinutes: 'เวลาพักต่อวันที่ไม่นับค่าจ้าง',
+  breakMinutes: 'เวลาพักที่ไม่ได้รับค่าจ้างต่อวัน',
 };

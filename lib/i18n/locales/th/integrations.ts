@@ -21,7 +21,7 @@ export const integrations = {
   status_connected: 'เชื่อมต่อแล้ว',
   status_error: 'ข้อผิดพลาด',
   status_revoked: 'ยกเลิกแล้ว',
-  postsTo: 'ส่งไปที่ {{room}}',
+  postsTo: 'ส่งไปที่ “{{room}}”',
   postsToPrivateRoom: 'ส่งไปที่ห้องส่วนตัว',
   lastActive: 'ทำงานล่าสุด {{time}}',
   connectedBy: 'เชื่อมต่อโดย {{name}}',
@@ -46,4 +46,5 @@ export const integrations = {
   cause_room_archived: 'ห้องถูกเก็บถาวร การแจ้งเตือนจะกลับมาเมื่อยกเลิกการเก็บถาวร',
   newCount_other: 'ใหม่ {{count}} รายการ',
   newOverMaximum: 'ใหม่ 99+ รายการ',
+  noRooms: 'การแจ้งเตือนจะโพสต์ในห้อง แต่คุณยังไม่ได้อยู่ในห้องใด',
 };

@@ -22,4 +22,6 @@ export const usage = {
   removeTitle_other: 'ลบ {{count}} ไฟล์ใช่ไหม',
   removeMessage: 'ข้อความและโพสต์จะแสดงว่า “ไฟล์ถูกลบแล้ว” และไม่สามารถกู้คืนได้',
   removedCount_other: 'ลบ {{count}} ไฟล์แล้ว',
+  changePlanNote: 'หากต้องการเปลี่ยนแพ็กเกจ โปรดติดต่อผู้ดูแลเซิร์ฟเวอร์ Madang ของบริษัท',
+  remove: 'ลบ',
 };

@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: 'Thu hồi “{{name}}”?',
   revokeMessage: 'Khóa sẽ ngừng hoạt động ngay. Không thể hoàn tác.',
   reference: 'Tài liệu API (OpenAPI)',
+  secretUsage: 'Hệ thống của bạn gửi khóa dưới dạng Bearer token tới {{url}}',
 };

@@ -17,7 +17,7 @@ export const auditActions = {
   system_link_deleted: 'Đã xóa liên kết {{name}}',
   workspace_updated: 'Đã đổi cài đặt không gian làm việc',
   attendance_corrected: 'Đã sửa chấm công ngày {{date}} của {{name}}',
-  attendance_rules_updated: 'Đã đổi quy tắc chấm công',
+  attendance_rules_updated: 'Đã đổi quy định chấm công',
   files_removed: 'Đã xóa {{fileCount}} tệp',
   post_pinned: 'Đã ghim bài “{{title}}”',
   post_unpinned: 'Đã bỏ ghim bài “{{title}}”',

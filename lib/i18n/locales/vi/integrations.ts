@@ -21,7 +21,7 @@ export const integrations = {
   status_connected: 'Đã kết nối',
   status_error: 'Lỗi',
   status_revoked: 'Đã ngắt',
-  postsTo: 'Đăng vào {{room}}',
+  postsTo: 'Đăng vào “{{room}}”',
   postsToPrivateRoom: 'Đăng vào một phòng riêng tư',
   lastActive: 'Hoạt động gần nhất: {{time}}',
   connectedBy: 'Do {{name}} kết nối',
@@ -47,4 +47,5 @@ export const integrations = {
   cause_room_archived: 'Phòng đã được lưu trữ. Thông báo sẽ tiếp tục khi bỏ lưu trữ.',
   newCount_other: '{{count}} tin mới',
   newOverMaximum: '99+ tin mới',
+  noRooms: 'Thông báo được đăng vào một phòng, nhưng bạn chưa ở phòng nào.',
 };

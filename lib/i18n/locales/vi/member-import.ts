@@ -24,4 +24,5 @@ export const memberImport = {
   duplicate_column: 'Có hai cột cùng ý nghĩa. Hãy xóa hoặc đổi tên một cột.',
   unclosed_quote: 'Dấu ngoặc kép ở hàng này chưa được đóng nên không đọc được tệp.',
   invalid_character: 'Ô này có dấu xuống dòng hoặc ký tự ẩn. Hãy xóa đi.',
+  skippedRows: 'Số hàng bị bỏ qua do lỗi: {{skippedRowCount}}',
 };

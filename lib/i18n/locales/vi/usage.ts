@@ -22,4 +22,6 @@ export const usage = {
   removeTitle_other: 'Xóa {{count}} tệp?',
   removeMessage: 'Tin nhắn và bài đăng sẽ hiện “Tệp đã bị xóa”. Không thể hoàn tác.',
   removedCount_other: 'Đã xóa {{count}} tệp',
+  changePlanNote: 'Để đổi gói, hãy liên hệ người vận hành máy chủ Madang của công ty.',
+  remove: 'Xóa',
 };

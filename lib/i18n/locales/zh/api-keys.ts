@@ -20,4 +20,5 @@ export const apiKeys = {
   revokeTitle: '要撤销“{{name}}”吗？',
   revokeMessage: '密钥将立即失效，且无法恢复。',
   reference: 'API 参考（OpenAPI）',
+  secretUsage: '公司系统将其作为 Bearer 令牌发送到 {{url}}',
 };

@@ -21,7 +21,7 @@ export const integrations = {
   status_connected: '已连接',
   status_error: '出错',
   status_revoked: '已断开',
-  postsTo: '发送到 {{room}}',
+  postsTo: '发送到“{{room}}”',
   postsToPrivateRoom: '发送到私密聊天室',
   lastActive: '最近活动：{{time}}',
   connectedBy: '连接者：{{name}}',
@@ -46,4 +46,5 @@ export const integrations = {
   cause_room_archived: '聊天室已归档。取消归档后提醒会恢复。',
   newCount_other: '{{count}} 条新提醒',
   newOverMaximum: '99+ 条新提醒',
+  noRooms: '提醒会发到聊天室，但你还没有加入任何聊天室。',
 };

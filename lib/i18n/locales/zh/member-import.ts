@@ -23,4 +23,5 @@ export const memberImport = {
   duplicate_column: '有两列含义相同。请删除或重命名其中一列。',
   unclosed_quote: '此行的引号未闭合，无法读取文件。',
   invalid_character: '此单元格含有换行符或隐藏字符，请将其删除。',
+  skippedRows: '因错误跳过的行数：{{skippedRowCount}}',
 };

@@ -22,4 +22,6 @@ export const usage = {
   removeTitle_other: '移除 {{count}} 个文件？',
   removeMessage: '消息和帖子中将显示“文件已移除”，且无法恢复。',
   removedCount_other: '已移除 {{count}} 个文件',
+  changePlanNote: '如需更改套餐，请联系公司 Madang 服务器的运维人员。',
+  remove: '移除',
 };

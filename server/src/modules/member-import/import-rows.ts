@@ -1,5 +1,5 @@
 import { timeZonesNames } from '@vvo/tzdb';
-import { isEqual, omitBy } from 'es-toolkit';
+import { isEqual, omitBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_DEPARTMENT_DEPTH } from '@/contract/departments';
 import { getFieldErrorCode } from '@/contract/field-errors';
@@ -43,8 +43,9 @@ const importValuesSchema = z.object({
 
 export type ImportRow = { row: number; values: z.infer<typeof importValuesSchema> };
 
+/** Reports the first issue of each cell. */
 function listCellErrors({ row, cells }: CsvRow, error: z.ZodError): ImportError[] {
-  return error.issues.map((issue) => {
+  return uniqBy(error.issues, ({ path }) => path[0]).map((issue) => {
     const column = issue.path[0] as ImportColumn;
     const code = issue.message as ImportError['code'];
     return { row, column, code, value: cells[column]?.slice(0, ERROR_VALUE_MAX_LENGTH) };
