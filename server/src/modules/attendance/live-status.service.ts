@@ -1,6 +1,6 @@
-import { and, eq, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
-import { ATTENDANCE_TOPIC, type AttendanceStatus } from '@/contract/attendance';
+import { ATTENDANCE_TOPIC } from '@/contract/attendance';
 import {
   findLastClockEvent,
   getLiveStatus,
@@ -8,7 +8,7 @@ import {
   type Timesheet,
 } from '@/contract/attendance-status';
 import type { ServerContext } from '../../context';
-import { type Executor, runTransaction, type Transaction } from '../../db/database';
+import { runTransaction, type Transaction } from '../../db/database';
 import { publishChange } from '../../realtime/change-notices';
 import type { DirectoryChange } from '../members/members.events';
 import { members } from '../members/members.tables';
@@ -117,18 +117,18 @@ export async function refreshExpiredStatuses(context: ServerContext): Promise<vo
   } while (rowCount === EXPIRY_BATCH_SIZE);
 }
 
-/** Expires the statuses that a directory change can affect, through a time zone or work hours. */
-export async function expireLiveStatuses(
+/** `isAffected` is a condition on `members`, `workspaces` and `liveStatuses`. */
+async function expireLiveStatuses(
   context: ServerContext,
-  { workspaceId, directoryRev }: DirectoryChange,
+  workspaceId: string,
+  isAffected: SQL,
 ): Promise<void> {
-  const isAffected = or(eq(members.rev, directoryRev), ne(liveStatuses.timeZone, MEMBER_TIME_ZONE));
   const lockedMemberIds = context.db
     .select({ memberId: liveStatuses.memberId })
     .from(liveStatuses)
     .innerJoin(members, eq(members.id, liveStatuses.memberId))
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(and(eq(liveStatuses.workspaceId, workspaceId), isAffected))
+    .where(and(eq(members.workspaceId, workspaceId), isAffected))
     .orderBy(liveStatuses.memberId)
     .for('update', { of: liveStatuses });
   await context.db
@@ -137,21 +137,11 @@ export async function expireLiveStatuses(
     .where(inArray(liveStatuses.memberId, lockedMemberIds));
 }
 
-/** Returns the statuses other than `off`, of `memberIds` or else of the whole workspace. */
-export async function getLiveStatuses(
-  executor: Executor,
-  workspaceId: string,
-  memberIds?: string[],
-): Promise<Record<string, AttendanceStatus>> {
-  const rows = await executor
-    .select({ memberId: liveStatuses.memberId, status: liveStatuses.status })
-    .from(liveStatuses)
-    .where(
-      and(
-        eq(liveStatuses.workspaceId, workspaceId),
-        ne(liveStatuses.status, 'off'),
-        memberIds && inArray(liveStatuses.memberId, memberIds),
-      ),
-    );
-  return Object.fromEntries(rows.map(({ memberId, status }) => [memberId, status]));
+/** A changed member may have another time zone or other work hours. */
+export function expireChangedMembers(context: ServerContext, change: DirectoryChange): Promise<void> {
+  return expireLiveStatuses(context, change.workspaceId, eq(members.rev, change.directoryRev));
+}
+
+export function expireChangedTimeZones(context: ServerContext, workspaceId: string): Promise<void> {
+  return expireLiveStatuses(context, workspaceId, ne(liveStatuses.timeZone, MEMBER_TIME_ZONE));
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, gte, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNotNull, sql } from 'drizzle-orm';
 import { mapValues, omit, orderBy, sumBy } from 'es-toolkit';
 import {
   type AttendanceStatus,
@@ -16,11 +16,7 @@ import { addWeekTotals, type TeamScope } from './team-report.service';
 import { matchRecordDates } from './timesheets.service';
 
 /** `LIVE_STATUS` requires a left join of `liveStatuses` to `members` on this condition. */
-const IS_MEMBER_STATUS = and(
-  eq(liveStatuses.workspaceId, members.workspaceId),
-  eq(liveStatuses.memberId, members.id),
-  ne(liveStatuses.status, 'off'),
-);
+const IS_MEMBER_STATUS = eq(liveStatuses.memberId, members.id);
 const LIVE_STATUS = sql<AttendanceStatus>`coalesce(${liveStatuses.status}, 'off')`;
 const SORT_NAME = sql`lower(${members.name})`;
 

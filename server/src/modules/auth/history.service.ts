@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { definePerServer, type ServerContext } from '../../context';
+import { createBatchQueue } from '../../db/batch-queue';
 import { getFirstRow } from '../../db/database';
 import { computeHmac } from '../../secrets';
 
@@ -20,8 +21,7 @@ export function getKnownHistoryId(context: ServerContext): string | undefined {
   return getHistoryState(context).historyId;
 }
 
-/** Revisions and cursors are comparable only within one history id. */
-export async function readHistoryId(context: ServerContext): Promise<string> {
+async function queryHistoryId(context: ServerContext): Promise<string> {
   const { rows } = await context.db.execute<{ identity: string }>(DATABASE_IDENTITY_QUERY);
   const historyId = computeHmac(context.config, 'history', getFirstRow(rows).identity).slice(
     0,
@@ -32,6 +32,19 @@ export async function readHistoryId(context: ServerContext): Promise<string> {
   // The database was replaced while this node ran. Its sockets authenticated in the previous history.
   if (previousId && previousId !== historyId) context.io.local.disconnectSockets(true);
   return historyId;
+}
+
+/** Every token refresh reads the id, so the callers that arrive during one query share the next. */
+const getReadQueue = definePerServer((context) =>
+  createBatchQueue<void, string>(Infinity, async (callers) => {
+    const historyId = await queryHistoryId(context);
+    return callers.map(() => historyId);
+  }),
+);
+
+/** Revisions and cursors are comparable only within one history id. */
+export function readHistoryId(context: ServerContext): Promise<string> {
+  return getReadQueue(context).enqueueItem();
 }
 
 /** Reads again before it answers `false`, because another node may have seen a new history first. */

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { SessionGrant } from '@/contract/auth';
-import type { ServerContext } from '../../context';
+import { definePerServer, type ServerContext } from '../../context';
 import { getFirstRow } from '../../db/database';
 import { ApiError } from '../../errors/api-error';
 import { serializeMember } from '../members/directory.service';
@@ -37,17 +37,24 @@ async function issueTokens(
   };
 }
 
-async function findUnexpiredSession(
-  context: ServerContext,
-  sessionId: string,
-): Promise<{ member: MemberRow; revokedAt: string | null } | undefined> {
-  const [session] = await context.db
-    .select({ member: members, revokedAt: sessions.revokedAt })
-    .from(sessions)
-    .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(and(eq(sessions.id, sessionId), gt(sessions.refreshedAt, getExpiryCutoff(context))));
-  return session;
-}
+/** Both are prepared, because most devices refresh their tokens when they reconnect. */
+const getRefreshQueries = definePerServer(({ db }) => {
+  const isSession = eq(sessions.id, sql.placeholder('sessionId'));
+  const generation = sql`${sql.placeholder('generation')}`;
+  return {
+    findUnexpiredSession: db
+      .select({ member: members, revokedAt: sessions.revokedAt })
+      .from(sessions)
+      .innerJoin(members, eq(members.id, sessions.memberId))
+      .where(and(isSession, gt(sessions.refreshedAt, sql.placeholder('expiryCutoff'))))
+      .prepare('find_unexpired_session'),
+    recordGeneration: db
+      .update(sessions)
+      .set({ usedGeneration: generation, refreshedAt: sql`${sql.placeholder('now')}` })
+      .where(and(isSession, lte(sessions.usedGeneration, generation)))
+      .prepare('record_session_generation'),
+  };
+});
 
 export async function createSession(
   context: ServerContext,
@@ -74,14 +81,14 @@ export async function createSession(
  */
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenGrant> {
   const claims = verifyRefreshToken(context.config, refreshToken);
-  const session = claims && (await findUnexpiredSession(context, claims.sessionId));
-  if (!session) throw new ApiError('unauthorized', 'The refresh token is missing, invalid or expired.');
+  const { findUnexpiredSession, recordGeneration } = getRefreshQueries(context);
+  const expiryCutoff = getExpiryCutoff(context);
+  const [session] = claims ? await findUnexpiredSession.execute({ ...claims, expiryCutoff }) : [];
+  if (!claims || !session)
+    throw new ApiError('unauthorized', 'The refresh token is missing, invalid or expired.');
   assertSessionUsable(session.member.status, session.revokedAt);
 
-  const { rowCount } = await context.db
-    .update(sessions)
-    .set({ usedGeneration: claims.generation, refreshedAt: context.clock.now().toISOString() })
-    .where(and(eq(sessions.id, claims.sessionId), lte(sessions.usedGeneration, claims.generation)));
+  const { rowCount } = await recordGeneration.execute({ ...claims, now: context.clock.now().toISOString() });
   if (rowCount === 0) {
     await deleteSession(context, claims.sessionId);
     throw new ApiError('unauthorized', 'The refresh token was reused after rotation; the session ended.');

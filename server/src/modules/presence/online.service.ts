@@ -27,26 +27,15 @@ export function adjustSocketCount(context: ServerContext, memberId: string, delt
   dirtyMemberIds.add(memberId);
 }
 
-async function selectOnlineIds(db: Database, condition: SQL | undefined): Promise<string[]> {
-  const rows = await db.selectDistinct({ id: onlineMembers.memberId }).from(onlineMembers).where(condition);
-  return rows.map(({ id }) => id);
-}
-
-/** Those of `memberIds`, or of the whole workspace, who have a socket on any node. It lags by one flush. */
-export function listOnlineMemberIds(
-  db: Database,
-  workspaceId: string,
-  memberIds?: string[],
-): Promise<string[]> {
-  const isRequested = memberIds && matchIds(onlineMembers.memberId, memberIds);
-  return selectOnlineIds(db, and(eq(onlineMembers.workspaceId, workspaceId), isRequested));
-}
-
 /** Reads the state back, because the member of a deleted row may have a socket on another node. */
 async function queueOnlineUpdates(context: ServerContext, changedRows: OnlineRow[]): Promise<void> {
   if (changedRows.length === 0) return;
   const memberIds = changedRows.map(({ memberId }) => memberId);
-  const onlineIds = new Set(await selectOnlineIds(context.db, matchIds(onlineMembers.memberId, memberIds)));
+  const onlineRows = await context.db
+    .select({ id: onlineMembers.memberId })
+    .from(onlineMembers)
+    .where(matchIds(onlineMembers.memberId, memberIds));
+  const onlineIds = new Set(onlineRows.map(({ id }) => id));
   for (const { workspaceId, memberId } of changedRows) {
     queuePresenceUpdate(context, workspaceId, { memberId, isOnline: onlineIds.has(memberId) });
   }

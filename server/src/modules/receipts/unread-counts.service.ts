@@ -1,21 +1,30 @@
-import { and, count, eq, inArray, lt, not, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, ne, not, notInArray, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { bindCounters } from '../../db/arrays';
 import { type Database, readSnapshot, type Transaction } from '../../db/database';
 import { members } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { getJoinedRoom } from '../rooms/room-access';
-import { roomMembers } from '../rooms/rooms.tables';
+import { roomMembers, type RoomRow } from '../rooms/rooms.tables';
 
 type UnreadCount = { seq: number; unreadCount: number };
 
-async function countUnreadMembers(tx: Transaction, roomId: string, seqs: number[]): Promise<UnreadCount[]> {
+async function countUnreadMembers(tx: Transaction, room: RoomRow, seqs: number[]): Promise<UnreadCount[]> {
   const sortedSeqs = seqs.toSorted((left, right) => left - right);
+  // These are few, so excluding them costs far less than a join to the active ones.
+  const inactiveIds = tx
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.workspaceId, room.workspaceId), ne(members.status, 'active')));
   const isActiveMember = and(
-    eq(roomMembers.roomId, roomId),
+    eq(roomMembers.roomId, room.id),
     not(roomMembers.hasLeft),
-    eq(members.status, 'active'),
+    notInArray(roomMembers.memberId, inactiveIds),
   );
+  const senderMarker = tx
+    .select({ lastReadSeq: roomMembers.lastReadSeq })
+    .from(roomMembers)
+    .where(and(isActiveMember, eq(roomMembers.memberId, messages.senderId)));
   const readCount = sql<number>`width_bucket(${roomMembers.lastReadSeq}, ${bindCounters(sortedSeqs)})`.as(
     'read_count',
   );
@@ -24,22 +33,12 @@ async function countUnreadMembers(tx: Transaction, roomId: string, seqs: number[
     tx
       .select({ readCount, memberCount: count() })
       .from(roomMembers)
-      .innerJoin(members, eq(members.id, roomMembers.memberId))
       .where(isActiveMember)
       .groupBy(({ readCount: column }) => column),
     tx
       .select({ seq: messages.seq })
       .from(messages)
-      .innerJoin(roomMembers, eq(roomMembers.memberId, messages.senderId))
-      .innerJoin(members, eq(members.id, roomMembers.memberId))
-      .where(
-        and(
-          isActiveMember,
-          eq(messages.roomId, roomId),
-          inArray(messages.seq, seqs),
-          lt(roomMembers.lastReadSeq, messages.seq),
-        ),
-      ),
+      .where(and(eq(messages.roomId, room.id), inArray(messages.seq, seqs), gt(messages.seq, senderMarker))),
   ]);
   return sortedSeqs.map((seq, index) => {
     const memberCount = sumBy(buckets, (bucket) => (bucket.readCount <= index ? bucket.memberCount : 0));
@@ -55,7 +54,7 @@ export async function listUnreadCounts(
   roomId: string,
   seqs: number[],
 ): Promise<UnreadCount[]> {
-  await getJoinedRoom(db, memberId, roomId);
+  const room = await getJoinedRoom(db, memberId, roomId);
   // One snapshot, or a sender whose marker moves between the two queries would be counted.
-  return readSnapshot(db, (tx) => countUnreadMembers(tx, roomId, seqs));
+  return readSnapshot(db, (tx) => countUnreadMembers(tx, room, seqs));
 }

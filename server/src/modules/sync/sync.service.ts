@@ -17,7 +17,7 @@ const MAX_BODY_LENGTH_PER_RESPONSE = 1_000_000;
 const MOST_RECENT_FIRST = sql`coalesce(${rooms.lastMessageAt}, ${rooms.createdAt}) desc`;
 
 type Cursors = Record<string, RoomCursor>;
-type StaleRoom = { room: RoomRow; cursor?: RoomCursor };
+type StaleRoom = { room: RoomRow; membershipRev: number; cursor?: RoomCursor };
 /** `patch` is absent when only the membership changed. */
 type RoomResult = StaleRoom & { patch?: RoomPatch };
 
@@ -57,6 +57,7 @@ async function readStaleRooms(
   const rows = await getJoinedRoomsQuery(tx.$client).execute({ memberId, roomIds });
   return rows.map(({ room, membershipRev }) => ({
     room,
+    membershipRev,
     cursor: getUsableCursor({ rev: room.rev, membershipRev }, cursors[room.id]),
   }));
 }
@@ -92,9 +93,10 @@ async function readThreadReads(
   memberId: string,
   results: RoomResult[],
 ): Promise<ThreadRead[]> {
-  const ranges = results.flatMap(({ room, cursor }) =>
-    cursor?.membershipRev === undefined ? [] : [{ roomId: room.id, rev: cursor.membershipRev }],
-  );
+  const ranges = results.flatMap(({ room, membershipRev, cursor }) => {
+    const rev = cursor?.membershipRev ?? membershipRev;
+    return rev < membershipRev ? [{ roomId: room.id, rev }] : [];
+  });
   const resetMessages = results.flatMap(({ patch }) => (patch?.reset ? patch.messages : []));
   const movedMarkers = await listChangedThreadReads(tx, memberId, ranges);
   const resetMarkers = await listThreadReads(tx, memberId, resetMessages);

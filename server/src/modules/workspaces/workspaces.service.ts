@@ -14,11 +14,12 @@ import type { Actor, ServerContext } from '../../context';
 import { type Executor, getFirstRow, runTransaction, type Transaction } from '../../db/database';
 import { createRowId } from '../../db/row-id';
 import { ApiError } from '../../errors/api-error';
+import { publishDomainEvent } from '../../events/domain-events';
 import { publishChange } from '../../realtime/change-notices';
 import { listAuditChanges, recordAuditEntry } from '../audit/audit.service';
 import { createDeactivatedError } from '../auth/authentication.service';
-import { lockDirectory } from '../members/directory.service';
 import { type MemberRow, members } from '../members/members.tables';
+import { timeZoneChangedEvent } from './workspaces.events';
 import { type WorkspaceRow, workspaces } from './workspaces.tables';
 
 export function canCreateWorkspace(config: Config, email: string): boolean {
@@ -46,8 +47,7 @@ export function updateWorkspace(
   settings: Partial<WorkspaceSettings>,
 ): Promise<Workspace> {
   return runTransaction(context.db, async (tx) => {
-    // Members without a time zone of their own follow the workspace's, so this is a directory change.
-    const previous = await lockDirectory(context, tx, actor.workspaceId);
+    const previous = await lockWorkspace(tx, actor.workspaceId);
     const { name, defaultLanguage, timeZone } = { ...previous, ...settings };
     const changes = listAuditChanges(
       { name: previous.name, language: previous.defaultLanguage, timeZone: previous.timeZone },
@@ -57,6 +57,9 @@ export function updateWorkspace(
       await tx.update(workspaces).set(settings).where(eq(workspaces.id, previous.id));
       await recordAuditEntry(context, tx, actor, { action: 'workspace_updated', values: {}, changes });
       tx.afterCommit(() => publishChange(context, 'workspace', previous.id, WORKSPACE_TOPIC));
+    }
+    if (timeZone !== previous.timeZone) {
+      tx.afterCommit(() => publishDomainEvent(context, timeZoneChangedEvent, previous.id));
     }
     return getWorkspace(tx, previous.id);
   });
