@@ -13,7 +13,10 @@ function createRequestHandler(context: ServerContext, { endpoint, handleRequest 
     const query = endpoint.query && parseInput(endpoint.query, request.query);
     const body = endpoint.body && parseInput(endpoint.body, await readJsonBody(request, response));
     const result = await handleRequest({ context, actor, params, query, body, request, response });
-    if (endpoint.response) response.status(endpoint.status ?? 200).json(result);
+    if (!endpoint.response) return;
+    response.status(endpoint.status ?? 200);
+    if (Buffer.isBuffer(result)) response.type('json').send(result);
+    else response.json(result);
   };
 }
 

@@ -12,8 +12,11 @@ export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
   response: Response;
 };
 
-/** Returns the JSON response. If the endpoint declares none, the handler writes to `response` itself. */
-type RouteHandler<E extends Endpoint> = (request: RouteRequest<E>) => Promise<EndpointResponse<E>>;
+/**
+ * Returns the response, as a value or as JSON that is already encoded. If the endpoint declares none, the
+ * handler writes to `response` itself.
+ */
+type RouteHandler<E extends Endpoint> = (request: RouteRequest<E>) => Promise<EndpointResponse<E> | Buffer>;
 
 export type Route = {
   endpoint: Endpoint;

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { SEARCH_PAGE_SIZE } from '@/contract/search';
 import { rooms } from '@/server/src/modules/rooms/rooms.tables';
@@ -38,5 +39,25 @@ test('a member with a long history finds only the messages of their own rooms', 
   const { id } = await alice.sendMessage(room.id, 'invoice');
   await alice.sendMessage((await alice.createRoom('direct', [carol])).id, 'invoice');
   await server.getContext().db.update(rooms).set({ lastSeq: 1_000_000 }).where(eq(rooms.id, room.id));
+  expect(await searchIds(bob)).toEqual([id]);
+});
+
+test('a frequent word is still required of a match in older history', async () => {
+  const { alice, room } = await createChatGroup(server);
+  const { id } = await alice.sendMessage(room.id, 'the invoice');
+  await alice.sendMessage(room.id, 'an invoice');
+  await skipOrdinals(100_000);
+  await Promise.all(range(10).map(() => alice.sendMessage(room.id, 'the end')));
+
+  expect((await searchWorkspace(alice, 'the invoice')).messages).toMatchObject([{ id }]);
+});
+
+test("older history is searched only in the member's own rooms", async () => {
+  const { alice, bob, carol, room } = await createChatGroup(server);
+  const { id } = await alice.sendMessage(room.id, 'invoice');
+  await alice.sendMessage((await alice.createRoom('direct', [carol])).id, 'invoice');
+  await skipOrdinals(100_000);
+  await alice.sendMessage(room.id, 'lunch');
+
   expect(await searchIds(bob)).toEqual([id]);
 });

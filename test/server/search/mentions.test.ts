@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { memberEndpoints } from '@/contract/members';
 import { createMentionToken } from '@/contract/mentions';
+import { MIGRATIONS_DIRECTORY } from '@/server/src/paths';
 import { addMember, createAdmin, type TestAccount } from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { importCsv } from '@/test/support/organization';
@@ -50,4 +53,14 @@ test("a mention does not reveal the name of another workspace's member", async (
   await alice.sendMessage(room.id, createMentionToken(outsider.id));
 
   expect(await searchIds(alice, 'outsider')).toEqual([]);
+});
+
+test('the migration makes a mention that was indexed without its name findable', async () => {
+  const { alice, messageId } = await createIndexedMention();
+  const { db } = server.getContext();
+  await db.execute(`update message_terms set terms = 'please review'`);
+
+  await db.execute(await readFile(join(MIGRATIONS_DIRECTORY, '0004_index_mention_names.sql'), 'utf8'));
+
+  expect(await searchIds(alice, 'tanaka')).toEqual([messageId]);
 });

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 import { buildSearchableCondition } from '../files/file-access';
 import { files } from '../files/files.tables';
 import { matchTerms, orderAfterFiltering } from '../search/search-conditions';
-import { matchScopeRooms, type SearchScope } from '../search/search-scope';
+import { matchScopeRooms, matchScopeRoomsInIndex, type SearchScope } from '../search/search-scope';
 import { documentSections, messageTerms } from '../search/search.tables';
 import type { Term } from '../search/text/lexemes';
 import { computeTermWeight, type WeightedTerm } from './term-weights';
@@ -17,7 +17,12 @@ const MAX_ROWS_PER_LOOKUP = 300;
 const CANDIDATE_COUNT = 20;
 
 /** The index rows that the actor may read. */
-type Corpus = { table: typeof messageTerms | typeof documentSections; isReadable: SQL | undefined };
+type Corpus = {
+  table: typeof messageTerms | typeof documentSections;
+  isReadable: SQL | undefined;
+  /** The same condition, for a lookup in the GIN index. */
+  isReadableInIndex?: SQL;
+};
 
 /** `hasTerm` is parallel to the question's terms. */
 type IndexRow = { ordinal: number; hasTerm: boolean[] };
@@ -43,7 +48,7 @@ function countMatches(rows: IndexRow[], termIndex: number): number {
 /** Lists the newest rows: all of them, or those that contain every one of `requiredTerms`. */
 function listRows(
   db: Database,
-  { table, isReadable }: Corpus,
+  { table, isReadable, isReadableInIndex = isReadable }: Corpus,
   terms: Term[],
   requiredTerms?: Term[],
 ): Promise<IndexRow[]> {
@@ -56,7 +61,7 @@ function listRows(
     .from(table);
   if (!requiredTerms) return query.where(isReadable).orderBy(desc(table.ordinal)).limit(SAMPLE_SIZE);
   return query
-    .where(and(isReadable, matchTerms(table.terms, requiredTerms)))
+    .where(and(isReadableInIndex, matchTerms(table.terms, requiredTerms)))
     .orderBy(orderAfterFiltering(table.ordinal))
     .limit(MAX_ROWS_PER_LOOKUP);
 }
@@ -103,7 +108,11 @@ async function selectOrdinals(
  */
 export async function findCandidates(scope: SearchScope, questionTerms: Term[]): Promise<Candidates> {
   const { db } = scope.context;
-  const messageCorpus = { table: messageTerms, isReadable: matchScopeRooms(scope) };
+  const messageCorpus = {
+    table: messageTerms,
+    isReadable: matchScopeRooms(scope),
+    isReadableInIndex: matchScopeRoomsInIndex(scope),
+  };
   const sectionCorpus = getSectionCorpus(scope);
   const [messageSample, sectionSample] = await Promise.all([
     listRows(db, messageCorpus, questionTerms),

@@ -1,14 +1,14 @@
 import { memberEndpoints } from '@/contract/members';
 import { defineRoute, type Route } from '../../http/route';
-import { listMembers } from './directory.service';
 import { createInvites, resendInvite } from './invites.service';
+import { encodeMemberList } from './member-list.service';
 import { updateMember } from './members.service';
 import { setOwnPhoto } from './photos.service';
 
 export const memberRoutes: Route[] = [
-  defineRoute(memberEndpoints.listMembers, async ({ context, actor, query }) => ({
-    members: await listMembers(context.db, actor.workspaceId, query.sinceRev),
-  })),
+  defineRoute(memberEndpoints.listMembers, ({ context, actor, query }) =>
+    encodeMemberList(context, actor.workspaceId, query.sinceRev),
+  ),
   defineRoute(memberEndpoints.updateMember, async ({ context, actor, params, body }) => ({
     member: await updateMember(context, actor, params.id, body),
   })),

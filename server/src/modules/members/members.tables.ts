@@ -46,6 +46,8 @@ export const members = pgTable(
   (table) => [
     unique('members_email_workspace_unique').on(table.email, table.workspaceId),
     index('members_workspace_rev_index').on(table.workspaceId, table.rev),
+    index('members_workspace_name_index').on(table.workspaceId, sql`lower(${table.name})`, table.id),
+    index('members_workspace_status_index').on(table.workspaceId, table.status),
     index('members_department_index').on(table.departmentId),
     check('members_email_lower_case', sql`${table.email} = lower(${table.email})`),
   ],

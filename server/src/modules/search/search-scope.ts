@@ -1,8 +1,8 @@
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import type { SearchFilters } from '@/contract/search';
-import type { Actor, ServerContext } from '../../context';
-import { matchIds } from '../../db/arrays';
+import { type Actor, definePerServer, type ServerContext } from '../../context';
+import { bindIds, matchIds } from '../../db/arrays';
 import { roomMembers, rooms } from '../rooms/rooms.tables';
 import { indexPendingMessages } from './indexing/message-index.service';
 import { preventIndexUse } from './search-conditions';
@@ -12,6 +12,8 @@ import type { QueryTerms } from './text/query-terms';
 const MAX_INDEX_BATCHES_PER_REQUEST = 5;
 /** Above this, reading the rooms' index entries costs more than the row reads that it saves. */
 const MAX_ROOM_INDEX_MESSAGE_COUNT = 50_000;
+/** The GIN index compares each match with every room, and in more rooms it excludes too few matches. */
+const MAX_GIN_ROOM_COUNT = 100;
 
 /** The actor of a search, and their current rooms. */
 export type SearchScope = {
@@ -24,14 +26,19 @@ export type SearchScope = {
 /** Requests one group's results from index `offset` up to, but excluding, `limit`. */
 export type GroupRequest = { terms: QueryTerms; filters: SearchFilters; offset: number; limit: number };
 
-/** Also indexes what is pending in the actor's rooms, so results do not wait for the background indexer. */
-export async function prepareSearchScope(context: ServerContext, actor: Actor): Promise<SearchScope> {
-  const memberships = await context.db
+const getMembershipsQuery = definePerServer(({ db }) =>
+  db
     .select({ roomId: rooms.id, lastSeq: rooms.lastSeq, rev: rooms.rev, indexedRev: searchCursors.rev })
     .from(roomMembers)
     .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
     .leftJoin(searchCursors, eq(searchCursors.roomId, rooms.id))
-    .where(and(eq(roomMembers.memberId, actor.memberId), not(roomMembers.hasLeft)));
+    .where(and(eq(roomMembers.memberId, sql.placeholder('memberId')), not(roomMembers.hasLeft)))
+    .prepare('list_search_rooms'),
+);
+
+/** Also indexes what is pending in the actor's rooms, so results do not wait for the background indexer. */
+export async function prepareSearchScope(context: ServerContext, actor: Actor): Promise<SearchScope> {
+  const memberships = await getMembershipsQuery(context).execute({ memberId: actor.memberId });
   const roomIds = memberships.map(({ roomId }) => roomId);
   const pendingIds = memberships
     .filter(({ rev, indexedRev }) => rev !== indexedRev)
@@ -42,10 +49,21 @@ export async function prepareSearchScope(context: ServerContext, actor: Actor): 
   return { context, actor, roomIds, messageCountByRoomId };
 }
 
+function listSearchedRoomIds({ roomIds }: SearchScope, roomId?: string): string[] {
+  return roomIds.filter((id) => roomId === undefined || id === roomId);
+}
+
 /** The condition on `message_terms` that the row is in one of the scope's rooms, and in `roomId` if given. */
-export function matchScopeRooms({ roomIds, messageCountByRoomId }: SearchScope, roomId?: string): SQL {
-  const searchedIds = roomIds.filter((id) => roomId === undefined || id === roomId);
-  const messageCount = sumBy(searchedIds, (id) => messageCountByRoomId.get(id) ?? 0);
+export function matchScopeRooms(scope: SearchScope, roomId?: string): SQL {
+  const searchedIds = listSearchedRoomIds(scope, roomId);
+  const messageCount = sumBy(searchedIds, (id) => scope.messageCountByRoomId.get(id) ?? 0);
   const condition = matchIds(messageTerms.roomId, searchedIds);
   return messageCount > MAX_ROOM_INDEX_MESSAGE_COUNT ? preventIndexUse(condition) : condition;
+}
+
+/** `matchScopeRooms` for a lookup in the GIN index, which then skips other rooms' matches without reading them. */
+export function matchScopeRoomsInIndex(scope: SearchScope, roomId?: string): SQL | undefined {
+  const searchedIds = listSearchedRoomIds(scope, roomId);
+  const hasRoomKey = sql`array[${messageTerms.roomId}] && ${bindIds(searchedIds)}`;
+  return and(matchScopeRooms(scope, roomId), hasRoomKey.if(searchedIds.length <= MAX_GIN_ROOM_COUNT));
 }

@@ -21,7 +21,10 @@ export const messageTerms = pgTable(
     terms: tsvector().notNull(),
   },
   (table) => [
-    index('message_terms_terms_index').using('gin', table.terms).with(GIN_OPTIONS),
+    // The room is an array, because without an extension GIN has no operator class for a single uuid.
+    index('message_terms_terms_room_index')
+      .using('gin', table.terms, sql`(array[${table.roomId}])`)
+      .with(GIN_OPTIONS),
     index('message_terms_room_index').on(table.roomId),
     index('message_terms_sender_index').on(table.senderId),
     index('message_terms_ordinal_index').using('brin', table.ordinal),

@@ -2,9 +2,8 @@ import { eq } from 'drizzle-orm';
 import { isCancelledInvite, type Member } from '@/contract/members';
 import type { SearchResults } from '@/contract/search';
 import { foldText, normalizeText } from '@/contract/text-folding';
-import { definePerServer, type ServerContext } from '../../../context';
-import { getKnownHistoryId } from '../../auth/history.service';
-import { listMembers } from '../../members/directory.service';
+import type { ServerContext } from '../../../context';
+import { defineDirectoryCache } from '../../members/directory-cache';
 import { departments } from '../../members/members.tables';
 import type { GroupRequest, SearchScope } from '../search-scope';
 import { highlightText } from '../text/highlights';
@@ -13,17 +12,17 @@ import type { Term } from '../text/lexemes';
 import { findExactThenRelaxed, parseQuery } from '../text/query-terms';
 import { findTermOffsets } from '../text/term-matching';
 
-type Entry<Item> = { item: Item; searchText: string };
-type MemberIndex = { rev: number; entries: Entry<Member>[] };
-
-/** A cache per workspace. Each search first fetches the rows above its `rev`, so it is never stale. */
-const getMemberIndexes = definePerServer(() => new Map<string, MemberIndex>());
+type Entry<Item> = { id: string; item: Item; searchText: string };
 
 const nameCollator = new Intl.Collator('en');
 
-function createEntry<Item extends { name: string }>(item: Item, details = ''): Entry<Item> {
+function createEntry<Item extends { id: string; name: string }>(item: Item, details = ''): Entry<Item> {
   const text = normalizeText(`${item.name} ${details}`);
-  return { item, searchText: `${text} ${foldText(text)} ${convertToInitials(normalizeText(item.name))}` };
+  return {
+    id: item.id,
+    item,
+    searchText: `${text} ${foldText(text)} ${convertToInitials(normalizeText(item.name))}`,
+  };
 }
 
 function compareMembers({ item: left }: Entry<Member>, { item: right }: Entry<Member>): number {
@@ -31,25 +30,12 @@ function compareMembers({ item: left }: Entry<Member>, { item: right }: Entry<Me
   return statusOrder || nameCollator.compare(left.name, right.name);
 }
 
-async function loadMemberEntries(context: ServerContext, workspaceId: string): Promise<Entry<Member>[]> {
-  const indexes = getMemberIndexes(context);
-  const cacheKey = `${getKnownHistoryId(context)}:${workspaceId}`;
-  const cached = indexes.get(cacheKey) ?? { rev: 0, entries: [] };
-  const changedMembers = await listMembers(context.db, workspaceId, cached.rev);
-  const newestMember = changedMembers.at(-1);
-  if (!newestMember) return cached.entries;
-
-  const changedIds = new Set(changedMembers.map(({ id }) => id));
+const loadMemberEntries = defineDirectoryCache<Entry<Member>>((unchangedEntries, changedMembers) => {
   const changedEntries = changedMembers
     .filter((member) => !isCancelledInvite(member))
     .map((member) => createEntry(member, `${member.title} ${member.email}`));
-  const entries = cached.entries
-    .filter(({ item }) => !changedIds.has(item.id))
-    .concat(changedEntries)
-    .sort(compareMembers);
-  indexes.set(cacheKey, { rev: newestMember.rev, entries });
-  return entries;
-}
+  return unchangedEntries.concat(changedEntries).sort(compareMembers);
+});
 
 function filterEntries<Item>(entries: Entry<Item>[], terms: Term[]): Item[] {
   return entries
