@@ -17,7 +17,8 @@ export function SignInScreen(): ReactNode {
   const inviteLink = useLocalSearchParams();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const server = chooseServer(inviteLink.server);
-  const email = String(inviteLink.email ?? '');
+  // Expo Router decodes the query of a `madang://` link twice, which turns `%2B` into a space.
+  const email = String(inviteLink.email ?? '').replaceAll(' ', '+');
 
   return (
     <Screen isScrollable width="full" contentStyle={styles.content}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { authEndpoints } from '@/contract/auth';
 import { createGrant, renderApp, SERVER_URL, stubEndpoint, WORKSPACE_ID } from '../support';
@@ -24,6 +24,16 @@ test('an invite link shows its server and e-mail address before anything is sent
   expect(screen.getByLabelText('Server address')).toHaveDisplayValue(SERVER_URL);
   expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('alice+ops@example.com');
   expect(startSignIn).not.toHaveBeenCalled();
+});
+
+test('a madang:// link keeps the plus sign of its e-mail address', async () => {
+  const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+  await renderApp('/', { member: null });
+  const handleLink = addEventListener.mock.lastCall![1] as (event: { url: string }) => Promise<void>;
+
+  await act(() => handleLink({ url: `madang:/${INVITE_PATH}` }));
+
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('alice+ops@example.com');
 });
 
 test('a typed host name is called over HTTPS', async () => {
