@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-localization',
     './plugins/with-calls.ts',

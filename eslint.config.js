@@ -26,8 +26,8 @@ const featureNames = readdirSync('features');
 const featureZones = featureNames.map((featureName) => ({
   target: ['app', ...featureNames.filter((name) => name !== featureName).map((name) => `features/${name}`)],
   from: `features/${featureName}`,
-  except: ['./index.ts'],
-  message: 'Import another feature through its index.ts.',
+  except: ['./index.ts', './deferred.ts'],
+  message: 'Import another feature through its index.ts or deferred.ts.',
 }));
 
 const packageZones = [

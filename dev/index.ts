@@ -3,10 +3,9 @@ import '@/lib/validation-setup';
 import { productionServices } from '@/components/app-root/production-services';
 import { startApp } from '@/components/app-root/start-app';
 import { createLocalPushGateway } from './app/local-push-gateway';
-import { routeContext } from './app/route-context';
 import { TestLoginPanel } from './app/TestLoginPanel';
 
-startApp(routeContext, {
+startApp({
   ...productionServices,
   serviceWorkerUrl: '/dev/service-worker.js',
   createPushGateway: productionServices.createPushGateway ?? createLocalPushGateway,

@@ -1,16 +1,16 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import type { AppServices } from '@/lib/app-services';
 import { registerNotificationHandlers } from '@/services/notifications';
 import { prepareApp } from './prepare-app';
 import { RootProviders } from './RootProviders';
 
-type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
+const routeContext = require.context('../../app', true, /\.tsx$/);
 
-/** Starts the app with the screens in `routeContext` and the given `services`. */
-export function startApp(routeContext: RouteContext, services: AppServices): void {
+/** Starts the app with the given `services`. */
+export function startApp(services: AppServices): void {
   void SplashScreen.preventAutoHideAsync();
   registerNotificationHandlers();
   const preparation = prepareApp();
@@ -26,8 +26,10 @@ export function startApp(routeContext: RouteContext, services: AppServices): voi
       if (isReady) SplashScreen.hide();
     }, [isReady]);
 
+    // Mounted earlier, the service worker's downloads would compete with the first screen.
+    if (!isReady) return null;
     return (
-      <RootProviders services={services}>{isReady && <ExpoRoot context={routeContext} />}</RootProviders>
+      <RootProviders services={services}><ExpoRoot context={routeContext} /></RootProviders>
     );
   }
 

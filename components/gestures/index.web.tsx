@@ -1,18 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { DialogFrame } from '@/components/ui/DialogFrame';
 import { QueryState } from '@/components/ui/QueryState';
-import { useBundle } from '@/lib/hooks/useBundle';
 import type { BottomSheetFrameProps } from './BottomSheetFrame';
-import type * as GestureBundle from './bundle';
 import type { PulseProps } from './Pulse';
 import type { TapAreaProps } from './TapArea';
+import { useGestureBundle } from './useGestureBundle.web';
 import type { ZoomableProps } from './Zoomable';
-
-function useGestureBundle(): UseQueryResult<typeof GestureBundle> {
-  return useBundle('gestures', () => import('./bundle'));
-}
 
 /** Mounts `children` once the gestures have loaded, so that a list measures its rows only once. */
 export function GestureLoader({ children }: { children: ReactNode }): ReactNode {

@@ -2,4 +2,3 @@ export { CallsProvider } from './components/CallsProvider';
 export { RoomCallBanner } from './components/RoomCallBanner';
 export { RoomCallButtons } from './components/RoomCallButtons';
 export { useJoinCall } from './hooks/useJoinCall';
-export { CallScreen } from './screens/LazyCallScreen';

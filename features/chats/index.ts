@@ -1,10 +1,2 @@
-export { MessageLinkRow } from './components/MessageLinkRow';
-export { RoomDetailsPane } from './details/RoomDetailsPane';
 export { ChatPanes } from './list/ChatPanes';
-export { ActivityScreen } from './screens/ActivityScreen';
-export { BrowseChannelsScreen } from './screens/BrowseChannelsScreen';
 export { ChatsScreen } from './screens/ChatsScreen';
-export { NewChannelScreen } from './screens/NewChannelScreen';
-export { NewDirectChatScreen } from './screens/NewDirectChatScreen';
-export { NewGroupScreen } from './screens/NewGroupScreen';
-export { RoomDetailsScreen } from './screens/RoomDetailsScreen';

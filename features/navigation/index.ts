@@ -7,3 +7,4 @@ export { TabsLayout } from './layouts/TabsLayout';
 export { CrashScreen } from './screens/CrashScreen';
 export { MoreScreen } from './screens/MoreScreen';
 export { NotFoundScreen } from './screens/NotFoundScreen';
+export { STACK_SETTINGS } from './stack-settings';

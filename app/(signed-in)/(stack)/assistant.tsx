@@ -1,1 +1,1 @@
-export { AssistantScreen as default } from '@/features/assistant';
+export { AssistantScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { CallScreen as default } from '@/features/calls';
+export { CallScreen as default } from '@/features/deferred';

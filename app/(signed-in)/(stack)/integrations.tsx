@@ -1,1 +1,1 @@
-export { AlertFeedScreen as default } from '@/features/integrations';
+export { AlertFeedScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { SystemsScreen as default } from '@/features/systems';
+export { SystemsScreen as default } from '@/features/deferred';

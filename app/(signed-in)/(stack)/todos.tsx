@@ -1,1 +1,1 @@
-export { TodosScreen as default } from '@/features/todos';
+export { TodosScreen as default } from '@/features/deferred';

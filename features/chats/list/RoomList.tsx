@@ -1,35 +1,50 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useGlobalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RoomFilter } from '@/lib/chat';
 import { useRoomIds } from '@/lib/hooks/chat';
 import { useIsWide } from '@/theme';
+import { clamp } from '@/tree-shaken/es-toolkit';
 import { useChatListStore } from './chat-list-store';
 import { EmptyRoomList } from './EmptyRoomList';
 import { ROOM_ROW_HEIGHT, RoomRow } from './RoomRow';
 
+/** The visible rows, and as many again above and below. */
+const WINDOW_SIZE = 3;
+
+/** A `FlatList`, because Legend List would add a tenth to the web app's first load. */
 export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   const roomIds = useRoomIds(filter);
   const isWide = useIsWide();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const { roomId: openRoomId } = useGlobalSearchParams<{ roomId?: string }>();
   const selectedRoomId = isWide ? openRoomId : undefined;
   const [initialScrollOffset] = useState(useChatListStore.getState().scrollOffset);
+  const rowHeight = ROOM_ROW_HEIGHT * Math.max(1, fontScale);
+
+  const renderRoom = useCallback<ListRenderItem<string>>(
+    ({ item: roomId }) => (
+      <View style={[styles.row, { height: rowHeight }]}>
+        <RoomRow roomId={roomId} isSelected={roomId === selectedRoomId} />
+      </View>
+    ),
+    [rowHeight, selectedRoomId],
+  );
 
   if (roomIds.length === 0) return <EmptyRoomList filter={filter} />;
   return (
-    <LegendList
+    <FlatList
       data={roomIds}
-      extraData={selectedRoomId}
       keyExtractor={(roomId) => roomId}
-      renderItem={({ item }) => <RoomRow roomId={item} isSelected={item === selectedRoomId} />}
-      recycleItems={false}
-      estimatedItemSize={ROOM_ROW_HEIGHT}
-      initialScrollOffset={initialScrollOffset}
+      renderItem={renderRoom}
+      getItemLayout={(_roomIds, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
+      initialNumToRender={Math.ceil(windowHeight / rowHeight)}
+      initialScrollIndex={clamp(initialScrollOffset / rowHeight, 0, roomIds.length - 1)}
+      windowSize={WINDOW_SIZE}
       onScroll={({ nativeEvent }) => useChatListStore.setState({ scrollOffset: nativeEvent.contentOffset.y })}
       style={styles.list}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({ list: { flex: 1 }, row: { justifyContent: 'center' } });

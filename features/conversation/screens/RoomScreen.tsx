@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { goBack, Panes } from '@/components/layout';
-import { RoomDetailsPane } from '@/features/chats';
+import { RoomDetailsPane } from '@/features/chats/deferred';
 import { getRoomPath, getThreadPath } from '@/lib/chat';
 import { useMessage } from '@/lib/hooks/chat';
 import { useShortcut } from '@/lib/shortcuts';

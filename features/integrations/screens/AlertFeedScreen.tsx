@@ -5,7 +5,7 @@ import { Header, Screen } from '@/components/layout';
 import { PanelList } from '@/components/layout/PanelList';
 import { ErrorState, IconButton, QueryState } from '@/components/ui';
 import type { AlertItem } from '@/contract/integrations';
-import { MessageLinkRow } from '@/features/chats';
+import { MessageLinkRow } from '@/features/chats/deferred';
 import { useRoomTitle } from '@/lib/hooks/chat';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { useAlertFeed } from '../hooks/useAlertFeed';

@@ -1,4 +1,3 @@
-import { findFocusedRoute, useNavigationState } from '@react-navigation/native';
 import { type Href, Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { SignedInProviders } from '@/components/app-root/SignedInProviders';
@@ -9,12 +8,9 @@ import { AppShortcuts } from '../components/AppShortcuts';
 import { DrawerNavigator } from '../components/DrawerNavigator';
 
 function useRequestedPath(): string {
-  // While a layout's bundle loads, the router reports `/`. The route that a link created keeps its path.
-  const linkedPath = useNavigationState((state) => findFocusedRoute(state)?.path);
   // The global href starts with the web app's base path, so only its query is used.
   const [, query] = useUnstableGlobalHref().split('?');
   const pathname = usePathname();
-  if (pathname === '/' && linkedPath) return linkedPath;
   return query ? `${pathname}?${query}` : pathname;
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { EmptyState } from '@/components/ui';
 
-/** The error boundary. It reloads, because React never retries a route bundle whose download failed. */
+/** The error boundary. It reloads, which also discards the state in memory that caused the error. */
 export function CrashScreen(): ReactNode {
   const { t } = useTranslation();
   return (

@@ -1,1 +1,1 @@
-export { ChatsScreen as default } from '@/features/chats';
+export { PreloadingChatsScreen as default } from '@/features/deferred';

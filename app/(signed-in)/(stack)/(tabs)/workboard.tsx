@@ -1,1 +1,1 @@
-export { WorkboardScreen as default } from '@/features/workboard';
+export { WorkboardScreen as default } from '@/features/deferred';

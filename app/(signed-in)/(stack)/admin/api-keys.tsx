@@ -1,1 +1,1 @@
-export { ApiKeysScreen as default } from '@/features/api-keys';
+export { ApiKeysScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { AttendancePolicyScreen as default } from '@/features/attendance';
+export { AttendancePolicyScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { AuditLogScreen as default } from '@/features/admin';
+export { AuditLogScreen as default } from '@/features/deferred';

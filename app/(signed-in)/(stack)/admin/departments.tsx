@@ -1,1 +1,1 @@
-export { DepartmentsScreen as default } from '@/features/admin';
+export { DepartmentsScreen as default } from '@/features/deferred';

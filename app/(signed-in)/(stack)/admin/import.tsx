@@ -1,1 +1,1 @@
-export { MemberImportScreen as default } from '@/features/admin';
+export { MemberImportScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { AdminHomeScreen as default } from '@/features/admin';
+export { AdminHomeScreen as default } from '@/features/deferred';

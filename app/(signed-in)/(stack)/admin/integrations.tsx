@@ -1,1 +1,1 @@
-export { IntegrationsScreen as default } from '@/features/integrations';
+export { IntegrationsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { SystemLinksScreen as default } from '@/features/admin';
+export { SystemLinksScreen as default } from '@/features/deferred';

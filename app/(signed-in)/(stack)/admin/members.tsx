@@ -1,1 +1,1 @@
-export { MembersScreen as default } from '@/features/admin';
+export { MembersScreen as default } from '@/features/deferred';

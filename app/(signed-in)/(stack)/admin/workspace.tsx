@@ -1,1 +1,1 @@
-export { WorkspaceSettingsScreen as default } from '@/features/admin';
+export { WorkspaceSettingsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { MemberAttendanceScreen as default } from '@/features/attendance';
+export { MemberAttendanceScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { AttendanceScreen as default } from '@/features/attendance';
+export { AttendanceScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { TeamAttendanceScreen as default } from '@/features/attendance';
+export { TeamAttendanceScreen as default } from '@/features/deferred';

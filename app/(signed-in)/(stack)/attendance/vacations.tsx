@@ -1,1 +1,1 @@
-export { VacationsScreen as default } from '@/features/attendance';
+export { VacationsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { ActivityScreen as default } from '@/features/chats';
+export { ActivityScreen as default } from '@/features/deferred';

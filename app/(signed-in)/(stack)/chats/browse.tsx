@@ -1,1 +1,1 @@
-export { BrowseChannelsScreen as default } from '@/features/chats';
+export { BrowseChannelsScreen as default } from '@/features/deferred';

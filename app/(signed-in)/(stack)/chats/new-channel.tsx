@@ -1,1 +1,1 @@
-export { NewChannelScreen as default } from '@/features/chats';
+export { NewChannelScreen as default } from '@/features/deferred';

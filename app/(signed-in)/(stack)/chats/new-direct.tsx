@@ -1,1 +1,1 @@
-export { NewDirectChatScreen as default } from '@/features/chats';
+export { NewDirectChatScreen as default } from '@/features/deferred';

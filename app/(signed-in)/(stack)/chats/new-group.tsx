@@ -1,1 +1,1 @@
-export { NewGroupScreen as default } from '@/features/chats';
+export { NewGroupScreen as default } from '@/features/deferred';

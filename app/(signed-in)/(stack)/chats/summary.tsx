@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '@/features/notifications';
+export { SummaryScreen as default } from '@/features/deferred';

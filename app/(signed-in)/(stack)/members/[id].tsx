@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/features/org';
+export { ProfileScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { OwnDevicesScreen as default } from '@/features/devices';
+export { OwnDevicesScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { LinkedEmoticonsScreen as default } from '@/features/emoticons';
+export { LinkedEmoticonsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { NotificationSettingsScreen as default } from '@/features/notifications';
+export { NotificationSettingsScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { FreeSpaceScreen as default } from '@/features/usage';
+export { FreeSpaceScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { UsageScreen as default } from '@/features/usage';
+export { UsageScreen as default } from '@/features/deferred';

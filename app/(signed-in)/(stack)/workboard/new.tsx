@@ -1,1 +1,1 @@
-export { NewPostScreen as default } from '@/features/workboard';
+export { NewPostScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { OrgLayout as default } from '@/features/org';
+export { OrgLayout as default } from '@/features/deferred';

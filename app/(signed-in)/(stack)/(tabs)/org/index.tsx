@@ -1,1 +1,1 @@
-export { OrgChartScreen as default } from '@/features/org';
+export { OrgChartScreen as default } from '@/features/deferred';

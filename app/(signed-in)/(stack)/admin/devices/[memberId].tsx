@@ -1,1 +1,1 @@
-export { MemberDevicesScreen as default } from '@/features/devices';
+export { MemberDevicesScreen as default } from '@/features/deferred';

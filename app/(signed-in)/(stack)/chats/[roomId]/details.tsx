@@ -1,1 +1,1 @@
-export { RoomDetailsScreen as default } from '@/features/chats';
+export { RoomDetailsScreen as default } from '@/features/deferred';

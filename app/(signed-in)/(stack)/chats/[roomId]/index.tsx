@@ -1,1 +1,1 @@
-export { RoomScreen as default } from '@/features/conversation';
+export { RoomScreen as default } from '@/features/deferred';

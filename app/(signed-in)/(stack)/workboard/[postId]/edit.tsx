@@ -1,1 +1,1 @@
-export { EditPostScreen as default } from '@/features/workboard';
+export { EditPostScreen as default } from '@/features/deferred';

@@ -1,1 +1,1 @@
-export { PostScreen as default } from '@/features/workboard';
+export { PostScreen as default } from '@/features/deferred';

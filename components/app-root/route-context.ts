@@ -1,1 +1,0 @@
-export const routeContext = require.context('../../app', true, /\.tsx$/, 'sync');

@@ -1,0 +1,19 @@
+// One web bundle for all of these, because Expo moves a module that two bundles share into the first load.
+export * as admin from '@/features/admin';
+export * as apiKeys from '@/features/api-keys';
+export * as assistant from '@/features/assistant';
+export * as attendance from '@/features/attendance';
+export * as calls from '@/features/calls/deferred';
+export * as chats from '@/features/chats/deferred';
+export * as conversation from '@/features/conversation';
+export * as devices from '@/features/devices';
+export * as emoticons from '@/features/emoticons';
+export * as integrations from '@/features/integrations';
+export * as notifications from '@/features/notifications/deferred';
+export * as org from '@/features/org';
+export * as search from '@/features/search';
+export * as settings from '@/features/settings';
+export * as systems from '@/features/systems';
+export * as todos from '@/features/todos';
+export * as usage from '@/features/usage';
+export * as workboard from '@/features/workboard';
