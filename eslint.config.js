@@ -1,5 +1,4 @@
 const { readdirSync } = require('node:fs');
-const { basename } = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -53,10 +52,10 @@ const hermesRestrictions = [
   ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property })),
 ].map((restriction) => ({ ...restriction, message: 'It is missing or unreliable in Hermes.' }));
 
-const treeShakenLibraries = readdirSync('tree-shaken').map((fileName) => ({
-  name: basename(fileName, '.ts'),
+const treeShakenLibraries = ['es-toolkit', 'uuid', 'zod', 'zustand/middleware'].map((name) => ({
+  name,
   allowTypeImports: true,
-  message: `Import it through tree-shaken/${fileName}, or the bundle holds the whole library.`,
+  message: 'Import it through tree-shaken/, or the bundle holds the whole library.',
 }));
 
 module.exports = defineConfig([

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist } from '@/tree-shaken/zustand-middleware';
 import { applyColorScheme } from './color-scheme';
 
 export const APPEARANCES = ['system', 'dark', 'light'] as const;

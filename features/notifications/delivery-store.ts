@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { checkPermission, ensurePermission } from '@/lib/permissions';
+import { createJSONStorage, persist } from '@/tree-shaken/zustand-middleware';
 
 type DeliveryState = {
   /** `null` until the system has answered. */
