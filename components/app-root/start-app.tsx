@@ -29,7 +29,9 @@ export function startApp(services: AppServices): void {
     // Mounted earlier, the service worker's downloads would compete with the first screen.
     if (!isReady) return null;
     return (
-      <RootProviders services={services}><ExpoRoot context={routeContext} /></RootProviders>
+      <RootProviders services={services}>
+        <ExpoRoot context={routeContext} />
+      </RootProviders>
     );
   }
 

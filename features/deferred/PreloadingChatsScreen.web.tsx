@@ -14,7 +14,9 @@ function RoomBundles(): null {
 }
 
 function AfterRoomList({ children }: { children: ReactNode }): ReactNode {
-  const isListLoaded = useSyncState(({ status, rooms }) => status === 'synced' || Object.keys(rooms).length > 0);
+  const isListLoaded = useSyncState(
+    ({ status, rooms }) => status === 'synced' || Object.keys(rooms).length > 0,
+  );
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {

@@ -31,7 +31,9 @@ export const OwnDevicesScreen = deferScreen(({ devices }) => devices.OwnDevicesS
 export const LinkedEmoticonsScreen = deferScreen(({ emoticons }) => emoticons.LinkedEmoticonsScreen);
 export const AlertFeedScreen = deferScreen(({ integrations }) => integrations.AlertFeedScreen);
 export const IntegrationsScreen = deferScreen(({ integrations }) => integrations.IntegrationsScreen);
-export const NotificationSettingsScreen = deferScreen(({ notifications }) => notifications.NotificationSettingsScreen);
+export const NotificationSettingsScreen = deferScreen(
+  ({ notifications }) => notifications.NotificationSettingsScreen,
+);
 export const SummaryScreen = deferScreen(({ notifications }) => notifications.SummaryScreen);
 export const OrgChartScreen = deferScreen(({ org }) => org.OrgChartScreen);
 export const OrgLayout = deferScreen(({ org }) => org.OrgLayout);

@@ -46,7 +46,9 @@ test('Chats needs no script beyond the first load', async ({ admin, openPage }) 
 
 test('a screen whose bundle fails to download offers a retry', async ({ admin, openPage }) => {
   const page = await openPage(admin, '/manifest.webmanifest');
-  await openWithOnlyFirstLoad(page, '/app/settings');
+  await openWithOnlyFirstLoad(page, '/app/chats');
+  await page.getByText('No conversations yet').waitFor();
+  await page.getByRole('link', { name: 'Settings' }).click();
   const retryButton = page.getByRole('button', { name: 'Try again' });
   await retryButton.waitFor();
   await page.unrouteAll();
