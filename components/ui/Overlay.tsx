@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useId, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useOverlayStack } from './overlay-stack';
+import { useIsOverlayCovered } from './overlay-stack';
 
 export interface OverlayProps {
   /** The accessible name. */
@@ -18,14 +18,10 @@ export interface OverlayProps {
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
   const id = useId();
-  const isTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
+  const isCovered = useIsOverlayCovered();
   const requestClose = useLatestCallback(onRequestClose);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
-  }, [id]);
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     // Subscribing once keeps the handlers in opening order, and BackHandler calls the last one first.
@@ -42,8 +38,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
         // The portal host renders all overlays as one array.
         key={id}
         role="dialog"
-        aria-modal={isTop}
-        aria-hidden={!isTop}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Modal } from 'react-native';
 import type { OverlayProps } from './Overlay';
+import { useIsOverlayCovered } from './overlay-stack';
 
 /**
  * A browser emulates mouse events when a touch ends. After a long press or a double tap they would land on the
@@ -45,6 +46,8 @@ function useFocusRestoration(): void {
 
 /** The web `Modal` provides the dialog role, Esc and a focus trap, and it stacks. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  // A covered `Modal` loses its dialog role but keeps `aria-modal`, which is invalid without that role.
+  const isCovered = useIsOverlayCovered();
   useLayoutEffect(blockEmulatedMouseEvents, []);
   useFocusRestoration();
 
@@ -55,7 +58,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   }, [onRequestClose]);
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onRequestClose}>
       {children}
     </Modal>
   );

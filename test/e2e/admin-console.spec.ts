@@ -6,6 +6,7 @@ import {
   listDepartmentPaths,
   updateMember,
 } from '../support/organization';
+import { listAxeViolations } from './screens/screen-checks';
 import { expect, PHONE_WIDTH, test } from './support';
 import { selectOption } from './support/forms';
 
@@ -133,6 +134,14 @@ test("a refused save shows its toast above the dialog's backdrop", async ({ admi
   // A trial click fails if another element covers its target.
   await page.getByRole('alert').getByText('already has this name').click({ trial: true });
   await expect(page.getByRole('dialog', { name: 'Add department' })).toBeVisible();
+});
+
+test('a picker above a dialog has no serious axe violation', async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/admin/members?invite=open');
+  await page.getByRole('button', { name: 'Department:' }).click();
+  await page.getByRole('radio', { name: 'No department' }).waitFor();
+
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test('an admin adds one system link and deletes another', async ({ admin, openPage }) => {
