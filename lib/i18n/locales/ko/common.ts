@@ -26,7 +26,7 @@ export const common = {
   durationHours: '{{hours}}시간',
   durationHoursMinutes: '{{hours}}시간 {{minutes}}분',
   leftMember: '{{name}} (퇴사)',
-  unknownMember: '멤버',
+  unknownMember: '구성원',
   slowRequest: '평소보다 오래 걸리고 있습니다…',
   retryAfterMinutes_other: '시도 횟수가 너무 많습니다. {{count}}분 후에 다시 시도하세요.',
   undo: '실행 취소',
