@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { runPicker } from '@/components/files';
 import { Screen } from '@/components/layout';
 import { Banner, Button } from '@/components/ui';
 import { pickDocuments } from '@/lib/files';
@@ -19,7 +20,7 @@ export function MemberImportScreen(): ReactNode {
 
   async function chooseFile(): Promise<void> {
     // Any type is offered, because Android providers label CSV files inconsistently.
-    const [file] = await pickDocuments();
+    const [file] = await runPicker(pickDocuments);
     if (!file) return;
     memberImport.reset();
     preview.mutate(file);

@@ -9,6 +9,7 @@ import { Button, FormTextField, Text } from '@/components/ui';
 import { type NewWorkspace, newWorkspaceSchema } from '@/contract/auth';
 import { timeZoneSchema } from '@/contract/fields';
 import { useIdempotentCreation } from '@/lib/hooks/useIdempotentCreation';
+import { formatTimeZone } from '@/lib/time-zones';
 import { SignInCard } from './SignInCard';
 
 export interface CreateWorkspaceStepProps {
@@ -53,7 +54,7 @@ export function CreateWorkspaceStep({ ticket, onBack }: CreateWorkspaceStepProps
         onSubmitEditing={submitForm}
       />
       <Text variant="caption" color="mutedText">
-        {t('auth.timeZoneNote', { timeZone })}
+        {t('auth.timeZoneNote', { timeZone: formatTimeZone(timeZone) })}
       </Text>
       <Button label={t('auth.createWorkspace')} isLoading={creation.isPending} onPress={submitForm} />
       <Button label={t('common.back')} variant="text" onPress={onBack} />

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { integrationEndpoints } from '@/contract/integrations';
 import { AlertBubble } from '@/features/conversation/message/AlertBubble';
 import { AlertFeedScreen, IntegrationsScreen } from '@/features/integrations';
@@ -84,6 +85,7 @@ test('the feed describes an alert', async () => {
 });
 
 test('opening the feed marks its newest alert read', async () => {
+  AppState.currentState = 'active';
   const markAlertsRead = stubEndpoint(integrationEndpoints.markAlertsRead, () => ({}));
 
   await renderFeed({ isUnread: true });
