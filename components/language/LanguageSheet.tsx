@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectSheet, showToast } from '@/components/ui';
-import { type Language, LANGUAGES } from '@/contract/languages';
+import type { Language } from '@/contract/languages';
 import { getLanguage } from '@/lib/i18n';
-import { chooseLanguage, LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { chooseLanguage, LANGUAGE_OPTIONS } from '@/lib/i18n/language-preference';
 
 export interface LanguageSheetProps {
   onChange?: (language: Language) => void;

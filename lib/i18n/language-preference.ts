@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { session } from '@/api/session';
-import { type Language, languageSchema } from '@/contract/languages';
+import { type Language, LANGUAGES, languageSchema } from '@/contract/languages';
 import { applyLanguage } from './i18n';
 
 const STORAGE_KEY = 'language';
@@ -17,6 +17,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   th: 'ไทย',
   es: 'Español',
 };
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 function isLanguage(value: unknown): value is Language {
   return languageSchema.safeParse(value).success;

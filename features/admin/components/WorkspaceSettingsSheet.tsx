@@ -6,12 +6,9 @@ import { FormSelect } from '@/components/forms/FormSelect';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useTimeZoneOptions } from '@/components/forms/select-options';
 import { FormTextField } from '@/components/ui';
-import { LANGUAGES } from '@/contract/languages';
 import { type Workspace, workspaceSettingsSchema } from '@/contract/workspaces';
 import { useUpdateWorkspace } from '@/lib/hooks/query/workspace';
-import { LANGUAGE_NAMES } from '@/lib/i18n/language-preference';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_OPTIONS } from '@/lib/i18n/language-preference';
 
 interface WorkspaceSettingsSheetProps {
   workspace: Workspace;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRoomOptions } from '@/components/chat/useRoomOptions';
 import { FormSelect } from '@/components/forms/FormSelect';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Banner, FormTextField } from '@/components/ui';
@@ -13,7 +14,6 @@ import {
   newIntegrationSchema,
 } from '@/contract/integrations';
 import { useSaveIntegration } from '@/lib/hooks/query/integrations';
-import { useRoomOptions } from '../hooks/useRoomOptions';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRoomOptions } from '@/components/chat/useRoomOptions';
 import { Button, Select, type SelectOption, Sheet } from '@/components/ui';
 import { DateField } from '@/components/ui/date/DateField';
 import { getDisplayName, useMembersById } from '@/lib/hooks/query/members';
 import type { FilterValues } from '../filter-values';
-import { useRoomOptions } from '../hooks/useRoomOptions';
 
 export interface FilterSheetProps {
   values: FilterValues;
@@ -40,7 +40,7 @@ function useSenderOptions(): SelectOption<string>[] {
 
 export function FilterSheet({ values, onChange, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const roomOptions = useRoomOptions();
+  const roomOptions = useRoomOptions({ includesArchived: true });
   const senderOptions = useSenderOptions();
 
   function setFilter(name: keyof FilterValues, value: string | undefined): void {

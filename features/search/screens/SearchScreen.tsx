@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRoomOptions } from '@/components/chat/useRoomOptions';
 import { goBack, Header, Screen } from '@/components/layout';
 import { EmptyState, FilterChips, IconButton, SearchField, useIsDesktop } from '@/components/ui';
 import { getArrowKeyProps } from '@/components/ui/desktop-props';
@@ -17,7 +18,6 @@ import { RoomResults } from '../components/RoomResults';
 import { GroupResults, ResultsOverview } from '../components/ServerResults';
 import { convertToFilters, type FilterValues } from '../filter-values';
 import { useFilterSummary } from '../hooks/useFilterSummary';
-import { useRoomOptions } from '../hooks/useRoomOptions';
 import { useSearchText } from '../hooks/useSearchText';
 
 const MAX_ROOM_MATCH_COUNT = 5;
@@ -35,7 +35,7 @@ export function SearchScreen(): ReactNode {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const hasFilters = Object.values(filterValues).some(Boolean);
   const request = { query, filters: convertToFilters(filterValues) };
-  const roomMatches = useRoomOptions()
+  const roomMatches = useRoomOptions({ includesArchived: true })
     .filter(({ label }) => group === 'all' && !hasFilters && matchesQuery(label, text))
     .slice(0, MAX_ROOM_MATCH_COUNT);
 

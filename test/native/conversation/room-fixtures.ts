@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@/contract/messages';
-import type { Membership, Room } from '@/contract/rooms';
+import type { Room } from '@/contract/rooms';
 import type { SyncResponse } from '@/contract/sync';
-import { buildMessage } from '../../support/chat-fixtures';
+import { buildMembership, buildMessage, buildRoom } from '../../support/chat-fixtures';
 import { createMember, WORKSPACE_ID } from '../support/fixtures';
 
 const CREATED_AT = '2027-01-04T00:00:00.000Z';
@@ -11,21 +11,16 @@ export const ROOM_ID = randomUUID();
 export const ALICE = createMember();
 export const BOB = createMember({ id: randomUUID(), name: 'Bob Tanaka' });
 
-const DIRECT_ROOM: Room = {
+const DIRECT_ROOM = buildRoom({
   id: ROOM_ID,
   workspaceId: WORKSPACE_ID,
   type: 'direct',
   name: null,
-  topic: null,
-  isPublic: false,
   createdBy: BOB.id,
   managerId: null,
-  archived: false,
-  memberCount: 2,
-  isLarge: false,
   createdAt: CREATED_AT,
   rev: 1,
-};
+});
 
 export function createMessage(seq: number, body: string, fields: Partial<Message> = {}): Message {
   const ids = { id: randomUUID(), clientId: randomUUID(), roomId: ROOM_ID, senderId: BOB.id };
@@ -42,19 +37,13 @@ export function createSyncResponse(room: Partial<Room>, messages: Message[]): Sy
     hasLeft: false,
     rev: 1,
   }));
-  const membership: Membership = {
+  const membership = buildMembership({
     roomId: ROOM_ID,
     memberId: ALICE.id,
     lastReadSeq: lastSeq,
-    joinedSeq: 0,
-    notificationLevel: 'all',
-    muted: false,
-    isFavorite: false,
-    unreadCount: 0,
-    mentionCount: 0,
     countedSeq: lastSeq,
     membershipRev: 1,
-  };
+  });
   const patch = {
     roomId: ROOM_ID,
     fromRev: 0,

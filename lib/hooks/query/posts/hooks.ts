@@ -4,7 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { ApiError } from '@/api/http';
+import { hasErrorCode } from '@/api/http/api-error';
 import {
   createComment,
   deleteComment,
@@ -26,7 +26,7 @@ async function findPost(postId: string): Promise<Post | null> {
   try {
     return await getPost(postId);
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'not_found') return null;
+    if (hasErrorCode(error, 'not_found')) return null;
     throw error;
   }
 }
