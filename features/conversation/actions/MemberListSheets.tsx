@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { MemberAvatar } from '@/components/members';
 import { ListRow, QueryState, Sheet, Text } from '@/components/ui';
 import type { Message } from '@/contract/messages';
-import { useMessageUnreadCount, useUnreadMemberList } from '@/lib/hooks/chat';
+import { useRoom, useSyncedUnreadCount, useUnreadMemberList } from '@/lib/hooks/chat';
 import { getDisplayName, useMember } from '@/lib/hooks/query/members';
 
 /** A sheet fits its height to this many rows. A longer list is virtualised. */
@@ -57,8 +57,10 @@ function MemberRows({ rows, isLong, onEndReached }: MemberRowsProps): ReactNode 
 export function UnreadMembersSheet({ message, onClose }: MemberListSheetProps): ReactNode {
   const { t } = useTranslation();
   const list = useUnreadMemberList(message);
+  const room = useRoom(message.roomId);
+  const unreadCount = useSyncedUnreadCount(message);
   // Fixed at opening, so that an arriving receipt does not change the sheet's layout.
-  const [isLong] = useState(useMessageUnreadCount(message) > MAX_SHORT_LIST_LENGTH);
+  const [isLong] = useState(room?.isLarge || unreadCount > MAX_SHORT_LIST_LENGTH);
   return (
     <Sheet title={t('conversation.notReadYet')} layout={isLong ? 'list' : 'rows'} onClose={onClose}>
       <QueryState query={list} empty={{ icon: 'checkmark-done', title: t('conversation.readByEveryone') }}>
