@@ -36,3 +36,19 @@ test('to-dos are readable after a reload with their endpoint unreachable', async
   await page.reload();
   await expect(page.getByRole('checkbox', { name: 'Cached item' })).toBeVisible();
 });
+
+test('a to-do that is saved again after a lost response is stored once', async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/todos');
+  await page.getByRole('button', { name: 'New to-do' }).first().click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Book the room');
+  await page.route(`${admin.server.url}/todos`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await admin.callEndpoint(todoEndpoints.listTodos, { query: {} })).openCount).toBe(1);
+});

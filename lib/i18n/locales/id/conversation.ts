@@ -52,7 +52,7 @@ export const conversation = {
   deleteMessage: 'Pesan dihapus untuk semua orang dan tidak bisa dipulihkan.',
   addReaction: 'Tambah reaksi',
   whoReacted: 'Yang memberi reaksi',
-  searchEmoji: 'Cari emoji (dalam bahasa Inggris)',
+  searchEmoji: 'Cari emoji',
   skinTone: 'Warna kulit {{number}}',
   emojiSmileys: 'Ekspresi',
   emojiPeople: 'Orang',
