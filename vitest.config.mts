@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 const ISOLATED_FILES = [
   // `vi.mock` has no effect on a module that another file has already loaded.
+  'test/app/emoticons/emoticon-files.test.ts',
   'test/server/security/access.test.ts',
   // These change the process's language, time zone or `Intl`.
   'test/app/i18n/*.test.ts',
