@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { applyFieldErrors } from '@/components/forms/apply-field-errors';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { FormTextField } from '@/components/ui';
 import { type Room, roomUpdateSchema } from '@/contract/rooms';
@@ -17,7 +18,7 @@ export interface EditRoomSheetProps {
 
 export function EditRoomSheet({ title, room, canRename, onClose }: EditRoomSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(roomUpdateSchema),
     defaultValues: { name: room.name ?? undefined, topic: room.topic ?? '' },
   });
@@ -27,7 +28,7 @@ export function EditRoomSheet({ title, room, canRename, onClose }: EditRoomSheet
   const submitForm = handleSubmit((values) =>
     update.mutate(
       pickBy(values, (_value, field) => field in dirtyFields),
-      { onSuccess: onClose },
+      { onSuccess: onClose, onError: (error) => applyFieldErrors(error, setError) },
     ),
   );
 

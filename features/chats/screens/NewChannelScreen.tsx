@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { applyFieldErrors } from '@/components/forms/apply-field-errors';
 import { Button, FormTextField, Panel, SwitchRow } from '@/components/ui';
 import { roomCreationSchema } from '@/contract/rooms';
 import { useCreateRoom } from '@/lib/hooks/chat';
+import { HAS_MOUSE } from '@/lib/pointer';
 import { spacing } from '@/theme';
 import { ChatsSubscreen } from '../components/ChatsSubscreen';
 import { useCreationExit } from '../hooks/useCreationExit';
 
 export function NewChannelScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(roomCreationSchema),
     defaultValues: { type: 'channel', name: '', topic: '', isPublic: true },
   });
@@ -20,7 +22,8 @@ export function NewChannelScreen(): ReactNode {
   const creation = useCreateRoom();
   useCreationExit(creation.data, formState.isDirty);
   const submitForm = handleSubmit((channel) => {
-    if (!creation.isPending) creation.mutate(channel);
+    if (!creation.isPending)
+      creation.mutate(channel, { onError: (error) => applyFieldErrors(error, setError) });
   });
 
   return (
@@ -34,7 +37,13 @@ export function NewChannelScreen(): ReactNode {
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('topic')}
         />
-        <FormTextField control={control} name="topic" label={t('chats.create.topic')} enterKeyHint="done" />
+        <FormTextField
+          control={control}
+          name="topic"
+          label={t('chats.create.topic')}
+          enterKeyHint="done"
+          onSubmitEditing={HAS_MOUSE ? submitForm : undefined}
+        />
       </Panel>
       <Panel padding={spacing.xs}>
         <SwitchRow

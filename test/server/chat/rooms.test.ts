@@ -147,6 +147,34 @@ test('a private channel is not listed, even for an admin', async () => {
   expect((await listChannels(alice)).channels).toEqual([]);
 });
 
+test('of two public channels created with one name, one is refused', async () => {
+  const { alice, bob } = await createChatGroup(server);
+  const results = await Promise.allSettled([
+    alice.createRoom('channel', [], { name: 'General', isPublic: true }),
+    bob.createRoom('channel', [], { name: 'general', isPublic: true }),
+  ]);
+  expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+    { reason: { fields: { name: 'name_taken' } } },
+  ]);
+});
+
+test('a public channel cannot be renamed to the name of another', async () => {
+  const { alice } = await createChatGroup(server);
+  await alice.createRoom('channel', [], { name: 'General', isPublic: true });
+  const { id } = await alice.createRoom('channel', [], { name: 'Sales', isPublic: true });
+  await expect(
+    alice.callEndpoint(roomEndpoints.updateRoom, { params: { id }, body: { name: 'General' } }),
+  ).rejects.toMatchObject({ fields: { name: 'name_taken' } });
+});
+
+test('a private channel does not reserve its name', async () => {
+  const { alice, bob } = await createChatGroup(server);
+  await alice.createRoom('channel', [], { name: 'Merger' });
+  await expect(bob.createRoom('channel', [], { name: 'Merger', isPublic: true })).resolves.toMatchObject({
+    name: 'Merger',
+  });
+});
+
 test('the browse list pages by name', async () => {
   const { alice } = await createChatGroup(server);
   const names = range(ROOM_LIST_PAGE_SIZE + 2).map((index) => `channel-${1000 + index}`);

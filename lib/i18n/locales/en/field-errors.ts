@@ -22,4 +22,5 @@ export const fieldErrors = {
   date_mismatch: 'This time is on a different date.',
   conflicting: 'Fill in only one of these fields.',
   unknown_member: 'No member matches this.',
+  name_taken: 'This name is already in use.',
 } satisfies Record<FieldErrorCode, string>;

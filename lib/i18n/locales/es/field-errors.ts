@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: 'Esta hora corresponde a otra fecha.',
   conflicting: 'Rellena solo uno de estos campos.',
   unknown_member: 'Ningún miembro coincide.',
+  name_taken: 'Este nombre ya está en uso.',
 };

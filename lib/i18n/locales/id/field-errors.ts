@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: 'Waktu ini berada pada tanggal lain.',
   conflicting: 'Isi salah satu kolom saja.',
   unknown_member: 'Tidak ada anggota yang cocok.',
+  name_taken: 'Nama ini sudah dipakai.',
 };

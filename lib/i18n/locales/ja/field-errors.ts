@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: '時刻と日付が一致しません。',
   conflicting: 'いずれか1つだけ入力してください。',
   unknown_member: '該当するメンバーがいません。',
+  name_taken: 'この名前はすでに使われています。',
 };

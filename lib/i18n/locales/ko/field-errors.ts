@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: '날짜가 일치하지 않는 시각입니다.',
   conflicting: '이 중 하나만 입력하세요.',
   unknown_member: '일치하는 구성원이 없습니다.',
+  name_taken: '이미 사용 중인 이름입니다.',
 };

@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: 'เวลานี้ไม่ตรงกับวันที่',
   conflicting: 'กรอกเพียงช่องเดียวเท่านั้น',
   unknown_member: 'ไม่พบสมาชิกที่ตรงกัน',
+  name_taken: 'มีการใช้ชื่อนี้แล้ว',
 };

@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: 'Thời điểm này thuộc một ngày khác.',
   conflicting: 'Chỉ điền một trong các trường này.',
   unknown_member: 'Không có thành viên phù hợp.',
+  name_taken: 'Tên này đã được sử dụng.',
 };

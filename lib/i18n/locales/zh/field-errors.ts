@@ -20,4 +20,5 @@ export const fieldErrors = {
   date_mismatch: '时间与日期不一致。',
   conflicting: '只需填写其中一项。',
   unknown_member: '没有匹配的成员。',
+  name_taken: '该名称已被使用。',
 };

@@ -6,6 +6,7 @@ import type { Actor, ServerContext } from '../../context';
 import { getFirstRow, runTransaction, type Transaction } from '../../db/database';
 import { createRowId } from '../../db/row-id';
 import { createFieldError } from '../../errors/api-error';
+import { assertChannelNameFree } from './channel-names';
 import { getJoinedRoom, serializeRoom } from './room-access';
 import { assertManager, assertNotDirect, transferManager } from './room-manager';
 import { assertMembersAddable, insertRoomMembers } from './room-members.service';
@@ -57,6 +58,7 @@ export function createRoom(
 
     return changeRooms(context, tx, [created.id], async (writers) => {
       const writer = getWriter(writers, created.id);
+      await assertChannelNameFree(tx, writer.room);
       await assertMembersAddable(writer, memberIds);
       await insertRoomMembers(writer, memberIds);
       return serializeRoom(writer.room);
@@ -68,6 +70,7 @@ async function setName(writer: RoomWriter, actorId: string, name: string): Promi
   if (name === writer.room.name) return;
   assertManager(writer, actorId);
   writer.assertNotArchived();
+  await assertChannelNameFree(writer.tx, { ...writer.room, name });
   await writer.updateRoom({ name });
   writer.addSystemMessage(actorId, { type: 'room_renamed', name });
 }
