@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, type TextInput, View } from 'react-native';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing, useIsWide } from '@/theme';
@@ -40,6 +40,7 @@ export function SelectSheet<Value extends string | number | null>({
 }: SelectSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const searchRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const matches = options.filter(({ label, description, keywords }) =>
     matchesQuery([label, description, keywords].join(' '), query),
@@ -85,7 +86,9 @@ export function SelectSheet<Value extends string | number | null>({
           value={query}
           onChangeText={setQuery}
           onSubmitEditing={selectFirstMatch}
-          autoFocus={isWide}
+          ref={searchRef}
+          // On the web, a sheet below this one still traps the focus when `autoFocus` would run.
+          onLayout={isWide ? () => searchRef.current?.focus() : undefined}
           style={styles.search}
         />
         <FlatList

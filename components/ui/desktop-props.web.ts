@@ -4,10 +4,18 @@ import type { Role } from 'react-native';
 type ElementProps = DOMAttributes<HTMLElement>;
 
 const ARROW_KEY_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
-const SPACE_KEY_ROLES: Role[] = ['checkbox', 'menuitem', 'radio', 'switch', 'tab'];
+const PRESS_KEYS: Partial<Record<Role, string>> = {
+  checkbox: ' ',
+  link: 'Enter',
+  menuitem: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' ',
+};
 
-function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
-  if (event.key !== ' ') return;
+function pressOnKey(event: KeyboardEvent<HTMLElement>, role: Role): void {
+  // The browser handles the keys of a real anchor.
+  if (event.key !== PRESS_KEYS[role] || event.currentTarget.hasAttribute('href')) return;
   event.preventDefault();
   if (!event.repeat) event.currentTarget.click();
 }
@@ -23,9 +31,9 @@ function moveFocus(event: KeyboardEvent<HTMLElement>, roles: Role[]): void {
   items.at(Math.max(index + step, -1) % items.length)?.focus();
 }
 
-/** The keys that ARIA expects of `role`. react-native-web handles only Enter, and Space on buttons. */
+/** The keys that ARIA expects of `role`. react-native-web ignores Enter on links, and Space on all but buttons. */
 export function getKeyProps(role: Role): ElementProps {
-  return { onKeyDown: SPACE_KEY_ROLES.includes(role) ? pressOnSpace : undefined };
+  return { onKeyDown: (event) => pressOnKey(event, role) };
 }
 
 /** For a container: the Up and Down keys move the focus among its descendants that have one of `roles`. */

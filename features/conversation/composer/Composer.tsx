@@ -51,7 +51,7 @@ export function Composer({
   useShortcut('editLastMessage', () => onEditLastMessage?.(), isFocused);
 
   return (
-    <>
+    <ComposerInputContext value={input}>
       {suggestions.length > 0 && (
         <MentionSuggestions suggestions={suggestions} activeIndex={activeIndex} onSelect={selectSuggestion} />
       )}
@@ -81,7 +81,7 @@ export function Composer({
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
           />
-          <ComposerInputContext value={input}>{inputButton}</ComposerInputContext>
+          {inputButton}
         </Panel>
         <SubmitButton
           {...submitButton}
@@ -91,7 +91,7 @@ export function Composer({
           style={styles.button}
         />
       </View>
-    </>
+    </ComposerInputContext>
   );
 }
 

@@ -3,7 +3,7 @@ import { truncateLine } from '@/contract/text-truncation';
 import { noop } from '@/tree-shaken/es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AttachButton, UploadTray } from '@/components/files';
+import { UploadTray } from '@/components/files';
 import { canEditMessage } from '@/contract/messages';
 import { useStagedFiles } from '@/features/files';
 import { useChatServices, useDraft, useRoomState } from '@/lib/hooks/chat';
@@ -12,6 +12,7 @@ import type { TimelineRef } from '@/services/sync';
 import { useIsWide } from '@/theme';
 import { useConversationActions } from '../conversation-context';
 import { Composer, type ComposerProps } from './Composer';
+import { ComposerAttachButton } from './ComposerAttachButton';
 import { EmoticonButton } from './EmoticonButton';
 
 const NAMED_PLACEHOLDER_MIN_WINDOW_WIDTH = 1024;
@@ -78,7 +79,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
         autoFocus={HAS_MOUSE}
         submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
         hasAttachments={stagedFiles.items.length > 0}
-        leadingButton={<AttachButton onPick={stagedFiles.addFiles} />}
+        leadingButton={<ComposerAttachButton onPick={stagedFiles.addFiles} />}
         inputButton={
           <EmoticonButton
             onSelect={(emoticonRef) => enqueueMessage({ ...timeline, emoticonRef }).catch(noop)}

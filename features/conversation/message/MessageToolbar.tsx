@@ -5,8 +5,10 @@ import { IconButton } from '@/components/ui';
 import type { Message } from '@/contract/messages';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { IsWideTimelineContext, useConversationActions } from '../conversation-context';
+import { useReadOnlyReason } from '../read-only';
 
 const BUTTON_SIZE = 30;
+const BUTTON_PROPS = { variant: 'plain', size: BUTTON_SIZE } as const;
 
 /** A thread or a narrow pane has space only for the menu button. */
 function useHasShortcuts(): boolean {
@@ -21,6 +23,29 @@ export function ToolbarSlot({ children }: { children?: ReactNode }): ReactNode {
   return <View style={[styles.slot, { width: buttonCount * BUTTON_SIZE }]}>{children}</View>;
 }
 
+function ShortcutButtons({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const { openOverlay, openThread } = useConversationActions();
+  const readOnlyReason = useReadOnlyReason(message.roomId);
+  if (readOnlyReason) return null;
+  return (
+    <>
+      <IconButton
+        {...BUTTON_PROPS}
+        icon="happy-outline"
+        label={t('conversation.addReaction')}
+        onPress={() => openOverlay({ type: 'emojiPicker', messageId: message.id })}
+      />
+      <IconButton
+        {...BUTTON_PROPS}
+        icon="chatbubble-outline"
+        label={t('conversation.replyInThread')}
+        onPress={() => openThread?.(message.id)}
+      />
+    </>
+  );
+}
+
 interface MessageToolbarProps {
   message: Message;
   isOwn: boolean;
@@ -29,11 +54,10 @@ interface MessageToolbarProps {
 
 export function MessageToolbar({ message, isOwn, isHovered }: MessageToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { openOverlay, openThread } = useConversationActions();
+  const { openOverlay } = useConversationActions();
   const hasShortcuts = useHasShortcuts();
   const menuButtonRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const buttonProps = { variant: 'plain', size: BUTTON_SIZE } as const;
 
   function openMenu(): void {
     menuButtonRef.current?.measureInWindow((x, y, width, height) =>
@@ -44,7 +68,7 @@ export function MessageToolbar({ message, isOwn, isHovered }: MessageToolbarProp
   return (
     <View style={[isOwn ? styles.ownToolbar : styles.toolbar, !isHovered && !isFocused && styles.hidden]}>
       <IconButton
-        {...buttonProps}
+        {...BUTTON_PROPS}
         ref={menuButtonRef}
         icon="ellipsis-horizontal"
         label={t('conversation.actions')}
@@ -52,22 +76,7 @@ export function MessageToolbar({ message, isOwn, isHovered }: MessageToolbarProp
         onBlur={() => setIsFocused(false)}
         onPress={openMenu}
       />
-      {isHovered && hasShortcuts && (
-        <>
-          <IconButton
-            {...buttonProps}
-            icon="happy-outline"
-            label={t('conversation.addReaction')}
-            onPress={() => openOverlay({ type: 'emojiPicker', messageId: message.id })}
-          />
-          <IconButton
-            {...buttonProps}
-            icon="chatbubble-outline"
-            label={t('conversation.replyInThread')}
-            onPress={() => openThread?.(message.id)}
-          />
-        </>
-      )}
+      {isHovered && hasShortcuts && <ShortcutButtons message={message} />}
     </View>
   );
 }

@@ -6,9 +6,15 @@ import { create } from 'zustand';
 import { EmptyState, IconButton, QueryState, SearchField } from '@/components/ui';
 import { getLanguage } from '@/lib/i18n';
 import { HAS_MOUSE } from '@/lib/pointer';
-import { matchesQuery } from '@/lib/text/matches-query';
 import { spacing } from '@/theme';
-import { applySkinTone, EMOJI_CATEGORIES, loadEmojiEntries, SKIN_TONES, type EmojiEntry } from './emoji-data';
+import {
+  applySkinTone,
+  EMOJI_CATEGORIES,
+  type EmojiEntry,
+  loadEmojiEntries,
+  searchEmojiEntries,
+  SKIN_TONES,
+} from './emoji-data';
 import { EmojiButton } from './EmojiButton';
 
 const COLUMN_COUNT = 7;
@@ -30,13 +36,15 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
   const { skinTone } = useSkinToneStore();
   const query = useDeferredValue(searchText.trim());
 
-  function isEntryListed(entry: EmojiEntry): boolean {
-    return query ? matchesQuery(entry.keywords, query) : entry.group === selectedGroup;
+  function listEntries(entries: EmojiEntry[]): EmojiEntry[] {
+    return query
+      ? searchEmojiEntries(entries, query)
+      : entries.filter(({ group }) => group === selectedGroup);
   }
 
   function selectFirstMatch(): void {
     const text = searchText.trim();
-    const firstMatch = entriesQuery.data?.find(({ keywords }) => matchesQuery(keywords, text));
+    const [firstMatch] = searchEmojiEntries(entriesQuery.data ?? [], text);
     if (HAS_MOUSE && text && firstMatch) onSelect(applySkinTone(firstMatch, skinTone));
   }
 
@@ -74,7 +82,7 @@ export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void })
         {(entries) => (
           <FlatList
             key={selectedGroup}
-            data={entries.filter(isEntryListed)}
+            data={listEntries(entries)}
             numColumns={COLUMN_COUNT}
             keyExtractor={(entry) => entry.emoji}
             keyboardShouldPersistTaps="handled"

@@ -1,6 +1,8 @@
 import type compactEmojis from 'emojibase-data/en/compact.json';
 import { normalizeEmoji } from '@/contract/emoji';
 import type { Language } from '@/contract/languages';
+import { matchesQuery } from '@/lib/text/matches-query';
+import { sortBy } from '@/tree-shaken/es-toolkit';
 
 /** Later versions render as empty boxes on many devices in use. */
 const MAX_EMOJI_VERSION = 15;
@@ -93,6 +95,18 @@ export async function loadEmojiEntries(language: Language): Promise<EmojiEntry[]
         .filter((skin) => !unsupportedHexcodes.has(skin.hexcode))
         .map((skin) => normalizeEmoji(skin.unicode)),
     }));
+}
+
+/** The entries that match `query`: those named so, then those with it as a keyword, then the rest. */
+export function searchEmojiEntries(entries: EmojiEntry[], query: string): EmojiEntry[] {
+  const word = query.toLowerCase();
+  return sortBy(
+    entries.filter(({ keywords }) => matchesQuery(keywords, query)),
+    [
+      ({ label }) => label.toLowerCase() !== word,
+      ({ keywords }) => !keywords.toLowerCase().split(' ').includes(word),
+    ],
+  );
 }
 
 /** Returns the variant in which every person has `skinTone`, or the base emoji if there is none. */

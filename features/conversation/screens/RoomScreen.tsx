@@ -50,7 +50,12 @@ export function RoomScreen(): ReactNode {
     else router.push(`${getRoomPath(roomId)}/details`);
   }
 
-  useShortcut('closePane', closeSidePane, useIsFocused());
+  function closeThread(): void {
+    if (hasSidePane) closeSidePane();
+    else goBack(getRoomPath(roomId));
+  }
+
+  useShortcut('closePane', parentId ? closeThread : closeSidePane, useIsFocused());
 
   const threadPane = parentId ? (
     <ThreadPane
@@ -59,7 +64,7 @@ export function RoomScreen(): ReactNode {
       parentId={parentId}
       linkedMessageId={linkedParentId ? messageId : undefined}
       isSidePane={hasSidePane}
-      onClose={hasSidePane ? closeSidePane : () => goBack(getRoomPath(roomId))}
+      onClose={closeThread}
     />
   ) : null;
   const detailsPane = details ? <RoomDetailsPane roomId={roomId} onClose={closeSidePane} /> : null;

@@ -69,6 +69,13 @@ export function MessageList({
     if (isAboveLatest && event.contentOffset.y <= 0 && timeline.error === null) timeline.loadOlder();
   }
 
+  // A list that opens at its first row emits no scroll event.
+  function handleLoad(): void {
+    const state = listRef.current?.getState();
+    if (!state || !initialScrollIndex) return;
+    setIsFarFromEnd(state.contentLength - state.scroll - state.scrollLength > JUMP_BUTTON_MIN_DISTANCE);
+  }
+
   const header = (
     <>
       {parent && <MessageRow message={parent} startsGroup />}
@@ -108,6 +115,7 @@ export function MessageList({
         onViewableItemsChanged={({ viewableItems }) =>
           onVisibleRowsChange(viewableItems.map(({ item }) => item))
         }
+        onLoad={handleLoad}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         {...KEYBOARD_TAP_PROPS}
         ListHeaderComponent={header}

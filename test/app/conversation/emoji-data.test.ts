@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 import { emojiSchema } from '@/contract/emoji';
-import { applySkinTone, loadEmojiEntries } from '@/features/conversation/reactions/emoji-data';
+import {
+  applySkinTone,
+  loadEmojiEntries,
+  searchEmojiEntries,
+} from '@/features/conversation/reactions/emoji-data';
 
 test('the server accepts every emoji of the picker unchanged', async () => {
   const emojis = (await loadEmojiEntries('en')).flatMap(({ emoji, skinVariants }) => [
@@ -35,4 +39,13 @@ test.each([
   const entry = (await loadEmojiEntries('en')).find((candidate) => candidate.emoji === emoji);
 
   expect(applySkinTone(entry!, skinTone)).toBe(expectedEmoji);
+});
+
+test.each([
+  ['tea', '☕'],
+  ['Fire', '🔥'],
+])('the best match for %s is %s', async (query, expectedEmoji) => {
+  const [bestMatch] = searchEmojiEntries(await loadEmojiEntries('en'), query);
+
+  expect(bestMatch?.emoji).toBe(expectedEmoji);
 });

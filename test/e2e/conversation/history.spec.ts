@@ -66,6 +66,16 @@ test('a long backlog offers a jump to the "New messages" line', async ({ server,
   await expect(getMessageRow(page, 'Note 10.')).toBeInViewport();
 });
 
+test('a link to the first message offers a jump to the latest', async ({ server, openPage }) => {
+  const { alice, bob, room } = await createChatGroup(server);
+  const notes = await sendNotes(bob, room.id, 22);
+  const page = await openPage(alice, `/chats/${room.id}?message=${notes[0]!.id}`, PHONE);
+
+  await page.getByRole('button', { name: 'Jump to latest' }).click();
+
+  await expect(getMessageRow(page, 'Note 21.')).toBeInViewport();
+});
+
 test('cached messages are readable after a restart with the server unreachable', async ({
   server,
   openPage,

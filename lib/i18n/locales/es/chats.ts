@@ -1,8 +1,8 @@
 export const chats = {
   filterLabel: 'Filtrar chats',
   filters: {
-    all: 'Todos',
-    unread: 'No leídos',
+    all: 'Todo',
+    unread: 'Sin leer',
     channels: 'Canales',
     direct: 'Directos',
     archived: 'Archivados',

@@ -7,7 +7,7 @@ export const org = {
   memberNotFound: 'このメンバーは見つかりません',
   chat: 'チャット',
   phoneCall: '電話',
-  saveContact: '連絡先を保存',
+  saveContact: '連絡先保存',
   phoneCallFailed: 'この端末では電話をかけられません。',
   saveContactFailed: '連絡先を保存できませんでした。',
   localTime: '現地時間',
