@@ -13,6 +13,7 @@ export type FieldErrorCode =
   | 'date_mismatch'
   | 'conflicting'
   | 'unknown_member'
+  | 'name_taken'
   | 'invalid_character'
   | 'invalid_id'
   | 'invalid_email'
