@@ -1,7 +1,8 @@
+import dayjs from 'dayjs';
 import type { ShiftTimes } from '@/contract/attendance-hours';
 import type { DateRange } from '@/contract/calendar-dates';
 import { type Vacation, VACATION_KINDS } from '@/contract/vacations';
-import { type DateStyle, formatDate, formatTime, i18n } from '@/lib/i18n';
+import { formatDate, formatTime, i18n } from '@/lib/i18n';
 
 /** "09:02 – 18:10", or "09:02 –" without a clock-out. */
 export function formatShift({ clockIn, clockOut }: ShiftTimes, timeZone: string): string {
@@ -9,8 +10,9 @@ export function formatShift({ clockIn, clockOut }: ShiftTimes, timeZone: string)
   return clockOut ? `${start} ${formatTime(clockOut, timeZone)}` : start;
 }
 
-/** Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
-export function formatDateRange({ startDate, endDate }: DateRange, style: DateStyle = 'date'): string {
+/** Omits the current year. Hermes has no `Intl.DateTimeFormat.prototype.formatRange`. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const style = [startDate, endDate].every((date) => dayjs().isSame(date, 'year')) ? 'monthDay' : 'date';
   const start = formatDate(startDate, style);
   return startDate === endDate ? start : `${start} – ${formatDate(endDate, style)}`;
 }

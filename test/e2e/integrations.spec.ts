@@ -65,6 +65,17 @@ test("a new webhook's message reaches the open feed, and opens in its room", asy
   await expect(feedPage.getByText('Build server · ')).toBeVisible();
 });
 
+test('More counts new alerts until the feed is opened', async ({ admin, openPage }) => {
+  await testIntegration(admin, await connectIntegration(admin));
+  const page = await openPage(admin, '/more', { width: PHONE_WIDTH });
+
+  await page.getByRole('button', { name: 'Integrations 1 new' }).click();
+  await page.getByRole('button', { name: 'Team tool' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: 'Integrations', exact: true })).toBeVisible();
+});
+
 test('each reader sees an alert in their own language and time zone', async ({
   admin,
   partner,

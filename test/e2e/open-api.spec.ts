@@ -13,7 +13,7 @@ function postCurrentVacation(client, account) {
 }
 
 function formatDate(date) {
-  return new Date(date).toLocaleDateString('en', { dateStyle: 'medium', timeZone: 'UTC' });
+  return new Date(date).toLocaleDateString('en', { month: 'short', day: 'numeric', timeZone: 'UTC' });
 }
 
 test('acceptance check 7: a vacation posted with a new attendance key shows on the profile', async ({
@@ -36,7 +36,10 @@ test('acceptance check 7: a vacation posted with a new attendance key shows on t
 
   // The status chip, and the row that names no kind of leave to a colleague.
   await expect(attendancePanel.getByText('Vacation', { exact: true })).toHaveCount(2);
-  await expect(attendancePanel).toContainText(`${formatDate(startDate)} – ${formatDate(endDate)}`);
+  // A range that crosses New Year includes its years.
+  await expect(attendancePanel).toContainText(
+    new RegExp(`${formatDate(startDate)}(, \\d{4})? – ${formatDate(endDate)}(?!\\d)`),
+  );
 });
 
 test('acceptance check 8: a key revoked in the console gets 401 and leaves the profile unchanged', async ({

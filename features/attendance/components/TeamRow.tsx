@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.bubble,
   },
   content: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

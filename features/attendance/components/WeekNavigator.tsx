@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +16,6 @@ export function WeekNavigator({ weekDate, todayDate, onChange }: WeekNavigatorPr
   const { t } = useTranslation();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const week = getWeekRange(weekDate);
-  const isCurrentYear = dayjs(week.endDate).isSame(todayDate, 'year');
 
   function handleDateChange(date: string): void {
     setIsCalendarOpen(false);
@@ -33,7 +31,7 @@ export function WeekNavigator({ weekDate, todayDate, onChange }: WeekNavigatorPr
         onPress={() => onChange(addDays(week.startDate, -DAYS_PER_WEEK))}
       />
       <Button
-        label={formatDateRange(week, isCurrentYear ? 'monthDay' : 'date')}
+        label={formatDateRange(week)}
         accessibilityHint={t('attendance.chooseWeek')}
         variant="text"
         onPress={() => setIsCalendarOpen(true)}

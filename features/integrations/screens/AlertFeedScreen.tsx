@@ -56,7 +56,9 @@ export function AlertFeedScreen(): ReactNode {
             keyExtractor={({ message }) => message.id}
             renderItem={({ item }) => <AlertRow {...item} />}
             onEndReached={feed.loadMore}
-            ListFooterComponent={feed.error && <ErrorState error={feed.error} onRetry={feed.refetch} />}
+            ListFooterComponent={
+              feed.hasMore && feed.error ? <ErrorState error={feed.error} onRetry={feed.loadMore} /> : null
+            }
           />
         )}
       </QueryState>

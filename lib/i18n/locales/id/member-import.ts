@@ -3,7 +3,7 @@ export const memberImport = {
   introduction:
     'Tambah atau perbarui banyak orang dari spreadsheet berformat CSV. Anda melihat pratinjau sebelum ada perubahan.',
   columns:
-    'Kolom email dan name wajib ada. title, department (misalnya Penjualan/Hanoi), phone, dan time zone (misalnya Asia/Jakarta) opsional. Sel kosong mempertahankan nilai saat ini.',
+    'Kolom email dan name wajib ada. Kolom title, department (misalnya Penjualan/Hanoi), phone, dan time zone (misalnya Asia/Jakarta) opsional. Sel kosong mempertahankan nilai saat ini.',
   downloadTemplate: 'Unduh templat',
   chooseFile: 'Pilih file CSV',
   created: 'Baru',

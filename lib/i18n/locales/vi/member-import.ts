@@ -3,7 +3,7 @@ export const memberImport = {
   introduction:
     'Thêm hoặc cập nhật nhiều người từ bảng tính lưu dạng CSV. Bạn được xem trước khi có thay đổi.',
   columns:
-    'Cột email và name là bắt buộc. title, department (ví dụ Kinh doanh/Hà Nội), phone và time zone (ví dụ Asia/Ho_Chi_Minh) là tùy chọn. Ô trống giữ nguyên giá trị hiện tại.',
+    'Cột email và name là bắt buộc. Các cột title, department (ví dụ Kinh doanh/Hà Nội), phone và time zone (ví dụ Asia/Ho_Chi_Minh) là tùy chọn. Ô trống giữ nguyên giá trị hiện tại.',
   downloadTemplate: 'Tải tệp mẫu',
   chooseFile: 'Chọn tệp CSV',
   created: 'Mới',
