@@ -1,11 +1,14 @@
-import { and, count, eq, gt, inArray, ne, not, notInArray, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, not, notInArray, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
+import { MEMBER_STATUSES } from '@/contract/members';
 import { bindCounters } from '../../db/arrays';
 import { type Database, readSnapshot, type Transaction } from '../../db/database';
 import { members } from '../members/members.tables';
 import { messages } from '../messages/messages.tables';
 import { getJoinedRoom } from '../rooms/room-access';
 import { roomMembers, type RoomRow } from '../rooms/rooms.tables';
+
+const INACTIVE_STATUSES = MEMBER_STATUSES.filter((status) => status !== 'active');
 
 type UnreadCount = { seq: number; unreadCount: number };
 
@@ -15,7 +18,7 @@ async function countUnreadMembers(tx: Transaction, room: RoomRow, seqs: number[]
   const inactiveIds = tx
     .select({ id: members.id })
     .from(members)
-    .where(and(eq(members.workspaceId, room.workspaceId), ne(members.status, 'active')));
+    .where(and(eq(members.workspaceId, room.workspaceId), inArray(members.status, INACTIVE_STATUSES)));
   const isActiveMember = and(
     eq(roomMembers.roomId, room.id),
     not(roomMembers.hasLeft),
