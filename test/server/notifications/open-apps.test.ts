@@ -1,8 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { postEndpoints } from '@/contract/posts';
 import { todoEndpoints } from '@/contract/todos';
 import { flushMessageBatch } from '@/server/src/modules/notifications/message-batches';
 import { runSchedule } from '@/server/src/modules/notifications/notifications.module';
+import { pinnedPostWorker } from '@/server/src/modules/notifications/pinned-posts.jobs';
+import { posts } from '@/server/src/modules/posts/posts.tables';
 import { createChatGroup } from '../../support/chat';
 import { listNotifications } from '../../support/notifications';
 import { setUpTestServer } from '../../support/test-server';
@@ -77,6 +80,18 @@ test('a pin notifies everyone but the admin who pinned', async () => {
     .poll(() => listNotifications(bob))
     .toMatchObject([{ type: 'pinnedPost', preview: POST.title }]);
   expect(await listNotifications(alice)).toEqual([]);
+});
+
+test('a pinned post that is deleted before its job runs does not notify', async () => {
+  const { alice, bob } = await createChatGroup(server);
+  const context = server.getContext();
+  const { post } = await alice.callEndpoint(postEndpoints.createPost, { body: POST });
+  await context.db.update(posts).set({ pinned: true }).where(eq(posts.id, post.id));
+  await alice.callEndpoint(postEndpoints.deletePost, { params: { id: post.id } });
+
+  await pinnedPostWorker.runJob(context, { postId: post.id, adminId: alice.id });
+
+  expect(await listNotifications(bob)).toEqual([]);
 });
 
 test('a comment notifies only the author of the post', async () => {

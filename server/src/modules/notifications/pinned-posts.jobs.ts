@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { matchIds } from '../../db/arrays';
@@ -22,7 +22,7 @@ export const pinnedPostWorker = defineJobWorker(pinnedPostJob, async (context, {
   const [post] = await db
     .select()
     .from(posts)
-    .where(and(eq(posts.id, postId), eq(posts.pinned, true)));
+    .where(and(eq(posts.id, postId), eq(posts.pinned, true), isNull(posts.deletedAt)));
   if (!post) return;
   const activity: PostActivity = { type: 'pinnedPost', post, senderId: adminId, preview: post.title };
   const rows = await db
