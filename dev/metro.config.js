@@ -7,6 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
 config.resolver.assetExts = rootConfig.resolver.assetExts;
 config.transformer.babelTransformerPath = rootConfig.transformer.babelTransformerPath;
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
 config.cacheVersion = rootConfig.cacheVersion;
 
 module.exports = config;

@@ -4,7 +4,7 @@ import { useAppServices } from '@/lib/app-services';
 import { useTheme } from '@/theme';
 import { UpdateBanner } from './UpdateBanner.web';
 
-/** Offers updates, and themes the browser's title bar and the page behind a route that is loading. */
+/** Offers updates, and themes the browser's title bar and the page behind the screens. */
 export function PlatformProvider({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const { serviceWorkerUrl } = useAppServices();

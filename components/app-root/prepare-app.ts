@@ -1,9 +1,13 @@
+// The first render needs i18next initialised and the stored appearance read.
+import '@/lib/i18n/i18n';
+import '@/theme/appearance';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { noop } from '@/tree-shaken/es-toolkit';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { connectivityStore } from '@/api/http/connectivity-store';
 import { session } from '@/api/session';
+import { loadIconFont } from '@/components/ui/Icon';
 import { startFileCleanup } from '@/lib/files/session-cleanup';
 import { resetDirectory } from '@/lib/hooks/query/members';
 import { applyPreferredLanguage } from '@/lib/i18n/language-preference';
@@ -53,6 +57,8 @@ function watchSession(): void {
 
 /** Loads what the first screen needs from the device. It never waits for the server. */
 export async function prepareApp(): Promise<void> {
+  // If this fails, each icon tries again when it mounts.
+  loadIconFont().catch(noop);
   watchConnectivity();
   watchPendingSignOuts();
   watchSession();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, type IconName, type MenuAction, MenuButton, useIsDesktop } from '@/components/ui';
 import type { LocalFile } from '@/api/files/local-file';
-import { pickAudioFiles, pickDocuments, pickFromCamera, pickFromGallery } from '@/lib/files';
+import { pickAudioFiles, pickDocuments, pickFromCamera, pickFromGallery } from '@/lib/files/pick-files';
 import { type PermissionName, usePermissionStore } from '@/lib/permissions';
 import { type PickFiles, runPicker } from './run-picker';
 

@@ -14,6 +14,10 @@ export interface IconProps {
   label?: string;
 }
 
+export function loadIconFont(): Promise<void> {
+  return Ionicons.loadFont();
+}
+
 export function Icon({ name, size = 20, color = 'text', label }: IconProps): ReactNode {
   const { colors } = useTheme();
   const accessibilityProps = label

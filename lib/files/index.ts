@@ -1,4 +1,3 @@
 export { saveTextFile } from '@/services/files/export-file';
-export * from './pick-files';
 export { type FileSource, useFileSource } from './useFileSource';
 export { type TrayItem, type Uploads, useUploads } from './useUploads';

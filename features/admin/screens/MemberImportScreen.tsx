@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { runPicker } from '@/components/files';
 import { Screen } from '@/components/layout';
 import { Banner, Button } from '@/components/ui';
-import { pickDocuments } from '@/lib/files';
+import { pickDocuments } from '@/lib/files/pick-files';
 import { useImportMembers, usePreviewImport } from '@/lib/hooks/query/member-import';
 import { translateError } from '@/lib/i18n';
 import { spacing } from '@/theme';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { runPicker } from '@/components/files';
 import { IconButton, MenuButton } from '@/components/ui';
-import { pickFromGallery } from '@/lib/files';
+import { pickFromGallery } from '@/lib/files/pick-files';
 import { useSetOwnPhoto } from '@/lib/hooks/query/members';
 import { spacing, useTheme } from '@/theme';
 
