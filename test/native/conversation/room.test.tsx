@@ -52,6 +52,19 @@ test('the Send button sends the text and clears the composer', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
+test('the unread count opens the list of members who have not read the message', async () => {
+  const socket = await renderRoom();
+  socket.stubEvent(sendMessageEvent, ({ clientId, body }) => ({
+    message: createMessage(2, body!, { clientId, senderId: ALICE.id }),
+  }));
+  sendText('At noon');
+
+  fireEvent.press(await screen.findByRole('button', { name: /1 member has not read this/ }));
+
+  await screen.findByText('Not read yet');
+  expect(screen.getByText(BOB.name)).toBeOnTheScreen();
+});
+
 test('a refused message is sent again by Retry', async () => {
   const socket = await renderRoom();
   sendText('At noon');
