@@ -35,6 +35,7 @@ function useSendEffect(entries: OutboxEntry[], onSend: () => void): void {
 
 function findAnchorIndex(rows: TimelineRow[], { anchorMessageId, anchorSeq }: TimelineAnchor): number {
   if (anchorSeq) return rows.findIndex((row) => row.key === UNREAD_LINE_KEY);
+  if (!anchorMessageId) return -1;
   return rows.findIndex((row) => row.type === 'message' && row.message.id === anchorMessageId);
 }
 
