@@ -8,6 +8,7 @@ import { ErrorState, LoadingState, QueryState, Text } from '@/components/ui';
 import type { AuditEntry } from '@/contract/audit';
 import { useAuditEntries } from '@/lib/hooks/query/audit';
 import { useDisplayName } from '@/lib/hooks/query/members';
+import { createPageLoader } from '@/lib/hooks/query/paged-list';
 import { formatDateTime } from '@/lib/i18n';
 import { spacing } from '@/theme';
 import { formatAuditAction, formatAuditChange } from '../audit-text';
@@ -36,9 +37,10 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
 export function AuditLogScreen(): ReactNode {
   const { t } = useTranslation();
   const entriesQuery = useAuditEntries();
-  const { hasNextPage, isFetchNextPageError, error, fetchNextPage } = entriesQuery;
+  const { hasNextPage, isFetchNextPageError, error } = entriesQuery;
+  const loadMore = createPageLoader(entriesQuery);
   const nextPageState = isFetchNextPageError ? (
-    <ErrorState error={error} onRetry={fetchNextPage} />
+    <ErrorState error={error} onRetry={loadMore} />
   ) : (
     <LoadingState />
   );
@@ -58,7 +60,7 @@ export function AuditLogScreen(): ReactNode {
             data={entries}
             keyExtractor={(entry) => String(entry.id)}
             renderItem={({ item }) => <AuditEntryRow entry={item} />}
-            onEndReached={() => hasNextPage && fetchNextPage()}
+            onEndReached={loadMore}
             ListFooterComponent={hasNextPage ? nextPageState : null}
             tabIndex={0}
           />

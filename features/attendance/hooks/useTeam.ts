@@ -3,8 +3,9 @@ import type { AttendancePolicy, TeamMemberWeek, TeamQuery } from '@/contract/att
 import { presenceEvent } from '@/contract/presence';
 import { useChatServices } from '@/lib/hooks/chat/useChatServices';
 import { invalidateTeam, useMembersNearLimit, useTeamWeek } from '@/lib/hooks/query/attendance';
+import { createPageLoader } from '@/lib/hooks/query/paged-list';
 import { combineSubscriptions } from '@/services/socket';
-import { throttle } from '@/tree-shaken/es-toolkit';
+import { noop, throttle } from '@/tree-shaken/es-toolkit';
 import type { TeamFilter } from '../team-filters';
 
 const STATUS_REFETCH_INTERVAL_MS = 5000;
@@ -40,11 +41,7 @@ export function useTeam(
   const nearLimitQuery = useMembersNearLimit(query);
   useRefetchOnStatusChange();
 
-  function loadMore(): void {
-    if (filter !== 'nearLimit' && pageQuery.hasNextPage && !pageQuery.isFetchingNextPage)
-      void pageQuery.fetchNextPage();
-  }
-
+  const loadMore = filter === 'nearLimit' ? noop : createPageLoader(pageQuery);
   const week = pageQuery.data;
   const members = filter === 'nearLimit' ? nearLimitQuery.data : week?.members;
   const countByFilter = { ...week?.countByFilter, nearLimit: nearLimitQuery.data?.length };

@@ -9,15 +9,18 @@ export type PagedList<Item> = {
   loadMore: () => void;
 };
 
-export function createPagedList<Item>(query: UseInfiniteQueryResult<Item[]>): PagedList<Item> {
-  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-
-  async function loadMore(): Promise<void> {
+/** Returns the `loadMore` function of `query`. */
+export function createPageLoader(query: UseInfiniteQueryResult): () => Promise<void> {
+  const { hasNextPage, isFetchingNextPage, isRefetching, refetch, fetchNextPage } = query;
+  return async () => {
     if (!hasNextPage || isFetchingNextPage) return;
     // Joins a refetch in progress. Cancelling it would leave the loaded pages stale.
-    if (query.isRefetching) await refetch({ cancelRefetch: false });
+    if (isRefetching) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
-  }
+  };
+}
 
-  return { data, error, refetch, hasMore: hasNextPage, loadMore };
+export function createPagedList<Item>(query: UseInfiniteQueryResult<Item[]>): PagedList<Item> {
+  const { data, error, refetch, hasNextPage } = query;
+  return { data, error, refetch, hasMore: hasNextPage, loadMore: createPageLoader(query) };
 }
