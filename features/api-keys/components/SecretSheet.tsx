@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { copyText } from '@/components/ui/copy-text';
 import { useSession } from '@/lib/hooks/useSession';
 import { MONOSPACE_FONT_FAMILY, radii, spacing, useTheme } from '@/theme';
 
@@ -10,11 +10,6 @@ export function SecretSheet({ secret, onClose }: { secret: string; onClose: () =
   const { t } = useTranslation();
   const { colors } = useTheme();
   const serverUrl = useSession((state) => state.serverUrl);
-  const [isCopied, setIsCopied] = useState(false);
-
-  async function copySecret(): Promise<void> {
-    setIsCopied(await setStringAsync(secret));
-  }
 
   return (
     <Sheet
@@ -29,11 +24,7 @@ export function SecretSheet({ secret, onClose }: { secret: string; onClose: () =
       <Text selectable variant="caption" color="mutedText">
         {t('apiKeys.secretUsage', { url: `${serverUrl}/api/v1` })}
       </Text>
-      <Button
-        label={t(isCopied ? 'common.copied' : 'common.copy')}
-        icon={isCopied ? 'checkmark' : 'copy-outline'}
-        onPress={copySecret}
-      />
+      <Button label={t('common.copy')} icon="copy-outline" onPress={() => copyText(secret)} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,6 +16,7 @@ interface ImportInstructionsProps {
 
 export function ImportInstructions({ isLoading, onChooseFile }: ImportInstructionsProps): ReactNode {
   const { t } = useTranslation();
+  const saveTemplate = useMutation({ mutationFn: () => saveTextFile('members.csv', 'text/csv', TEMPLATE) });
   return (
     <Panel padding={spacing.xl} style={styles.panel}>
       <IconTile icon="cloud-upload-outline" size={56} />
@@ -32,7 +34,7 @@ export function ImportInstructions({ isLoading, onChooseFile }: ImportInstructio
         label={t('memberImport.downloadTemplate')}
         icon="download-outline"
         variant="secondary"
-        onPress={() => saveTextFile('members.csv', 'text/csv', TEMPLATE)}
+        onPress={() => saveTemplate.mutate()}
       />
     </Panel>
   );

@@ -31,4 +31,5 @@ export const common = {
   retryAfterMinutes_one: 'Too many attempts. Try again in {{count}} minute.',
   retryAfterMinutes_other: 'Too many attempts. Try again in {{count}} minutes.',
   undo: 'Undo',
+  copyFailed: 'Could not copy',
 };

@@ -32,4 +32,5 @@ export const common = {
   retryAfterMinutes_many: 'Demasiados intentos. Reinténtalo en {{count}} minutos.',
   retryAfterMinutes_other: 'Demasiados intentos. Reinténtalo en {{count}} minutos.',
   undo: 'Deshacer',
+  copyFailed: 'No se pudo copiar',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: 'Proses ini lebih lama dari biasanya…',
   retryAfterMinutes_other: 'Terlalu banyak percobaan. Coba lagi dalam {{count}} menit.',
   undo: 'Urungkan',
+  copyFailed: 'Gagal menyalin',
 };

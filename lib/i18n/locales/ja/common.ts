@@ -30,4 +30,5 @@ export const common = {
   slowRequest: '通常より時間がかかっています…',
   retryAfterMinutes_other: '試行回数が多すぎます。{{count}}分後にもう一度お試しください。',
   undo: '元に戻す',
+  copyFailed: 'コピーできませんでした',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: '평소보다 오래 걸리고 있습니다…',
   retryAfterMinutes_other: '시도 횟수가 너무 많습니다. {{count}}분 후에 다시 시도하세요.',
   undo: '실행 취소',
+  copyFailed: '복사하지 못했습니다',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: 'ใช้เวลานานกว่าปกติ…',
   retryAfterMinutes_other: 'ลองหลายครั้งเกินไป โปรดลองใหม่ในอีก {{count}} นาที',
   undo: 'เลิกทำ',
+  copyFailed: 'คัดลอกไม่สำเร็จ',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: 'Thao tác này lâu hơn bình thường…',
   retryAfterMinutes_other: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{count}} phút.',
   undo: 'Hoàn tác',
+  copyFailed: 'Không thể sao chép',
 };

@@ -30,4 +30,5 @@ export const common = {
   slowRequest: '用时比平时久，请稍候…',
   retryAfterMinutes_other: '尝试次数过多，请在 {{count}} 分钟后重试。',
   undo: '撤销',
+  copyFailed: '无法复制',
 };
