@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { createMentionToken } from '@/contract/mentions';
 import { messageEndpoints } from '@/contract/messages';
 import { createChatGroup } from '../support/chat';
@@ -124,4 +125,17 @@ test('the mention list and the pin list both open the room at the message', asyn
   await getButton(page, /Please review, @Bob Tanaka/).click();
   await expect(page).toHaveURL(messageUrl);
   await expect(getMessageRow(page, 'Please review')).toBeVisible();
+});
+
+test('the room list keeps its scroll offset when a room opens beside it', async ({ server, openPage }) => {
+  const { alice } = await createChatGroup(server);
+  await alice.createRoom('channel', [], { name: 'Oldest' });
+  await Promise.all(range(60).map((index) => alice.createRoom('channel', [], { name: `Depot ${index}` })));
+  const page = await openPage(alice, '/chats');
+  await page.getByText('Depot').first().hover();
+  await page.mouse.wheel(0, 10_000);
+
+  await getButton(page, /^Oldest/).click();
+
+  await expect(getButton(page, /^Oldest/).and(page.locator('[aria-current]'))).toBeInViewport();
 });
