@@ -17,6 +17,10 @@ function skipOrdinals(messageCount) {
     .db.execute(sql`select setval(${sequence}, nextval(${sequence}) + ${messageCount - 1})`);
 }
 
+function simulateLongHistory(roomId: string) {
+  return server.getContext().db.update(rooms).set({ lastSeq: 1_000_000 }).where(eq(rooms.id, roomId));
+}
+
 async function searchIds(account, offset = 0) {
   return (await searchWorkspace(account, 'invoice', { offset })).messages.map(({ id }) => id);
 }
@@ -38,7 +42,7 @@ test('a member with a long history finds only the messages of their own rooms', 
   const { alice, bob, carol, room } = await createChatGroup(server);
   const { id } = await alice.sendMessage(room.id, 'invoice');
   await alice.sendMessage((await alice.createRoom('direct', [carol])).id, 'invoice');
-  await server.getContext().db.update(rooms).set({ lastSeq: 1_000_000 }).where(eq(rooms.id, room.id));
+  await simulateLongHistory(room.id);
   expect(await searchIds(bob)).toEqual([id]);
 });
 
@@ -58,6 +62,7 @@ test("older history is searched only in the member's own rooms", async () => {
   await alice.sendMessage((await alice.createRoom('direct', [carol])).id, 'invoice');
   await skipOrdinals(100_000);
   await alice.sendMessage(room.id, 'lunch');
+  await simulateLongHistory(room.id);
 
   expect(await searchIds(bob)).toEqual([id]);
 });

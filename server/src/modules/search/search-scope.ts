@@ -49,21 +49,25 @@ export async function prepareSearchScope(context: ServerContext, actor: Actor): 
   return { context, actor, roomIds, messageCountByRoomId };
 }
 
-function listSearchedRoomIds({ roomIds }: SearchScope, roomId?: string): string[] {
-  return roomIds.filter((id) => roomId === undefined || id === roomId);
+function selectSearchedRooms(
+  { roomIds, messageCountByRoomId }: SearchScope,
+  roomId?: string,
+): { searchedIds: string[]; hasLongHistory: boolean } {
+  const searchedIds = roomIds.filter((id) => roomId === undefined || id === roomId);
+  const messageCount = sumBy(searchedIds, (id) => messageCountByRoomId.get(id) ?? 0);
+  return { searchedIds, hasLongHistory: messageCount > MAX_ROOM_INDEX_MESSAGE_COUNT };
 }
 
 /** The condition on `message_terms` that the row is in one of the scope's rooms, and in `roomId` if given. */
 export function matchScopeRooms(scope: SearchScope, roomId?: string): SQL {
-  const searchedIds = listSearchedRoomIds(scope, roomId);
-  const messageCount = sumBy(searchedIds, (id) => scope.messageCountByRoomId.get(id) ?? 0);
+  const { searchedIds, hasLongHistory } = selectSearchedRooms(scope, roomId);
   const condition = matchIds(messageTerms.roomId, searchedIds);
-  return messageCount > MAX_ROOM_INDEX_MESSAGE_COUNT ? preventIndexUse(condition) : condition;
+  return hasLongHistory ? preventIndexUse(condition) : condition;
 }
 
-/** `matchScopeRooms` for a lookup in the GIN index, which then skips other rooms' matches without reading them. */
-export function matchScopeRoomsInIndex(scope: SearchScope, roomId?: string): SQL | undefined {
-  const searchedIds = listSearchedRoomIds(scope, roomId);
-  const hasRoomKey = sql`array[${messageTerms.roomId}] && ${bindIds(searchedIds)}`;
-  return and(matchScopeRooms(scope, roomId), hasRoomKey.if(searchedIds.length <= MAX_GIN_ROOM_COUNT));
+/** `matchScopeRooms` for a lookup of terms. In a long history, the GIN index skips other rooms' matches unread. */
+export function matchScopeRoomsInIndex(scope: SearchScope, roomId?: string): SQL {
+  const { searchedIds, hasLongHistory } = selectSearchedRooms(scope, roomId);
+  if (!hasLongHistory || searchedIds.length > MAX_GIN_ROOM_COUNT) return matchScopeRooms(scope, roomId);
+  return sql`array[${messageTerms.roomId}] && ${bindIds(searchedIds)}`;
 }
