@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* Browsers break Korean between any two syllables by default. */
+      html:lang(ko) {
+        word-break: keep-all;
+      }
       textarea::placeholder {
         overflow: hidden;
         text-overflow: ellipsis;

@@ -28,6 +28,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[
         styles.base,

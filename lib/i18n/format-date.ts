@@ -27,6 +27,8 @@ const DATE_STYLES = {
   fullDate: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   /** Mar 8, 2027, 09:05 */
   dateTime: { year: 'numeric', month: 'short', day: 'numeric', ...TIME_OPTIONS },
+  /** Mon 09:05 Korean Standard Time */
+  zonedTime: { weekday: 'short', ...TIME_OPTIONS, timeZoneName: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;

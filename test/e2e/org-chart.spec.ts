@@ -76,7 +76,7 @@ test('a member edits their own profile', async ({ admin, openPage }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: 'Mai Nguyen' })).toBeVisible();
   await expect(page.getByText('08:00–18:00 · Mon–Sat')).toBeVisible();
-  await expect(page.getByText(/\d\d:\d\d · Asia\/Ho Chi Minh/)).toBeVisible();
+  await expect(page.getByText(/\d\d:\d\d Indochina Time/)).toBeVisible();
 });
 
 test("a new photo appears on a colleague's screen", async ({ admin, openPage }) => {

@@ -1,5 +1,5 @@
 import { createChatGroup } from '../support/chat';
-import { expect, test } from './support';
+import { expect, PC_WIDTH, test } from './support';
 
 test('the keyboard opens the next unread room, edits the last message and lists the shortcuts', async ({
   server,
@@ -51,4 +51,19 @@ test('Enter in the member picker opens the chat with the first match', async ({ 
   await page.keyboard.type('carol\n');
 
   await expect(page.getByRole('heading', { name: 'Carol Nguyen' })).toBeVisible();
+});
+
+test('Alt+Down opens the next chat and scrolls the list to it', async ({ server, openPage }) => {
+  const { alice, bob, room } = await createChatGroup(server);
+  const previousRoom = await alice.createRoom('group', [bob], { name: 'Design' });
+  for (const name of ['Sales', 'Finance', 'Support']) await alice.createRoom('group', [bob], { name });
+  const page = await openPage(alice, `/chats/${previousRoom.id}`, {
+    viewport: { width: PC_WIDTH, height: 360 },
+  });
+  await page.getByRole('heading', { name: 'Design' }).waitFor();
+
+  await page.keyboard.press('Alt+ArrowDown');
+
+  await expect(page).toHaveURL(`/app/chats/${room.id}`);
+  await expect(page.getByRole('button', { name: /^Launch/ })).toBeInViewport({ ratio: 0.9 });
 });

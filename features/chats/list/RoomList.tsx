@@ -1,6 +1,14 @@
 import { useGlobalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  FlatList,
+  type LayoutChangeEvent,
+  type ListRenderItem,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { RoomFilter } from '@/lib/chat';
 import { useRoomIds } from '@/lib/hooks/chat';
 import { useIsWide } from '@/theme';
@@ -21,6 +29,22 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   const selectedRoomId = isWide ? openRoomId : undefined;
   const [initialScrollOffset] = useState(useChatListStore.getState().scrollOffset);
   const rowHeight = ROOM_ROW_HEIGHT * Math.max(1, fontScale);
+  const listRef = useRef<FlatList<string>>(null);
+  const listHeight = useRef(0);
+
+  const revealSelectedRoom = useLatestCallback(() => {
+    const rowTop = roomIds.indexOf(selectedRoomId ?? '') * rowHeight;
+    if (rowTop < 0 || listHeight.current === 0) return;
+    const { scrollOffset } = useChatListStore.getState();
+    const offset = clamp(scrollOffset, rowTop + rowHeight - listHeight.current, rowTop);
+    if (offset !== scrollOffset) listRef.current?.scrollToOffset({ offset, animated: false });
+  });
+  useEffect(revealSelectedRoom, [revealSelectedRoom, selectedRoomId]);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    listHeight.current = nativeEvent.layout.height;
+    revealSelectedRoom();
+  }
 
   const renderRoom = useCallback<ListRenderItem<string>>(
     ({ item: roomId }) => (
@@ -34,6 +58,7 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   if (roomIds.length === 0) return <EmptyRoomList filter={filter} />;
   return (
     <FlatList
+      ref={listRef}
       data={roomIds}
       keyExtractor={(roomId) => roomId}
       renderItem={renderRoom}
@@ -41,6 +66,7 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
       initialNumToRender={Math.ceil(windowHeight / rowHeight)}
       initialScrollIndex={clamp(initialScrollOffset / rowHeight, 0, roomIds.length - 1)}
       windowSize={WINDOW_SIZE}
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) => useChatListStore.setState({ scrollOffset: nativeEvent.contentOffset.y })}
       style={styles.list}
     />

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { truncateLine } from '@/contract/text-truncation';
 import { noop } from '@/tree-shaken/es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +14,8 @@ import { Composer, type ComposerProps } from './Composer';
 import { ComposerAttachButton } from './ComposerAttachButton';
 import { EmoticonButton } from './EmoticonButton';
 
+// A placeholder is cut off without an ellipsis, so it names the channel only where that fits.
 const NAMED_PLACEHOLDER_MIN_WINDOW_WIDTH = 1024;
-/** A placeholder has no ellipsis of its own. */
 const PLACEHOLDER_NAME_MAX_LENGTH = 20;
 
 type DraftComposerProps = TimelineRef & Omit<ComposerProps, 'value' | 'onChange'>;
@@ -44,6 +43,8 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
   const timeline = { roomId, parentId };
   const stagedFiles = useStagedFiles(timeline);
   const label = t(parentId ? 'conversation.reply' : 'conversation.message');
+  const hasNamedPlaceholder =
+    isWide && !parentId && channelName && channelName.length <= PLACEHOLDER_NAME_MAX_LENGTH;
 
   // The text is its own message, so that cancelling an upload cannot discard it.
   async function handleSubmit(body: string): Promise<void> {
@@ -69,13 +70,7 @@ export function SendComposer({ roomId, parentId }: TimelineRef): ReactNode {
       <DraftComposer
         {...timeline}
         label={label}
-        placeholder={
-          isWide && channelName && !parentId
-            ? t('conversation.messageChannel', {
-                name: truncateLine(channelName, PLACEHOLDER_NAME_MAX_LENGTH),
-              })
-            : label
-        }
+        placeholder={hasNamedPlaceholder ? t('conversation.messageChannel', { name: channelName }) : label}
         autoFocus={HAS_MOUSE}
         submitButton={{ icon: 'arrow-up', label: t('conversation.send') }}
         hasAttachments={stagedFiles.items.length > 0}

@@ -8,9 +8,8 @@ import type { Member } from '@/contract/members';
 import { useDepartmentTree } from '@/lib/hooks/query/departments';
 import { useWorkspace } from '@/lib/hooks/query/workspace';
 import { useNow } from '@/lib/hooks/useNow';
-import { formatDate, formatTime } from '@/lib/i18n';
+import { formatDate } from '@/lib/i18n';
 import { formatWeekdays } from '@/lib/i18n/format-weekdays';
-import { formatTimeZone } from '@/lib/time-zones';
 import { spacing } from '@/theme';
 
 function CopyableRow({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactNode {
@@ -30,12 +29,11 @@ function CopyableRow({ icon, title, text }: { icon: IconName; title: string; tex
 function LocalTimeRow({ timeZone }: { timeZone: string }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const localTime = `${formatDate(now, 'weekday', timeZone)} ${formatTime(now, timeZone)}`;
   return (
     <ListRow
       icon="globe-outline"
       title={t('org.localTime')}
-      subtitle={`${localTime} · ${formatTimeZone(timeZone)}`}
+      subtitle={formatDate(now, 'zonedTime', timeZone)}
     />
   );
 }
