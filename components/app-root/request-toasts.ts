@@ -1,6 +1,6 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, type MutationMeta, onlineManager } from '@tanstack/react-query';
 import { throttle } from '@/tree-shaken/es-toolkit';
-import { hasErrorCode, isTransientError } from '@/api/http/api-error';
+import { ApiError, hasErrorCode, isTransientError } from '@/api/http/api-error';
 import { SLOW_REQUEST_THRESHOLD_MS, subscribeToSlowReads } from '@/api/http/slow-reads';
 import { showToast } from '@/components/ui';
 import { i18n, translateError } from '@/lib/i18n';
@@ -23,6 +23,11 @@ export function watchSlowReads(): void {
   });
 }
 
+function isShownByForm(error: unknown, { isErrorHandled, handledField }: MutationMeta = {}): boolean {
+  if (isErrorHandled) return true;
+  return handledField !== undefined && error instanceof ApiError && handledField in error.fields;
+}
+
 /** Shows a toast when a mutation is slow or fails, so that no save fails silently. */
 export function watchMutations(): void {
   const timersByMutationId = new Map<number, ReturnType<typeof setTimeout>>();
@@ -37,7 +42,11 @@ export function watchMutations(): void {
       const timer = setTimeout(showSlowRequestToast, SLOW_REQUEST_THRESHOLD_MS);
       timersByMutationId.set(mutationId, timer);
     }
-    if (state.status === 'error' && !meta?.isErrorHandled && !hasErrorCode(state.error, 'cancelled')) {
+    if (
+      state.status === 'error' &&
+      !isShownByForm(state.error, meta) &&
+      !hasErrorCode(state.error, 'cancelled')
+    ) {
       showToast(translateError(state.error), { tone: 'danger' });
     }
   });

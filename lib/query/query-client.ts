@@ -5,8 +5,12 @@ import { connectivityStore } from '@/api/http/connectivity-store';
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isPersisted?: boolean };
-    /** `isErrorHandled` suppresses the error toast, for a form that shows the failure itself. */
-    mutationMeta: { isErrorHandled?: boolean };
+    mutationMeta: {
+      /** Suppresses the error toast, for a form that shows the failure itself. */
+      isErrorHandled?: boolean;
+      /** Suppresses the toast only for an error of this field, which the form shows beside it. */
+      handledField?: string;
+    };
   }
 }
 

@@ -1,3 +1,4 @@
+import { listAxeViolations } from './screens/screen-checks';
 import { expect, PHONE_WIDTH, test } from './support';
 import {
   createCallRoom,
@@ -48,6 +49,23 @@ test('acceptance check 10: a refused microphone joins muted with a grant prompt,
   await listener.context().grantPermissions(MEDIA_PERMISSIONS);
   await pressButton(listener, 'Unmute');
   await expectDecodingStreams(caller, { audio: 1, video: 0 });
+});
+
+test('an incoming call, the call screen and the call bar have no axe violations', async ({
+  admin,
+  openPage,
+}) => {
+  const { accounts, roomPath } = await createCallRoom(admin, 'direct', ['Bob Tanaka']);
+  const [caller, callee] = await Promise.all(accounts.map((account) => openPage(account, roomPath, DEVICE)));
+
+  await joinCall(caller, 'Voice call');
+  await callee.getByRole('alertdialog').waitFor();
+  expect(await listAxeViolations(callee)).toEqual([]);
+  expect(await listAxeViolations(caller)).toEqual([]);
+
+  await pressButton(caller, 'Back');
+  await caller.getByRole('button', { name: 'Return to the call' }).waitFor();
+  expect(await listAxeViolations(caller)).toEqual([]);
 });
 
 test('a call continues in the call bar while the member uses another screen', async ({ admin, openPage }) => {

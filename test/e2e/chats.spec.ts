@@ -51,6 +51,17 @@ test('a new group and a new channel open after they are created', async ({ serve
   await expect(page.getByRole('heading', { name: 'finance' })).toBeVisible();
 });
 
+test('a channel name that is in use is refused beside its field', async ({ server, openPage }) => {
+  const { alice, carol } = await createChatGroup(server);
+  await alice.createRoom('channel', [], { name: 'general', isPublic: true });
+  const page = await openPage(carol, '/chats/new-channel', PHONE);
+
+  await page.getByRole('textbox', { name: 'Channel name' }).fill('General');
+  await getButton(page, 'Create channel').click();
+
+  await expect(page.getByRole('alert')).toHaveText(['This name is already in use.']);
+});
+
 test('a public channel appears in the browse list, and can be joined and left', async ({
   server,
   openPage,

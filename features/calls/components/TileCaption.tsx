@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
     right: spacing.sm,
     bottom: spacing.sm,
     flexDirection: 'row',
+    pointerEvents: 'none',
   },
   pill: {
     flexDirection: 'row',

@@ -17,7 +17,7 @@ function useRoomMutation<Result, Input>(
   mutationFn: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const { sync } = useChatServices();
-  return useMutation({ mutationFn, onSuccess: sync.syncRooms });
+  return useMutation({ mutationFn, onSuccess: sync.syncRooms, meta: { handledField: 'name' } });
 }
 
 /** For `type: 'direct'`, returns the existing chat if there is one. */
