@@ -5,13 +5,21 @@ import { Banner } from '@/components/ui';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ hasTopMargin }: { hasTopMargin: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
-    <Banner icon="cloud-offline-outline" tone="warning" message={t('common.offline')} style={styles.banner} />
+    <Banner
+      icon="cloud-offline-outline"
+      tone="warning"
+      message={t('common.offline')}
+      style={[styles.banner, hasTopMargin && styles.topMargin]}
+    />
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  topMargin: { marginTop: spacing.md },
+});

@@ -58,7 +58,7 @@ export function Screen({
     >
       <View style={columnStyle}>
         {header}
-        {!isSidePane && <OfflineBanner />}
+        {!isSidePane && <OfflineBanner hasTopMargin={!header} />}
       </View>
       <KeyboardAvoidingView behavior="padding" enabled={!isScrollable || Boolean(footer)} style={styles.fill}>
         {isScrollable ? (

@@ -15,8 +15,9 @@ function listWeekdayNames(weekDate: string): string[] {
 /** The column headings of `TeamHours`, whose own label names the weekdays for a screen reader. */
 export function TeamHoursHeading({ weekDate }: { weekDate: string }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.columns, styles.heading]}>
+    <View aria-hidden style={[styles.columns, styles.heading, { backgroundColor: colors.panel }]}>
       {listWeekdayNames(weekDate).map((weekdayName) => (
         <Text key={weekdayName} variant="caption" color="mutedText" align="center" style={styles.day}>
           {weekdayName}
@@ -61,7 +62,12 @@ export function TeamHours({ row, weekDate }: { row: TeamMemberWeek; weekDate: st
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  heading: { justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  heading: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
   day: { width: 42 },
   cell: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.sm },
   total: { width: 104 },

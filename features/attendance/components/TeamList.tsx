@@ -10,6 +10,8 @@ import { TEAM_FILTERS, type TeamFilter } from '../team-filters';
 import { TeamHoursHeading } from './TeamHours';
 import { TeamRow } from './TeamRow';
 
+const HEADING_INDICES = [0];
+
 interface TeamListProps {
   weekDate: string;
   searchText: string;
@@ -47,12 +49,19 @@ export function TeamList({ weekDate, searchText, filter, onFilterChange }: TeamL
       >
         {({ members, policy, loadMore }) => (
           <PanelList
-            data={members}
+            // The heading is an item, because `ListHeaderComponent` cannot be sticky.
+            data={isWide ? ['heading' as const, ...members] : members}
+            stickyHeaderIndices={isWide ? HEADING_INDICES : undefined}
             extraData={policy}
-            keyExtractor={(row) => row.memberId}
-            renderItem={({ item }) => <TeamRow row={item} policy={policy} weekDate={weekDate} />}
+            keyExtractor={(item) => (item === 'heading' ? item : item.memberId)}
+            renderItem={({ item }) =>
+              item === 'heading' ? (
+                <TeamHoursHeading weekDate={weekDate} />
+              ) : (
+                <TeamRow row={item} policy={policy} weekDate={weekDate} />
+              )
+            }
             onEndReached={loadMore}
-            ListHeaderComponent={isWide ? <TeamHoursHeading weekDate={weekDate} /> : null}
           />
         )}
       </QueryState>

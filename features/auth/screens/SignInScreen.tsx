@@ -21,7 +21,7 @@ export function SignInScreen(): ReactNode {
   const email = String(inviteLink.email ?? '').replaceAll(' ', '+');
 
   return (
-    <Screen isScrollable width="full" contentStyle={styles.content}>
+    <Screen isScrollable contentStyle={styles.content}>
       <View style={styles.column}>
         <Glow />
         {/* An invite link opened while this screen is showing restarts the steps. */}

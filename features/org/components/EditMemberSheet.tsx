@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSelect } from '@/components/forms/FormSelect';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useDepartmentOptions, useMemberTimeZoneOptions } from '@/components/forms/select-options';
-import { FormTextField } from '@/components/ui';
+import { FormTextField, Text } from '@/components/ui';
 import type { Member } from '@/contract/members';
 import { useCurrentMember, useUpdateMember } from '@/lib/hooks/query/members';
 import { isEqual, pickBy } from '@/tree-shaken/es-toolkit';
@@ -43,6 +43,9 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps): Reac
       onSubmit={saveMember}
       onClose={onClose}
     >
+      <Text selectable variant="small" color="mutedText">
+        {member.email}
+      </Text>
       <FormTextField control={control} name="name" label={t('org.personName')} autoCapitalize="words" />
       {isAdmin && <FormTextField control={control} name="title" label={t('fields.title')} />}
       {isAdmin && (

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { integrationEndpoints } from '@/contract/integrations';
 import { AlertBubble } from '@/features/conversation/message/AlertBubble';
 import { AlertFeedScreen, IntegrationsScreen } from '@/features/integrations';
+import { integrationKeys } from '@/lib/hooks/query/integrations/keys';
+import { queryClient } from '@/lib/query';
 import { createMessage } from '../conversation/room-fixtures';
 import { createMember, renderScreen, stubEndpoint } from '../support';
 
@@ -92,6 +94,18 @@ test('opening the feed marks its newest alert read', async () => {
 
   await waitFor(() => expect(markAlertsRead).toHaveBeenCalledTimes(1));
   expect(markAlertsRead.mock.calls[0][0].body).toEqual({ messageId: ALERT_MESSAGE.id });
+});
+
+test('a failed refetch adds no error state to a complete feed', async () => {
+  await renderFeed({ isUnread: false });
+  await screen.findByText('New file: plan.txt');
+  stubEndpoint(integrationEndpoints.listAlerts, () => ({ error: { code: 'forbidden' } }));
+
+  await act(() => queryClient.refetchQueries({ queryKey: integrationKeys.feed }));
+  // TanStack Query notifies its observers from a timer.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('a file alert in a room is a link', async () => {

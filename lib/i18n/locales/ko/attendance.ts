@@ -70,6 +70,6 @@ export const attendance = {
   weeklyLimitHint: '한도를 넘으면 경고가 표시됩니다. 1~{{max}} 사이로 입력하세요.',
   dailyBreak: '일일 무급 휴게 시간(분)',
   dailyBreakHint: '근무일마다 한 번 차감됩니다. 0~{{max}} 사이로 입력하세요.',
-  policyAppliesToHistory: '이 규칙은 지난 주를 포함한 모든 주에 적용됩니다.',
+  policyAppliesToHistory: '이 규칙은 과거를 포함한 모든 주에 적용됩니다.',
   weekTotal: '합계',
 };

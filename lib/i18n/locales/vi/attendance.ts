@@ -60,7 +60,7 @@ export const attendance = {
   filter_all: 'Tất cả',
   filter_in: 'Đang làm',
   filter_out: 'Ngoài giờ',
-  filter_onLeave: 'Đang nghỉ phép',
+  filter_onLeave: 'Nghỉ phép',
   filter_nearLimit: 'Gần hoặc vượt giới hạn',
   noTeamMembers: 'Không có ai phù hợp',
   noTeamMembersHint: 'Hãy thử bộ lọc hoặc tên khác.',
