@@ -47,11 +47,12 @@ jest.mock('@/components/ui/Text', () => {
   };
 });
 jest.mock('@/components/ui/Icon', () => {
-  const { Icon } = jest.requireActual('@/components/ui/Icon');
+  const actualModule = jest.requireActual('@/components/ui/Icon');
   return {
+    ...actualModule,
     Icon(props: IconProps) {
       mockRenderedContents.push(props.name);
-      return <Icon {...props} />;
+      return <actualModule.Icon {...props} />;
     },
   };
 });
