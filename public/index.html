@@ -23,9 +23,12 @@
       #root {
         display: flex;
       }
-      /* Browsers break Korean between any two syllables by default. */
+      /* Browsers break Korean and Japanese inside words by default. */
       html:lang(ko) {
         word-break: keep-all;
+      }
+      html:lang(ja) {
+        word-break: auto-phrase;
       }
       textarea::placeholder {
         overflow: hidden;
