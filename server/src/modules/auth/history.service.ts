@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { definePerServer, type ServerContext } from '../../context';
-import { createBatchQueue } from '../../db/batch-queue';
 import { getFirstRow } from '../../db/database';
+import { createSharedRead } from '../../db/shared-read';
 import { computeHmac } from '../../secrets';
 
 const HISTORY_ID_LENGTH = 16;
@@ -34,17 +34,12 @@ async function queryHistoryId(context: ServerContext): Promise<string> {
   return historyId;
 }
 
-/** Every token refresh reads the id, so the callers that arrive during one query share the next. */
-const getReadQueue = definePerServer((context) =>
-  createBatchQueue<void, string>(Infinity, async (callers) => {
-    const historyId = await queryHistoryId(context);
-    return callers.map(() => historyId);
-  }),
-);
+/** Shared, because every token refresh reads the id. */
+const getHistoryReader = definePerServer((context) => createSharedRead(() => queryHistoryId(context)));
 
 /** Revisions and cursors are comparable only within one history id. */
 export function readHistoryId(context: ServerContext): Promise<string> {
-  return getReadQueue(context).enqueueItem();
+  return getHistoryReader(context)();
 }
 
 /** Reads again before it answers `false`, because another node may have seen a new history first. */
