@@ -4,7 +4,13 @@ import { expect, test } from 'vitest';
 import { memberEndpoints } from '@/contract/members';
 import { createMentionToken } from '@/contract/mentions';
 import { MIGRATIONS_DIRECTORY } from '@/server/src/paths';
-import { addMember, createAdmin, type TestAccount } from '@/test/support/accounts';
+import {
+  addMember,
+  createAdmin,
+  deactivateMember,
+  inviteMember,
+  type TestAccount,
+} from '@/test/support/accounts';
 import { createChatGroup } from '@/test/support/chat';
 import { importCsv } from '@/test/support/organization';
 import { searchWorkspace } from '@/test/support/search';
@@ -43,6 +49,18 @@ test('after a rename, a mention is found by the new name only', async () => {
 test('a mention follows a rename by import', async () => {
   const { alice, bob, messageId } = await createIndexedMention();
   await importCsv(alice, `name,email\nBob Sato,${bob.member.email}`);
+
+  await expect.poll(() => searchIds(alice, 'sato')).toEqual([messageId]);
+});
+
+test('a mention follows a cancelled invite that is repeated under another name', async () => {
+  const { alice, room } = await createChatGroup(server);
+  const invitee = await inviteMember(alice, 'Dana Lee');
+  const { id: messageId } = await alice.sendMessage(room.id, createMentionToken(invitee.id));
+  await searchIds(alice, 'lee');
+
+  await deactivateMember(alice, invitee.id);
+  await inviteMember(alice, 'Dana Sato', invitee.email);
 
   await expect.poll(() => searchIds(alice, 'sato')).toEqual([messageId]);
 });

@@ -3,37 +3,32 @@ import { buildDepartmentTree, formatDepartmentPath } from '@/contract/department
 import type { ImportResult } from '@/contract/member-import';
 import type { Actor, ServerContext } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { enqueueJobs } from '../../jobs/job';
 import { recordAuditEntry } from '../audit/audit.service';
 import { listDepartments, publishDepartmentChange } from '../departments/department-tree.service';
 import { assertSeatsAvailable, listMembersByEmail, lockDirectory } from '../members/directory.service';
 import { insertInvites, upsertMembers } from '../members/invites.service';
 import { departments, type MemberRow } from '../members/members.tables';
-import { mentionIndexJob } from '../search/indexing/mention-index.jobs';
+import { queueMentionIndexing } from '../search/indexing/mention-index.jobs';
 import { lockWorkspace } from '../workspaces/workspaces.service';
 import { readCsvTable } from './csv-table';
 import { type ImportPlan, planImport } from './import-plan';
 import { validateRows } from './import-rows';
-
-function listRenames({ changes }: ImportPlan, updatedMembers: MemberRow[]): { memberId: string }[] {
-  const renamedEmails = new Set(changes.filter(({ values }) => values.name).map(({ email }) => email));
-  return updatedMembers.filter(({ email }) => renamedEmails.has(email)).map(({ id }) => ({ memberId: id }));
-}
 
 async function applyPlan(
   context: ServerContext,
   tx: Transaction,
   actor: Actor,
   plan: ImportPlan,
+  storedMembers: MemberRow[],
 ): Promise<void> {
   const workspace = await lockDirectory(context, tx, actor.workspaceId);
   if (plan.newDepartments.length > 0) {
     await tx.insert(departments).values(plan.newDepartments);
     publishDepartmentChange(context, tx, workspace.id);
   }
-  await insertInvites(context, tx, workspace, plan.created);
+  const invitedMembers = await insertInvites(context, tx, workspace, plan.created);
   const updatedMembers = await upsertMembers(tx, workspace, plan.updated);
-  await enqueueJobs(context, tx, mentionIndexJob, listRenames(plan, updatedMembers));
+  await queueMentionIndexing(context, tx, storedMembers, [...invitedMembers, ...updatedMembers]);
   await recordAuditEntry(context, tx, actor, {
     action: 'members_imported',
     values: { createdCount: plan.created.length, updatedCount: plan.updated.length },
@@ -56,7 +51,7 @@ export async function importMembers(
     const storedDepartments = await listDepartments(tx, workspace.id);
     const plan = planImport(workspace.id, rows, storedMembers, buildDepartmentTree(storedDepartments));
     await assertSeatsAvailable(tx, workspace, plan.created.length);
-    if (!isPreview && plan.changes.length > 0) await applyPlan(context, tx, actor, plan);
+    if (!isPreview && plan.changes.length > 0) await applyPlan(context, tx, actor, plan, storedMembers);
 
     const plannedTree = buildDepartmentTree([...storedDepartments, ...plan.newDepartments]);
     return {

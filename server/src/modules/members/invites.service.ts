@@ -10,6 +10,7 @@ import { enqueueJobs } from '../../jobs/job';
 import { defineRateLimit } from '../../rate-limits/rate-limit';
 import { recordAuditEntries, recordAuditEntry } from '../audit/audit.service';
 import { assertDepartmentExists, loadDepartmentTree } from '../departments/department-tree.service';
+import { queueMentionIndexing } from '../search/indexing/mention-index.jobs';
 import type { WorkspaceRow } from '../workspaces/workspaces.tables';
 import {
   assertSeatsAvailable,
@@ -101,6 +102,7 @@ export async function createInvites(
     const existingEmails = new Set(existingRows.map((row) => row.email));
     const newInvites = uniqueInvites.filter((invite) => !existingEmails.has(invite.email));
     const insertedRows = await insertInvites(context, tx, workspace, newInvites);
+    await queueMentionIndexing(context, tx, storedRows, insertedRows);
     await recordAuditEntries(context, tx, actor, insertedRows.map(createStatusEntry));
     return [...existingRows, ...insertedRows]
       .sort((left, right) => emails.indexOf(left.email) - emails.indexOf(right.email))

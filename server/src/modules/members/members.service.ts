@@ -12,7 +12,7 @@ import {
   loadDepartmentTree,
   removeDepartmentHead,
 } from '../departments/department-tree.service';
-import { mentionIndexJob } from '../search/indexing/mention-index.jobs';
+import { queueMentionIndexing } from '../search/indexing/mention-index.jobs';
 import type { WorkspaceRow } from '../workspaces/workspaces.tables';
 import { assertSeatsAvailable, getMember, lockDirectory, serializeMember } from './directory.service';
 import { inviteMailJob } from './invites.jobs';
@@ -73,8 +73,7 @@ export async function writeMemberUpdate(
     .then(getFirstRow);
   if (isActiveAdmin(previous) && !isActiveAdmin(updated)) await assertAdminRemains(tx, workspace.id);
   if (status !== previous.status) await handleStatusChange(context, tx, updated);
-  if (updated.name !== previous.name)
-    await enqueueJobs(context, tx, mentionIndexJob, [{ memberId: updated.id }]);
+  await queueMentionIndexing(context, tx, [previous], [updated]);
   return updated;
 }
 
