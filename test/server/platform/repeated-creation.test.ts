@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { apiKeyEndpoints } from '@/contract/api-keys';
+import { API_KEYS_TOPIC, apiKeyEndpoints } from '@/contract/api-keys';
 import { authEndpoints } from '@/contract/auth';
 import { integrationEndpoints } from '@/contract/integrations';
 import { postEndpoints } from '@/contract/posts';
+import { changedEvent } from '@/contract/realtime';
 import { roomEndpoints } from '@/contract/rooms';
 import { systemLinkEndpoints } from '@/contract/system-links';
 import { todoEndpoints } from '@/contract/todos';
@@ -71,6 +72,28 @@ test('the secret from a repeated API key request works', async () => {
   });
 
   expect(data).toMatchObject({ body: 'Payslips are ready' });
+});
+
+test('a repeated API key request notifies devices, which list the end of the secret', async () => {
+  const admin = await createAdmin(server);
+  const body = { label: 'HR', scopes: ['message:write' as const], clientId: randomUUID() };
+  await admin.callEndpoint(apiKeyEndpoints.createApiKey, { body });
+  const client = await admin.connectSocket();
+
+  await admin.callEndpoint(apiKeyEndpoints.createApiKey, { body });
+
+  await expect.poll(() => client.listPayloads(changedEvent)).toContainEqual({ topic: API_KEYS_TOPIC });
+});
+
+test('a repeated request gets no secret for a revoked API key', async () => {
+  const admin = await createAdmin(server);
+  const body = { label: 'HR', scopes: ['message:write' as const], clientId: randomUUID() };
+  const { apiKey } = await admin.callEndpoint(apiKeyEndpoints.createApiKey, { body });
+  await admin.callEndpoint(apiKeyEndpoints.revokeApiKey, { params: { id: apiKey.id } });
+
+  await expect(admin.callEndpoint(apiKeyEndpoints.createApiKey, { body })).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('two members may use the same client id', async () => {

@@ -45,8 +45,10 @@ export function createApiKey(
   const id = createRowId(memberId, clientId);
   return runTransaction(context.db, async (tx) => {
     await lockWorkspace(tx, workspaceId);
+    tx.afterCommit(() => publishChange(context, 'workspace', workspaceId, API_KEYS_TOPIC));
     // Only a hash is stored, so the secret of a lost response is replaced.
     const [storedRow] = await tx.update(apiKeys).set(secretColumns).where(eq(apiKeys.id, id)).returning();
+    if (storedRow?.revokedAt) throw createNotFoundError('API key');
     if (storedRow) return { apiKey: apiKeySchema.parse(storedRow), secret };
 
     const activeCount = await tx.$count(
@@ -73,7 +75,6 @@ export function createApiKey(
       .returning()
       .then(getFirstRow);
     await recordAuditEntry(context, tx, actor, { action: 'api_key_created', values: { name: label } });
-    tx.afterCommit(() => publishChange(context, 'workspace', workspaceId, API_KEYS_TOPIC));
     return { apiKey: apiKeySchema.parse(row), secret };
   });
 }
