@@ -69,6 +69,10 @@ test('a search without accents narrows the list and its counts', async () => {
   });
 });
 
+test('a search of only punctuation finds no member', async () => {
+  expect((await fetchTeam({ q: '?' })).members).toEqual([]);
+});
+
 test('a deactivated member appears only in the weeks that they worked', async () => {
   const bob = await addMember(admin);
   await addShift(bob, MONDAY, '09:00', '10:00');

@@ -49,8 +49,9 @@ export async function findMemberIds(
   workspaceId: string,
   query: string,
 ): Promise<string[]> {
-  const entries = await loadMemberEntries(context, workspaceId);
-  return filterEntries(entries, parseQuery(query).relaxed).map(({ id }) => id);
+  const terms = parseQuery(query).relaxed;
+  if (terms.length === 0) return [];
+  return filterEntries(await loadMemberEntries(context, workspaceId), terms).map(({ id }) => id);
 }
 
 /** The filters describe content, so a filtered search has no directory results. */
