@@ -14,20 +14,20 @@ async function countLockWaiters() {
   return (await server.getContext().db.execute(query)).rowCount;
 }
 
-/** Commits `applyChange`, as another node would, while the send that `startSend` began waits for the room's lock. */
-async function sendDuringChange(roomId, startSend, applyChange) {
-  const { settledSend } = await changeRoom(server.getContext(), roomId, async (writer) => {
-    const pendingSend = startSend().catch((error) => error);
+/** Commits `applyChange`, as another node would, while the request that `startRequest` began waits for the room's lock. */
+async function requestDuringChange(roomId, startRequest, applyChange) {
+  const { settledRequest } = await changeRoom(server.getContext(), roomId, async (writer) => {
+    const pendingRequest = startRequest().catch((error) => error);
     await expect.poll(countLockWaiters).toBe(1);
     await applyChange(writer);
-    return { settledSend: pendingSend };
+    return { settledRequest: pendingRequest };
   });
-  return settledSend;
+  return settledRequest;
 }
 
 test('a send that waited for the lock sees the sender’s removal', async () => {
   const { bob, room } = await createChatGroup(server);
-  const result = await sendDuringChange(
+  const result = await requestDuringChange(
     room.id,
     () => bob.sendMessage(room.id, 'hello'),
     ({ tx }) => tx.update(roomMembers).set({ hasLeft: true }).where(matchMembership(bob.id, room.id)),
@@ -38,10 +38,26 @@ test('a send that waited for the lock sees the sender’s removal', async () => 
 test('a retry that waited for the lock sees the first attempt', async () => {
   const { bob, room } = await createChatGroup(server);
   const clientId = randomUUID();
-  const result = await sendDuringChange(
+  const result = await requestDuringChange(
     room.id,
     () => bob.sendMessage(room.id, 'retry', { clientId }),
     (writer) => writer.addMessage({ kind: 'text', senderId: bob.id, clientId, body: 'first attempt' }),
   );
   expect(result).toMatchObject({ seq: 1, body: 'first attempt' });
+});
+
+test('a receipt that waited for the lock takes the revision after the change', async () => {
+  const { alice, bob, room } = await createChatGroup(server);
+  const { seq, rev } = await alice.sendMessage(room.id, 'first');
+  await requestDuringChange(
+    room.id,
+    () => bob.readRoom(room.id, seq),
+    (writer) => writer.updateRoom({ topic: 'Launch plan' }),
+  );
+  const [membership] = await server
+    .getContext()
+    .db.select()
+    .from(roomMembers)
+    .where(matchMembership(bob.id, room.id));
+  expect(membership).toMatchObject({ lastReadSeq: seq, rev: rev + 2 });
 });
