@@ -35,7 +35,7 @@ export const apiKeyEndpoints = {
     access: 'admin',
     response: z.object({ apiKeys: z.array(apiKeySchema) }),
   }),
-  /** The only response that holds the secret. Repeating a `clientId` gives the same key a new secret. */
+  /** The only response that holds the secret. Repeating a `clientId` gives the same active key a new secret. */
   createApiKey: defineEndpoint({
     method: 'post',
     path: '/api-keys',
