@@ -1,11 +1,9 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { isInputMethodKey } from '@/lib/input-method';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { growingInputStyles, type GrowingInputProps } from './growing-input-props';
 import { Input } from './Input';
-
-/** Safari ends a composition before its `keydown`, so only this code shows that the IME took the key. */
-const IME_KEY_CODE = 229;
 
 export function GrowingInput({ ref, caretRequest, onCommandKey, ...props }: GrowingInputProps): ReactNode {
   // A textarea does not grow with its content.
@@ -24,11 +22,11 @@ export function GrowingInput({ ref, caretRequest, onCommandKey, ...props }: Grow
   }, [ref, caretRequest]);
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, keyCode, isComposing, shiftKey } = event.nativeEvent as KeyboardEvent;
+    const keyEvent = event.nativeEvent as KeyboardEvent;
     // A Japanese or Chinese IME consumes the Enter that confirms a conversion. A Korean IME commits the
     // syllable and passes the Enter on as a second `keydown`, which sends the whole text.
-    if (isComposing || keyCode === IME_KEY_CODE) return;
-    if (HAS_MOUSE && !shiftKey && onCommandKey(key)) event.preventDefault();
+    if (isInputMethodKey(keyEvent)) return;
+    if (HAS_MOUSE && !keyEvent.shiftKey && onCommandKey(keyEvent.key)) event.preventDefault();
   }
 
   return (

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Modal } from 'react-native';
+import { isInputMethodKey } from '@/lib/input-method';
 import type { OverlayProps } from './Overlay';
 import { useIsOverlayCovered } from './overlay-stack';
 
@@ -44,10 +45,29 @@ function useFocusRestoration(): void {
   }, [opener]);
 }
 
+/** `Modal` closes on the `keyup` of Esc, but only the `keydown` shows that an input method took the key. */
+function useEscapeHandler(onEscape: () => void): () => void {
+  const wasInputMethodKey = useRef(false);
+
+  useEffect(() => {
+    function recordKey(event: KeyboardEvent): void {
+      wasInputMethodKey.current = isInputMethodKey(event);
+    }
+    // Text inputs stop the propagation of key events, so this listens in the capture phase.
+    document.addEventListener('keydown', recordKey, true);
+    return () => document.removeEventListener('keydown', recordKey, true);
+  }, []);
+
+  return () => {
+    if (!wasInputMethodKey.current) onEscape();
+  };
+}
+
 /** The web `Modal` provides the dialog role, Esc and a focus trap, and it stacks. */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
   // A covered `Modal` loses its dialog role but keeps `aria-modal`, which is invalid without that role.
   const isCovered = useIsOverlayCovered();
+  const handleEscape = useEscapeHandler(onRequestClose);
   useLayoutEffect(blockEmulatedMouseEvents, []);
   useFocusRestoration();
 
@@ -58,7 +78,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   }, [onRequestClose]);
 
   return (
-    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onRequestClose}>
+    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={handleEscape}>
       {children}
     </Modal>
   );

@@ -1,5 +1,6 @@
 import type { DOMAttributes, KeyboardEvent } from 'react';
 import type { Role } from 'react-native';
+import { isInputMethodKey } from '@/lib/input-method';
 
 type ElementProps = DOMAttributes<HTMLElement>;
 
@@ -22,8 +23,7 @@ function pressOnKey(event: KeyboardEvent<HTMLElement>, role: Role): void {
 
 function moveFocus(event: KeyboardEvent<HTMLElement>, roles: Role[]): void {
   const step = ARROW_KEY_STEPS[event.key];
-  // An input method uses the arrow keys to choose among its candidates.
-  if (!step || event.altKey || event.nativeEvent.isComposing) return;
+  if (!step || event.altKey || isInputMethodKey(event.nativeEvent)) return;
   event.preventDefault();
   const selector = roles.map((role) => `[role="${role}"]:not([tabindex="-1"])`).join();
   const items = Array.from(event.currentTarget.querySelectorAll<HTMLElement>(selector));

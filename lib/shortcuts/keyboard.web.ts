@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { isInputMethodKey } from '@/lib/input-method';
 import { compact } from '@/tree-shaken/es-toolkit';
 import { matchesShortcut, type ShortcutName, SHORTCUTS } from './shortcuts';
 
@@ -19,8 +20,9 @@ export function listShortcutKeys(name: ShortcutName): string[] {
 }
 
 /** An input method and a dialog take every key. A field with text takes those without a modifier. */
-function isKeyConsumed({ isComposing, target, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
-  if (isComposing || document.querySelector('[aria-modal]')) return true;
+function isKeyConsumed(event: KeyboardEvent): boolean {
+  if (isInputMethodKey(event) || document.querySelector('[aria-modal]')) return true;
+  const { target, ctrlKey, metaKey, altKey } = event;
   const isTyping = target instanceof HTMLTextAreaElement && target.value !== '';
   return isTyping && !ctrlKey && !metaKey && !altKey;
 }

@@ -1,5 +1,17 @@
+import type { Page } from '@playwright/test';
 import { createChatGroup } from '../support/chat';
 import { expect, PC_WIDTH, test } from './support';
+
+/** The events of an Esc that cancels an input method's conversion. As in Safari, neither has `isComposing`. */
+async function cancelConversion(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Escape',
+    windowsVirtualKeyCode: 229,
+  });
+  await session.send('Input.dispatchKeyEvent', { type: 'keyUp', key: 'Escape', windowsVirtualKeyCode: 27 });
+}
 
 test('the keyboard opens the next unread room, edits the last message and lists the shortcuts', async ({
   server,
@@ -66,4 +78,26 @@ test('Alt+Down opens the next chat and scrolls the list to it', async ({ server,
 
   await expect(page).toHaveURL(`/app/chats/${room.id}`);
   await expect(page.getByRole('button', { name: /^Launch/ })).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the Esc that cancels a conversion keeps a sheet open', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, `/chats/${room.id}/details`);
+  await page.getByRole('button', { name: 'Add members' }).click();
+  await page.getByRole('searchbox').click();
+
+  await cancelConversion(page);
+  await page.keyboard.type('carol');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('carol');
+});
+
+test('the Esc that cancels a conversion keeps Search open', async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/search');
+  await page.getByRole('searchbox').click();
+
+  await cancelConversion(page);
+  await page.keyboard.type('plan');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('plan');
 });

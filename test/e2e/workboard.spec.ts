@@ -50,3 +50,13 @@ test('an admin removes the post of another member', async ({ admin, openPage }) 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('This post was deleted')).toBeVisible();
 });
+
+test("Enter in a post's title leaves the title unchanged", async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/workboard/new');
+  const titleInput = page.getByRole('textbox', { name: 'Title' });
+  await titleInput.fill('Move');
+
+  for (const key of ['ArrowLeft', 'Enter']) await titleInput.press(key);
+
+  await expect(titleInput).toHaveValue('Move');
+});
