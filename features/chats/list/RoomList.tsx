@@ -21,14 +21,19 @@ import { ROOM_ROW_HEIGHT, RoomRow } from './RoomRow';
 const WINDOW_SIZE = 3;
 
 /** A `FlatList`, because Legend List would add a tenth to the web app's first load. */
-export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
-  const roomIds = useRoomIds(filter);
+function RoomRows({ roomIds }: { roomIds: string[] }): ReactNode {
   const isWide = useIsWide();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const { roomId: openRoomId } = useGlobalSearchParams<{ roomId?: string }>();
   const selectedRoomId = isWide ? openRoomId : undefined;
-  const [initialScrollOffset] = useState(useChatListStore.getState().scrollOffset);
   const rowHeight = ROOM_ROW_HEIGHT * Math.max(1, fontScale);
+  const windowRowCount = Math.ceil(windowHeight / rowHeight);
+  // The rows above `initialScrollIndex` render only after a scroll event, which a list that fits never emits.
+  const [initialScrollIndex] = useState(() =>
+    roomIds.length > windowRowCount
+      ? clamp(useChatListStore.getState().scrollOffset / rowHeight, 0, roomIds.length - 1)
+      : undefined,
+  );
   const listRef = useRef<FlatList<string>>(null);
   const listHeight = useRef(0);
 
@@ -42,6 +47,9 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   useEffect(revealSelectedRoom, [revealSelectedRoom, selectedRoomId]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (listHeight.current === 0 && initialScrollIndex === undefined) {
+      listRef.current?.scrollToOffset({ offset: useChatListStore.getState().scrollOffset, animated: false });
+    }
     listHeight.current = nativeEvent.layout.height;
     revealSelectedRoom();
   }
@@ -55,7 +63,6 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
     [rowHeight, selectedRoomId],
   );
 
-  if (roomIds.length === 0) return <EmptyRoomList filter={filter} />;
   return (
     <FlatList
       ref={listRef}
@@ -63,14 +70,19 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
       keyExtractor={(roomId) => roomId}
       renderItem={renderRoom}
       getItemLayout={(_roomIds, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
-      initialNumToRender={Math.ceil(windowHeight / rowHeight)}
-      initialScrollIndex={clamp(initialScrollOffset / rowHeight, 0, roomIds.length - 1)}
+      initialNumToRender={windowRowCount}
+      initialScrollIndex={initialScrollIndex}
       windowSize={WINDOW_SIZE}
       onLayout={handleLayout}
       onScroll={({ nativeEvent }) => useChatListStore.setState({ scrollOffset: nativeEvent.contentOffset.y })}
       style={styles.list}
     />
   );
+}
+
+export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
+  const roomIds = useRoomIds(filter);
+  return roomIds.length > 0 ? <RoomRows roomIds={roomIds} /> : <EmptyRoomList filter={filter} />;
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 }, row: { justifyContent: 'center' } });

@@ -8,6 +8,7 @@ import { readRoomEvent } from '@/contract/messages';
 import { patchEvents, syncEvent } from '@/contract/sync';
 import { ChatsScreen } from '@/features/chats';
 import { RoomDetailsPane } from '@/features/chats/deferred';
+import { useChatListStore } from '@/features/chats/list/chat-list-store';
 import { useChatServices, useRoomIds, useRoomSummary, useTimeline } from '@/lib/hooks/chat';
 import type { OutgoingMessage } from '@/services/outbox';
 import { createFakeSocket } from '../../fakes/fake-socket';
@@ -42,6 +43,19 @@ test('an unreachable server shows the Offline banner', async () => {
   const socket = await renderWithRooms(<ChatsScreen />, []);
   await act(async () => socket.setReachable(false));
   expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+test('a list that is too short for the stored scroll offset shows all its rooms', async () => {
+  function ScrolledChatsScreen() {
+    const hasRooms = useRoomIds().length > 0;
+    useEffect(() => useChatListStore.setState({ scrollOffset: 500 }), []);
+    return hasRooms && <ChatsScreen />;
+  }
+  const rooms = range(3).map((index) => ({ room: { id: `room-${index}`, name: `Depot ${index}` } }));
+
+  await renderWithRooms(<ScrolledChatsScreen />, rooms);
+
+  expect(await screen.findAllByText(/^Depot/)).toHaveLength(3);
 });
 
 describe('a refused message', () => {
