@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { ActionMenu, type ActionMenuProps } from './ActionMenu';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { measureAnchor } from './measure-anchor';
 import type { Anchor } from './Popover';
 import { useIsDesktop } from './useIsDesktop';
 
@@ -25,10 +26,7 @@ export function MenuButton({
   const [menu, setMenu] = useState<{ anchor?: Anchor } | null>(null);
 
   function openMenu(): void {
-    if (isDesktop)
-      buttonRef.current?.measureInWindow((x, y, width, height) =>
-        setMenu({ anchor: { x, y, width, height } }),
-      );
+    if (isDesktop) measureAnchor(buttonRef, (anchor) => setMenu({ anchor }));
     else setMenu({});
   }
 

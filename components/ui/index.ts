@@ -19,6 +19,7 @@ export { IconButton, type IconButtonProps } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow, type ListRowProps } from './ListRow';
 export { LoadingState } from './LoadingState';
+export { measureAnchor } from './measure-anchor';
 export { MenuButton } from './MenuButton';
 export { Meter } from './Meter';
 export { Overlay } from './Overlay';

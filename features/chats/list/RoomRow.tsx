@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type Anchor, IconButton, Touchable, useIsDesktop } from '@/components/ui';
+import { type Anchor, IconButton, measureAnchor, Touchable, useIsDesktop } from '@/components/ui';
 import { ContextMenuArea } from '@/components/ui/ContextMenuArea';
 import { getRoomPath } from '@/lib/chat';
 import { useRoom, useRoomTitle } from '@/lib/hooks/chat';
@@ -35,9 +35,7 @@ export const RoomRow = memo(function RoomRow({ roomId, isSelected }: RoomRowProp
   }
 
   function openMenuAtButton(): void {
-    menuButtonRef.current?.measureInWindow((x, y, width, height) =>
-      setMenu({ anchor: { x, y, width, height } }),
-    );
+    measureAnchor(menuButtonRef, (anchor) => setMenu({ anchor }));
   }
 
   if (!room) return null;

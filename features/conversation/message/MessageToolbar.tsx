@@ -1,7 +1,7 @@
 import { use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui';
+import { IconButton, measureAnchor } from '@/components/ui';
 import type { Message } from '@/contract/messages';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { IsWideTimelineContext, useConversationActions } from '../conversation-context';
@@ -60,9 +60,7 @@ export function MessageToolbar({ message, isOwn, isHovered }: MessageToolbarProp
   const [isFocused, setIsFocused] = useState(false);
 
   function openMenu(): void {
-    menuButtonRef.current?.measureInWindow((x, y, width, height) =>
-      openOverlay({ type: 'menu', messageId: message.id, anchor: { x, y, width, height } }),
-    );
+    measureAnchor(menuButtonRef, (anchor) => openOverlay({ type: 'menu', messageId: message.id, anchor }));
   }
 
   return (

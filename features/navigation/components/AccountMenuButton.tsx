@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { useAccountActions } from '@/components/account/useAccountActions';
-import { ActionMenu, type Anchor, Icon, Touchable } from '@/components/ui';
+import { ActionMenu, type Anchor, Icon, measureAnchor, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 import { AccountSummary } from './AccountSummary';
 
@@ -17,17 +17,13 @@ export function AccountMenuButton({ hasLabels }: { hasLabels: boolean }): ReactN
   const buttonRef = useRef<View>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
 
-  function openMenu(): void {
-    buttonRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
-  }
-
   return (
     <>
       <Touchable
         ref={buttonRef}
         aria-label={t('navigation.account')}
         aria-expanded={anchor !== null}
-        onPress={openMenu}
+        onPress={() => measureAnchor(buttonRef, setAnchor)}
         style={styles.button}
       >
         <AccountSummary hasLabels={hasLabels} />

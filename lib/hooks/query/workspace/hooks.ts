@@ -38,7 +38,7 @@ export function useMyWorkspaces(): UseQueryResult<WorkspaceSummary[]> {
 export function useTimeZones(): UseQueryResult<TimeZoneNames[]> {
   const language = getLanguage();
   return useQuery({
-    queryKey: workspaceKeys.timeZones(language),
+    queryKey: workspaceKeys.getTimeZones(language),
     queryFn: () => listTimeZones(language),
     staleTime: Infinity,
   });
