@@ -50,7 +50,7 @@ test('switching workspace in one tab switches the other', async ({ server, admin
   await expect(otherTab.getByRole('button', { name: 'Account' })).toContainText('Acme');
 
   await page.getByRole('button', { name: 'Account' }).click();
-  await page.getByText('Switch to Globex').click();
+  await page.getByRole('menuitem', { name: 'Switch to Globex' }).click();
 
   await expect(otherTab.getByRole('button', { name: 'Account' })).toContainText('Globex');
   await expect(otherTab).toHaveURL('/app/chats');
