@@ -6,7 +6,6 @@ import {
   type ListRenderItem,
   StyleSheet,
   useWindowDimensions,
-  View,
 } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { RoomFilter } from '@/lib/chat';
@@ -56,9 +55,7 @@ function RoomRows({ roomIds }: { roomIds: string[] }): ReactNode {
 
   const renderRoom = useCallback<ListRenderItem<string>>(
     ({ item: roomId }) => (
-      <View style={[styles.row, { height: rowHeight }]}>
-        <RoomRow roomId={roomId} isSelected={roomId === selectedRoomId} />
-      </View>
+      <RoomRow roomId={roomId} height={rowHeight} isSelected={roomId === selectedRoomId} />
     ),
     [rowHeight, selectedRoomId],
   );
@@ -85,4 +82,4 @@ export function RoomList({ filter }: { filter: RoomFilter }): ReactNode {
   return roomIds.length > 0 ? <RoomRows roomIds={roomIds} /> : <EmptyRoomList filter={filter} />;
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, row: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ list: { flex: 1 } });

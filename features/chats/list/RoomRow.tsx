@@ -15,10 +15,15 @@ const MENU_BUTTON_SIZE = 32;
 
 interface RoomRowProps {
   roomId: string;
+  height?: number;
   isSelected: boolean;
 }
 
-export const RoomRow = memo(function RoomRow({ roomId, isSelected }: RoomRowProps): ReactNode {
+export const RoomRow = memo(function RoomRow({
+  roomId,
+  height = ROOM_ROW_HEIGHT,
+  isSelected,
+}: RoomRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDesktop = useIsDesktop();
@@ -52,6 +57,7 @@ export const RoomRow = memo(function RoomRow({ roomId, isSelected }: RoomRowProp
           onLongPress={() => setMenu({})}
           style={[
             styles.row,
+            { height },
             isButtonVisible && styles.rowWithButton,
             isSelected && { backgroundColor: colors.selection },
           ]}
@@ -86,7 +92,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: ROOM_ROW_HEIGHT,
     padding: 10,
     borderRadius: radii.bubble,
     outlineOffset: -2,
