@@ -1,4 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { limitAsync } from 'es-toolkit';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
@@ -6,6 +7,7 @@ import type { Database } from '../db/database';
 import type { JobWorker } from './job';
 
 const POLLING_INTERVAL_SECONDS = 1;
+const MAX_CONNECTION_COUNT = 2;
 const STOP_TIMEOUT_MS = 10_000;
 
 export type JobQueue = PgBoss & {
@@ -15,9 +17,14 @@ export type JobQueue = PgBoss & {
 
 export function createJobQueue(db: Database, logger: Logger): JobQueue {
   const pendingStatements = new Set<Promise<unknown>>();
+  // All workers poll in the same instant, and would take most of the pool's connections from the requests.
+  const runStatement = limitAsync<PgBoss.Db['executeSql']>(
+    (text, values) => db.$client.query(text, values),
+    MAX_CONNECTION_COUNT,
+  );
 
   const executeSql: PgBoss.Db['executeSql'] = (text, values) => {
-    const statement = db.$client.query(text, values);
+    const statement = runStatement(text, values);
     pendingStatements.add(statement);
     return statement.finally(() => pendingStatements.delete(statement));
   };

@@ -1,5 +1,5 @@
 import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
-import { matchIds } from '../../../db/arrays';
+import { bindCounters, bindIds, matchIds } from '../../../db/arrays';
 import type { Database } from '../../../db/database';
 import { messages } from '../../messages/messages.tables';
 import { rooms } from '../../rooms/rooms.tables';
@@ -46,6 +46,20 @@ function computeCursors(rows: PendingRow[]): RoomCursor[] {
   return Array.from(revByRoomId, ([roomId, rev]) => ({ roomId, rev }));
 }
 
+async function saveCursors(db: Database, cursors: RoomCursor[]): Promise<void> {
+  const roomIds = bindIds(cursors.map(({ roomId }) => roomId));
+  const revs = bindCounters(cursors.map(({ rev }) => rev));
+  const newRev = sql`excluded.rev`;
+  await db
+    .insert(searchCursors)
+    .select(sql`select * from unnest(${roomIds}, ${revs})`)
+    .onConflictDoUpdate({
+      target: searchCursors.roomId,
+      set: { rev: newRev },
+      setWhere: lt(searchCursors.rev, newRev),
+    });
+}
+
 /**
  * Indexes one batch of the messages that changed since each room's cursor, in `roomIds` or in all rooms.
  * The cursors move last, so a crash only repeats work. Returns whether more may be pending.
@@ -57,15 +71,7 @@ async function indexMessageBatch(db: Database, roomIds?: string[]): Promise<bool
     db,
     rows.flatMap(({ workspaceId, message }) => (message ? { ...message, workspaceId } : [])),
   );
-  const newRev = sql`excluded.rev`;
-  await db
-    .insert(searchCursors)
-    .values(computeCursors(rows))
-    .onConflictDoUpdate({
-      target: searchCursors.roomId,
-      set: { rev: newRev },
-      setWhere: lt(searchCursors.rev, newRev),
-    });
+  await saveCursors(db, computeCursors(rows));
   return rows.length === BATCH_SIZE;
 }
 

@@ -7,8 +7,8 @@ import { addNamedBodies, listMentionedIds } from '../mention-names';
 import { messageTerms } from '../search.tables';
 import { buildMentionLexeme, buildTsvector } from '../text/lexemes';
 
-/** About a millisecond of tokenising. A whole batch would delay every delivery that arrives meanwhile. */
-const MESSAGES_PER_YIELD = 20;
+/** A send waits for one such slice at each of its database round trips, so a slice must be short. */
+const MESSAGES_PER_YIELD = 10;
 
 export type IndexableMessage = { workspaceId: string; ordinal: number; rev: number; body: string };
 type NamedMessage = IndexableMessage & { namedBody: string };
