@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
+import { LANGUAGES } from '@/contract/languages';
 import { memberEndpoints } from '@/contract/members';
+import { enqueueJobs } from '@/server/src/jobs/job';
+import { inviteMailJob } from '@/server/src/modules/members/invites.jobs';
+import { INVITE_MAIL_TEMPLATES } from '@/server/src/modules/members/invites.mail';
 import {
   addMember,
   createAdmin,
@@ -16,11 +20,32 @@ function inviteMembers(admin, count) {
   return admin.callEndpoint(memberEndpoints.createInvites, { body: { invites } });
 }
 
-test('the invitation names the workspace and links to the server', async () => {
+test('the invitation names the inviter and the workspace, and links to the server', async () => {
   const { email } = await inviteMember(await createAdmin(server, { workspaceName: 'Hanul & Co' }));
   const mail = await server.mailbox.waitForMail(email, /invited/);
-  expect(mail.subject).toBe('Join Hanul & Co on Madang');
+  expect(mail.subject).toBe('Alice Park invited you to Hanul & Co on Madang');
   expect(mail.text).toContain(`${server.url}/app/sign-in?email=`);
+});
+
+test.each(LANGUAGES)('the invitation in %s names the inviter', (language) => {
+  const values = { memberName: 'Bob', inviterName: 'Alice', workspaceName: 'Acme', webUrl: '', appUrl: '' };
+  const { subject, text } = INVITE_MAIL_TEMPLATES[language](values);
+  expect(subject).toContain('Alice');
+  expect(text).toContain('Alice');
+});
+
+test("markup in the inviter's name stays text", async () => {
+  const name = '<b>Alice</b> "한" & Co';
+  const { email } = await inviteMember(await createAdmin(server, { name }));
+  const mail = await server.mailbox.waitForMail(email, /invited/);
+  expect(mail).toMatchObject({ subject: `${name} invited you to Acme on Madang`, html: false });
+});
+
+test('a queued invitation without an inviter is delivered', async () => {
+  const { id: memberId, workspaceId, email } = await inviteMember(await createAdmin(server));
+  const context = server.getContext();
+  await enqueueJobs(context, context.db, inviteMailJob, [{ workspaceId, memberId }]);
+  await expect.poll(() => server.mailbox.listMails(email)).toHaveLength(2);
 });
 
 test('resending delivers a second invitation', async () => {

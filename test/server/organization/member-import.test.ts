@@ -50,7 +50,9 @@ describe('on the standard plan', () => {
   test('an imported member receives an invitation', async () => {
     const email = generateEmail();
     await importCsv(await createAdmin(server), `name,email\nMai,${email}`);
-    expect((await server.mailbox.waitForMail(email, /invited/)).subject).toBe('Join Acme on Madang');
+    expect((await server.mailbox.waitForMail(email, /invited/)).subject).toBe(
+      'Alice Park invited you to Acme on Madang',
+    );
   });
 
   test('a path reuses existing departments and creates the missing levels', async () => {

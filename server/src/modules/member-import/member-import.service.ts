@@ -26,7 +26,7 @@ async function applyPlan(
     await tx.insert(departments).values(plan.newDepartments);
     publishDepartmentChange(context, tx, workspace.id);
   }
-  const invitedMembers = await insertInvites(context, tx, workspace, plan.created);
+  const invitedMembers = await insertInvites(context, tx, workspace, actor.memberId, plan.created);
   const updatedMembers = await upsertMembers(tx, workspace, plan.updated);
   await queueMentionIndexing(context, tx, storedMembers, [...invitedMembers, ...updatedMembers]);
   await recordAuditEntry(context, tx, actor, {

@@ -76,11 +76,12 @@ export async function insertInvites(
   context: ServerContext,
   tx: Transaction,
   workspace: WorkspaceRow,
+  inviterId: string,
   invites: MemberDetails[],
 ): Promise<MemberRow[]> {
   await assertSeatsAvailable(tx, workspace, invites.length);
   const rows = await upsertMembers(tx, workspace, invites, { status: 'invited', role: 'member' });
-  const jobItems = rows.map((row) => ({ workspaceId: workspace.id, memberId: row.id }));
+  const jobItems = rows.map((row) => ({ workspaceId: workspace.id, memberId: row.id, inviterId }));
   await enqueueJobs(context, tx, inviteMailJob, jobItems);
   return rows;
 }
@@ -101,7 +102,7 @@ export async function createInvites(
     const existingRows = storedRows.filter((row) => !isCancelledInvite(row));
     const existingEmails = new Set(existingRows.map((row) => row.email));
     const newInvites = uniqueInvites.filter((invite) => !existingEmails.has(invite.email));
-    const insertedRows = await insertInvites(context, tx, workspace, newInvites);
+    const insertedRows = await insertInvites(context, tx, workspace, actor.memberId, newInvites);
     await queueMentionIndexing(context, tx, storedRows, insertedRows);
     await recordAuditEntries(context, tx, actor, insertedRows.map(createStatusEntry));
     return [...existingRows, ...insertedRows]
@@ -115,7 +116,7 @@ export async function resendInvite(context: ServerContext, actor: Actor, memberI
   if (status !== 'invited') throw createNotFoundError('Invite');
   await resendLimit.consumePoint(context, memberId);
   await runTransaction(context.db, async (tx) => {
-    await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId }]);
+    await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId, inviterId: actor.memberId }]);
     await recordAuditEntry(context, tx, actor, { action: 'invite_resent', values: { name, email } });
   });
 }

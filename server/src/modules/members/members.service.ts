@@ -44,22 +44,31 @@ function resolveStatus(member: MemberRow, requestedStatus: MemberUpdate['status'
   return requestedStatus ?? member.status;
 }
 
-async function handleStatusChange(context: ServerContext, tx: Transaction, member: MemberRow): Promise<void> {
+async function handleStatusChange(
+  context: ServerContext,
+  tx: Transaction,
+  member: MemberRow,
+  actor?: Actor,
+): Promise<void> {
   const { id: memberId, workspaceId, status } = member;
   if (status === 'deactivated') {
     await revokeMemberSessions(context, tx, memberId);
     await removeDepartmentHead(context, tx, workspaceId, memberId);
   }
-  if (status === 'invited') await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId }]);
+  if (status === 'invited') {
+    await enqueueJobs(context, tx, inviteMailJob, [{ workspaceId, memberId, inviterId: actor?.memberId }]);
+  }
   tx.afterCommit(() => publishDomainEvent(context, memberStatusChangedEvent, member));
 }
 
+/** An operator's command has no `actor`. */
 export async function writeMemberUpdate(
   context: ServerContext,
   tx: Transaction,
   workspace: WorkspaceRow,
   previous: MemberRow,
   update: MemberUpdate,
+  actor?: Actor,
 ): Promise<MemberRow> {
   const status = resolveStatus(previous, update.status);
   if (previous.status === 'deactivated' && status !== 'deactivated') {
@@ -72,7 +81,7 @@ export async function writeMemberUpdate(
     .returning()
     .then(getFirstRow);
   if (isActiveAdmin(previous) && !isActiveAdmin(updated)) await assertAdminRemains(tx, workspace.id);
-  if (status !== previous.status) await handleStatusChange(context, tx, updated);
+  if (status !== previous.status) await handleStatusChange(context, tx, updated, actor);
   await queueMentionIndexing(context, tx, [previous], [updated]);
   return updated;
 }
@@ -87,14 +96,14 @@ export async function updateMember(
     const workspace = await lockDirectory(context, tx, actor.workspaceId);
     const previous = await getMember(tx, workspace.id, memberId);
     if (isOwnProfileUpdate(actor, memberId, update))
-      return writeMemberUpdate(context, tx, workspace, previous, update);
+      return writeMemberUpdate(context, tx, workspace, previous, update, actor);
 
     // Read under the lock, because a concurrent request may have just demoted the caller.
     const caller = await getMember(tx, workspace.id, actor.memberId);
     if (!isActiveAdmin(caller)) throw new ApiError('forbidden', 'This update requires the admin role.');
     const tree = await loadDepartmentTree(tx, workspace.id);
     assertDepartmentExists(tree, update.departmentId);
-    const updated = await writeMemberUpdate(context, tx, workspace, previous, update);
+    const updated = await writeMemberUpdate(context, tx, workspace, previous, update, actor);
     await recordAuditEntries(context, tx, actor, listMemberAuditEntries(tree, previous, updated));
     return updated;
   });
