@@ -8,21 +8,19 @@ type DeliveryState = {
   isPermitted: boolean | null;
   /** `unconfigured` means that the server has no VAPID keys. */
   pushStatus: 'unregistered' | 'registered' | 'unconfigured' | 'failed';
-  isPromptDismissed: boolean;
-};
-
-const INITIAL_STATE: DeliveryState = {
-  isPermitted: null,
-  pushStatus: 'unregistered',
-  isPromptDismissed: false,
 };
 
 /** How notifications can reach this device. */
-export const useDeliveryStore = create<DeliveryState>()(
-  persist(() => INITIAL_STATE, {
+export const useDeliveryStore = create<DeliveryState>(() => ({
+  isPermitted: null,
+  pushStatus: 'unregistered',
+}));
+
+/** Separate, because any change to a persisted store overwrites the stored value, even before it is read. */
+export const usePromptStore = create(
+  persist(() => ({ isPromptDismissed: false }), {
     name: 'notification-delivery',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ isPromptDismissed }) => ({ isPromptDismissed }),
   }),
 );
 
@@ -35,5 +33,5 @@ export async function requestNotificationPermission(): Promise<void> {
 }
 
 export function dismissPermissionPrompt(): void {
-  useDeliveryStore.setState({ isPromptDismissed: true });
+  usePromptStore.setState({ isPromptDismissed: true });
 }

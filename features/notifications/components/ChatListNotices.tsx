@@ -9,7 +9,7 @@ import { useSyncState } from '@/lib/hooks/chat';
 import { useDismissSummary, useNotificationState } from '@/lib/hooks/query/notifications';
 import { formatSummaryCounts, SUMMARY_PATH } from '@/lib/notifications/format-notification';
 import { radii, spacing } from '@/theme';
-import { dismissPermissionPrompt, requestNotificationPermission, useDeliveryStore } from '../delivery-store';
+import { dismissPermissionPrompt, requestNotificationPermission, usePromptStore } from '../delivery-store';
 import { useNeedsPermission } from '../hooks/useNeedsPermission';
 
 function Notice({ onDismiss, ...props }: ListRowProps & { onDismiss?: () => void }): ReactNode {
@@ -50,7 +50,7 @@ export function ChatListNotices(): ReactNode {
   const { data: state } = useNotificationState();
   const dismissSummary = useDismissSummary();
   const needsPermission = useNeedsPermission();
-  const isPromptDismissed = useDeliveryStore((delivery) => delivery.isPromptDismissed);
+  const isPromptDismissed = usePromptStore((prompt) => prompt.isPromptDismissed);
   const hasRooms = useSyncState(({ rooms }) => Object.keys(rooms).length > 0);
 
   if (state?.offHours) return <OwnOffHoursNotice offHours={state.offHours} />;
