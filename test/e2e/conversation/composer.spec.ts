@@ -99,3 +99,15 @@ test('a picked emoji is inserted at the caret, and Enter then sends', async ({ s
 
   await expect.poll(() => listBodies(alice, room.id)).toEqual(['Lunch🍣?']);
 });
+
+test('a Korean interface ignores a key pressed outside any field', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, `/chats/${room.id}`, { language: 'ko' });
+  const composer = getComposer(page, '메시지');
+  await expect(composer).toBeFocused();
+  await composer.blur();
+
+  await page.keyboard.press('g');
+
+  await expect(composer).toHaveValue('');
+});
