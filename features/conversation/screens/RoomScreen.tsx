@@ -18,7 +18,7 @@ const SIDE_PANE_MIN_WINDOW_WIDTH = 1280;
 
 type RoomParams = { roomId: string; message?: string; thread?: string; details?: string };
 
-/** A room. Its `thread` opens beside it where both fit, and otherwise as a screen of its own. */
+/** A room. Its `thread` or `details` opens beside it where both fit, and otherwise fills the screen. */
 export function RoomScreen(): ReactNode {
   const { roomId, message: messageId, thread, details } = useLocalSearchParams<RoomParams>();
   const hasSidePane = useIsWide(SIDE_PANE_MIN_WINDOW_WIDTH);
@@ -37,7 +37,7 @@ export function RoomScreen(): ReactNode {
   }
 
   function closeSidePane(): void {
-    if (hasSidePane && (parentId || details)) setSidePane({});
+    if (parentId || details) setSidePane({});
   }
 
   const openThread = useLatestCallback((id: string) => {
@@ -68,6 +68,7 @@ export function RoomScreen(): ReactNode {
     />
   ) : null;
   const detailsPane = details ? <RoomDetailsPane roomId={roomId} onClose={closeSidePane} /> : null;
+  const sidePane = threadPane ?? detailsPane;
   const roomPane = (
     <RoomPane
       roomId={roomId}
@@ -79,9 +80,7 @@ export function RoomScreen(): ReactNode {
 
   return (
     <RoomGuard key={roomId} roomId={roomId}>
-      <Panes aside={hasSidePane && (threadPane ?? detailsPane)}>
-        {hasSidePane ? roomPane : (threadPane ?? roomPane)}
-      </Panes>
+      <Panes aside={hasSidePane && sidePane}>{hasSidePane ? roomPane : (sidePane ?? roomPane)}</Panes>
     </RoomGuard>
   );
 }

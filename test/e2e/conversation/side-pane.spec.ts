@@ -1,6 +1,6 @@
 import { createChatGroup } from '../../support/chat';
 import { expect, test as baseTest } from '../support';
-import { chooseMessageAction, getComposer, getTimeline } from './room-page';
+import { chooseMessageAction, getComposer, getTimeline, PHONE } from './room-page';
 
 const test = baseTest.extend({
   /** A PC that opened a room from the list, and then a thread. */
@@ -55,4 +55,17 @@ test("typing outside any field goes to the thread's composer", async ({ page }) 
   await page.keyboard.type('Approved');
 
   await expect(getComposer(page, 'Reply')).toHaveValue('Approved');
+});
+
+test('a link to the details shows them in a window too narrow for a side pane', async ({
+  server,
+  openPage,
+}) => {
+  const { alice, room } = await createChatGroup(server);
+  const page = await openPage(alice, `/chats/${room.id}?details=open`, PHONE);
+  await expect(page.getByRole('button', { name: 'Leave' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await expect(getComposer(page)).toBeVisible();
 });
