@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useBundle } from '@/lib/hooks/useBundle';
+import { useBundle } from '@/components/ui/useBundle';
 import type * as GestureBundle from './bundle';
 
 export function useGestureBundle(): UseQueryResult<typeof GestureBundle> {

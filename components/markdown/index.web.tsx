@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui';
-import { useBundle } from '@/lib/hooks/useBundle';
+import { useBundle } from '@/components/ui/useBundle';
 import type { MarkdownTextProps } from './MarkdownText';
 
 /** Falls back to the unformatted text if the parser cannot be downloaded. */

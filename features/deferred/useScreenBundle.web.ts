@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useBundle } from '@/lib/hooks/useBundle';
+import { useBundle } from '@/components/ui/useBundle';
 import type * as ScreenBundle from './bundle';
 
 export function useScreenBundle(): UseQueryResult<typeof ScreenBundle> {

@@ -57,3 +57,17 @@ test('a screen whose bundle fails to download offers a retry', async ({ admin, o
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
+
+test('a retry for a bundle that an upgrade removed offers a reload', async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/manifest.webmanifest');
+  await page.route('**/bundle-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/app/settings');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  const reloadButton = page.getByRole('button', { name: 'Reload' });
+  await reloadButton.waitFor();
+  await page.unrouteAll();
+
+  await reloadButton.click();
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useBundle } from '@/lib/hooks/useBundle';
 import { QueryState } from '../QueryState';
+import { useBundle } from '../useBundle';
 import type { CalendarProps } from './MonthGrid';
 
 /** A themed, localised month view. Its code loads on first use. */

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { EmptyState, IconButton, QueryState, SearchField } from '@/components/ui';
+import { useBundle } from '@/components/ui/useBundle';
 import { getLanguage } from '@/lib/i18n';
 import { HAS_MOUSE } from '@/lib/pointer';
 import { spacing } from '@/theme';
@@ -26,11 +26,7 @@ const useSkinToneStore = create(() => ({ skinTone: '' }));
 export function EmojiPicker({ onSelect }: { onSelect: (emoji: string) => void }): ReactNode {
   const { t } = useTranslation();
   const language = getLanguage();
-  const entriesQuery = useQuery({
-    queryKey: ['emoji', language],
-    queryFn: () => loadEmojiEntries(language),
-    staleTime: 'static',
-  });
+  const entriesQuery = useBundle(`emoji-${language}`, () => loadEmojiEntries(language));
   const [searchText, setSearchText] = useState('');
   const [selectedGroup, setSelectedGroup] = useState(0);
   const { skinTone } = useSkinToneStore();
