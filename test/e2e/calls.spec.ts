@@ -31,6 +31,23 @@ test("three participants decode each other's audio, video and shared screen", as
   await expect(viewers[0].getByRole('group', { name: 'Alice Park’s screen' })).toBeVisible();
 });
 
+test('a viewer zooms into a shared screen', async ({ admin, openPage }) => {
+  const { accounts, roomPath } = await createCallRoom(admin, 'direct', ['Bob Tanaka']);
+  const [presenter, viewer] = await Promise.all(
+    accounts.map((account) => openPage(account, roomPath, DEVICE)),
+  );
+  await joinCall(presenter, 'Video meeting');
+  await joinCall(viewer, 'Answer');
+  await shareScreen(presenter);
+  const stage = viewer.getByRole('group', { name: 'Alice Park’s screen' });
+
+  await stage.getByRole('button', { name: 'Zoom' }).click();
+
+  await expect
+    .poll(async () => (await stage.locator('video').boundingBox())?.width)
+    .toBeGreaterThan(2 * PHONE_WIDTH);
+});
+
 test('acceptance check 10: a refused microphone joins muted with a grant prompt, until it is granted', async ({
   admin,
   openPage,

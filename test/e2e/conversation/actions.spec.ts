@@ -1,3 +1,4 @@
+import { roomEndpoints } from '@/contract/rooms';
 import { createChatGroup } from '../../support/chat';
 import { expect, test } from '../support';
 import { chooseMessageAction, getComposer, getMessageRow, PHONE } from './room-page';
@@ -40,6 +41,22 @@ test('each message action changes the message', async ({ server, openPage }) => 
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expect(page.getByRole('article')).toContainText('Message deleted');
   });
+});
+
+test('archiving a room removes the hover buttons that write to it', async ({ server, openPage }) => {
+  const { alice, room } = await createChatGroup(server);
+  await alice.sendMessage(room.id, 'Price list');
+  const page = await openPage(alice, `/chats/${room.id}`);
+  const row = getMessageRow(page, 'Price list');
+  const writeButtons = row.getByRole('button', { name: /Add a reaction|Reply in thread/ });
+  await row.hover();
+  await expect(writeButtons).toHaveCount(2);
+
+  await alice.callEndpoint(roomEndpoints.updateRoom, { params: { id: room.id }, body: { archived: true } });
+  await page.getByText(/archived and read-only/).waitFor();
+  await row.hover();
+
+  await expect(writeButtons).toHaveCount(0);
 });
 
 test('releasing a long press chooses nothing from the menu that it opened', async ({ server, openPage }) => {

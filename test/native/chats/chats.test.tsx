@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { session } from '@/api/session';
 import { MemberPicker } from '@/components/members';
 import { memberEndpoints } from '@/contract/members';
 import { readRoomEvent } from '@/contract/messages';
@@ -21,7 +22,7 @@ import {
   ROOM_ID,
   type RoomFixture,
 } from '../../support/chat-fixtures';
-import { createMember, renderScreen, stubEndpoint } from '../support';
+import { createGrant, createMember, renderScreen, SERVER_URL, stubEndpoint } from '../support';
 
 const member = createMember({ id: MY_ID });
 const peer = createMember({ id: PEER_ID, name: 'Bob Tanaka' });
@@ -56,6 +57,15 @@ test('a list that is too short for the stored scroll offset shows all its rooms'
   await renderWithRooms(<ScrolledChatsScreen />, rooms);
 
   expect(await screen.findAllByText(/^Depot/)).toHaveLength(3);
+});
+
+test('the filter resets when another member signs in', async () => {
+  await renderScreen(<></>, { member });
+  useChatListStore.setState({ filter: 'unread' });
+
+  await act(() => session.signIn(SERVER_URL, async () => createGrant(peer)));
+
+  expect(useChatListStore.getState().filter).toBe('all');
 });
 
 describe('a refused message', () => {

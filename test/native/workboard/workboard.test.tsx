@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen, userEvent } from '@testing-library/react-native';
 import { postEndpoints } from '@/contract/posts';
 import { renderApp, stubEndpoint } from '../support';
@@ -47,6 +48,24 @@ test("a member has no actions on another member's post", async () => {
   await screen.findByRole('heading', { name: POST.title });
 
   expect(screen.queryByRole('button', { name: 'Post actions' })).toBeNull();
+});
+
+test('a URL in a comment is rendered as a link', async () => {
+  const { id: postId, authorId, createdAt } = POST;
+  const comment = {
+    id: randomUUID(),
+    ordinal: 1,
+    postId,
+    authorId,
+    createdAt,
+    body: 'See https://example.com',
+  };
+  stubEndpoint(postEndpoints.getPost, () => ({ post: POST }));
+  stubEndpoint(postEndpoints.listComments, () => ({ comments: [comment], nextCursor: null }));
+
+  await renderApp(`/workboard/${postId}`);
+
+  expect(await screen.findByRole('link', { name: 'https://example.com' })).toBeOnTheScreen();
 });
 
 test('a comment that fails to save stays in its field', async () => {
