@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { connectivityStore } from '@/api/http/connectivity-store';
 import { changedEvent } from '@/contract/realtime';
-import { invalidateTopic, queryClient } from '@/lib/query';
+import { invalidateQueries, invalidateTopic } from '@/lib/query';
 import type { ChatServices } from '@/services/chat/chat-services';
 import { combineSubscriptions, subscribeToConnection, type Unsubscribe } from '@/services/socket';
 
@@ -26,7 +26,7 @@ export function connectToApp({ socket, sync, resumeServices }: ChatServices): Un
     socket.subscribeToEvent(changedEvent, ({ topic }) => void invalidateTopic(topic)),
     // `changed` events are not replayed, so any query may be stale after time without a connection.
     subscribeToConnection(socket, (isConnected) => {
-      if (isConnected) void queryClient.invalidateQueries();
+      if (isConnected) void invalidateQueries();
     }),
   );
 }

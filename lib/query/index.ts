@@ -1,1 +1,1 @@
-export { invalidateTopic, PERSISTED_QUERY, queryClient } from './query-client';
+export { invalidateQueries, invalidateTopic, PERSISTED_QUERY, queryClient } from './query-client';

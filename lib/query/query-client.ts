@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { isTransientError } from '@/api/http/api-error';
 import { connectivityStore } from '@/api/http/connectivity-store';
 
@@ -38,7 +38,24 @@ export const queryClient = new QueryClient({
   },
 });
 
+async function invalidateAfterFetch({ promise, queryKey }: Query): Promise<void> {
+  await Promise.allSettled([promise]);
+  await queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
+/** Refetches the queries whose keys start with `queryKey`. */
+export async function invalidateQueries(queryKey: QueryKey = []): Promise<void> {
+  // TanStack Query does not restart a query's first fetch, whose response may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey }),
+    ...loadingQueries.map(invalidateAfterFetch),
+  ]);
+}
+
 /** Refetches the queries of a `changed` topic. A query key's first segment is its topic. */
 export function invalidateTopic(topic: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [topic] });
+  return invalidateQueries([topic]);
 }

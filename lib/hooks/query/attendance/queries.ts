@@ -7,7 +7,7 @@ import type { AttendancePolicy, AttendanceToday, AttendanceWeek } from '@/contra
 import type { DateRange } from '@/contract/calendar-dates';
 import type { Vacation } from '@/contract/vacations';
 import { useMemberPresence } from '@/lib/hooks/chat/presence-hooks';
-import { queryClient } from '@/lib/query';
+import { invalidateQueries, queryClient } from '@/lib/query';
 import { attendanceKeys } from './keys';
 
 /** The server's clock counts a shift in progress, so a visible total is refetched rather than counted here. */
@@ -23,8 +23,7 @@ export function useAttendanceToday(
   useEffect(() => {
     const queryKey = attendanceKeys.getToday(memberId);
     const cachedStatus = queryClient.getQueryData<AttendanceToday>(queryKey)?.status;
-    if (liveStatus && cachedStatus && liveStatus !== cachedStatus)
-      void queryClient.invalidateQueries({ queryKey });
+    if (liveStatus && cachedStatus && liveStatus !== cachedStatus) void invalidateQueries(queryKey);
   }, [memberId, liveStatus]);
 
   return useQuery({

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { getTeamWeek, listMembersNearLimit } from '@/api/attendance/attendance.api';
 import type { StatusFilter, TeamMemberWeek, TeamQuery, TeamWeek } from '@/contract/attendance';
-import { queryClient } from '@/lib/query';
+import { invalidateQueries } from '@/lib/query';
 import { attendanceKeys } from './keys';
 
 function mergePages({ pages }: { pages: TeamWeek[] }): TeamWeek {
@@ -42,5 +42,5 @@ export function useMembersNearLimit(query: Required<TeamQuery>): UseQueryResult<
 }
 
 export function invalidateTeam(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: attendanceKeys.team });
+  return invalidateQueries(attendanceKeys.team);
 }
