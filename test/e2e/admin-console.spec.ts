@@ -54,7 +54,9 @@ test('an admin invites pasted addresses, then resends one invitation and cancels
   await expect(page.getByText('3 of 500 seats')).toBeVisible();
   await chooseRowAction(page, 'Mai', 'Resend invitation');
   await expect(page.getByText('1 invitation sent')).toBeVisible();
-  await confirmRowAction(page, 'Minho', 'Cancel invitation');
+  await chooseRowAction(page, 'Minho', 'Cancel invitation');
+  await expect(page.getByRole('button', { name: 'Keep it' })).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel invitation' }).click();
   await expect(page.getByText('2 of 500 seats')).toBeVisible();
 });
 

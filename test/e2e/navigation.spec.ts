@@ -49,3 +49,19 @@ test('an unknown address offers the way back to Chats', async ({ admin, openPage
 
   await expect(page).toHaveURL('/app/chats');
 });
+
+test("a member signs out from a phone's drawer", async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/chats', { width: PHONE_WIDTH, hasTouch: true, isMobile: true });
+
+  await page.getByRole('button', { name: 'Open menu' }).tap();
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+});
+
+test("the sidebar shows the member's own presence", async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/chats');
+
+  await expect(page.getByRole('button', { name: 'Account' }).getByLabel('Online')).toBeVisible();
+});

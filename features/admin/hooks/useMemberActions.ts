@@ -26,7 +26,8 @@ export function useMemberActions({ id, name, role, status }: Member): MenuAction
 
     async function confirmUpdate(): Promise<void> {
       const message = t(`admin.${key}Message`, { name });
-      if (await confirmAction({ title: label, message, confirmLabel: label, isDestructive })) {
+      const cancelLabel = t(key === 'cancelInvite' ? 'admin.keepInvite' : 'common.cancel');
+      if (await confirmAction({ title: label, message, confirmLabel: label, cancelLabel, isDestructive })) {
         updateMember.mutate({ id, update });
       }
     }

@@ -33,7 +33,8 @@ export function AccountDrawer({ onClose }: { onClose: () => void }): ReactNode {
               key={index}
               title={label}
               onPress={() => {
-                onClose();
+                // Closing the drawer pops a browser history entry, which would dismiss the confirmation.
+                if (!action.isDestructive) onClose();
                 onPress();
               }}
             />

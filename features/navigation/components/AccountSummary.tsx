@@ -11,7 +11,7 @@ export function AccountSummary({ hasLabels = true }: { hasLabels?: boolean }): R
   const { data: workspace } = useWorkspace();
   return (
     <>
-      <MemberAvatar memberId={member.id} size={40} />
+      <MemberAvatar memberId={member.id} size={40} hasPresence />
       {hasLabels && (
         <View style={styles.labels}>
           <Text variant="label" numberOfLines={1}>

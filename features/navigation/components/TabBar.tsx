@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   bar: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 52, borderRadius: radii.pill },
-  badge: { position: 'absolute', top: 0, left: '55%' },
+  badge: { position: 'absolute', top: 0, left: '50%', marginLeft: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { useRoomOptions } from '@/components/chat/useRoomOptions';
 import { Button, Select, type SelectOption, Sheet } from '@/components/ui';
 import { DateField } from '@/components/ui/date/DateField';
 import { getDisplayName, useMembersById } from '@/lib/hooks/query/members';
-import type { FilterValues } from '../filter-values';
+import { type FilterValues, hasActiveFilter } from '../filter-values';
 
 export interface FilterSheetProps {
   values: FilterValues;
@@ -49,7 +49,12 @@ export function FilterSheet({ values, onChange, onClose }: FilterSheetProps): Re
 
   const footer = (
     <>
-      <Button variant="secondary" label={t('search.clearFilters')} onPress={() => onChange({})} />
+      <Button
+        variant="secondary"
+        label={t('search.clearFilters')}
+        disabled={!hasActiveFilter(values)}
+        onPress={() => onChange({})}
+      />
       <Button label={t('common.done')} onPress={onClose} />
     </>
   );

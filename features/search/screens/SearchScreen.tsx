@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 import { FilterSheet } from '../components/FilterSheet';
 import { RoomResults } from '../components/RoomResults';
 import { GroupResults, ResultsOverview } from '../components/ServerResults';
-import { convertToFilters, type FilterValues } from '../filter-values';
+import { convertToFilters, type FilterValues, hasActiveFilter } from '../filter-values';
 import { useFilterSummary } from '../hooks/useFilterSummary';
 import { useSearchText } from '../hooks/useSearchText';
 
@@ -33,7 +33,7 @@ export function SearchScreen(): ReactNode {
   const [filterValues, setFilterValues] = useState<FilterValues>({ roomId });
   const filterSummary = useFilterSummary(filterValues);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const hasFilters = Object.values(filterValues).some(Boolean);
+  const hasFilters = hasActiveFilter(filterValues);
   const request = { query, filters: convertToFilters(filterValues) };
   const roomMatches = useRoomOptions({ includesArchived: true })
     .filter(({ label }) => group === 'all' && !hasFilters && matchesQuery(label, text))

@@ -43,6 +43,15 @@ test('the room in the address limits the search to that room', async () => {
   expect(handleSearch.mock.lastCall).toMatchObject([{ query: { q: 'bud', roomId } }]);
 });
 
+test('"Clear filters" is disabled once no filter is set', async () => {
+  await renderApp('/search?room=00000000-0000-4000-8000-000000000020');
+  await userEvent.press(await screen.findByRole('button', { name: 'Filters' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Clear filters', disabled: false }));
+
+  expect(screen.getByRole('button', { name: 'Clear filters' })).toBeDisabled();
+});
+
 test('search is disabled offline', async () => {
   const socket = createFakeSocket();
   await renderApp('/search', { services: { createSocket: () => socket } });

@@ -55,4 +55,5 @@ export const admin = {
   auditLog: 'Audit log',
   noAuditEntriesTitle: 'Nothing recorded yet',
   noAuditEntriesMessage: 'Admin actions and attendance corrections appear here.',
+  keepInvite: 'Keep it',
 };

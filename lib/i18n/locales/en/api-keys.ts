@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: 'Members see it as the sender of this key’s notices.',
   scopes: 'What it may send',
   scopeAttendance: 'Attendance and vacations',
-  scopeVacation: 'Vacations',
+  scopeVacation: 'Vacations only',
   scopeMessage: 'Notices',
   scopeRequired: 'Choose at least one.',
   secretTitle: 'Your new key',

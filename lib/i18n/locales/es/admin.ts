@@ -58,4 +58,5 @@ export const admin = {
   auditLog: 'Registro de auditoría',
   noAuditEntriesTitle: 'Aún no hay registros',
   noAuditEntriesMessage: 'Aquí aparecen las acciones de administración y las correcciones de asistencia.',
+  keepInvite: 'Mantener',
 };

@@ -8,7 +8,7 @@ export const apiKeys = {
   labelHint: 'Aparece como remitente de los avisos de esta clave.',
   scopes: 'Qué puede enviar',
   scopeAttendance: 'Asistencia y vacaciones',
-  scopeVacation: 'Vacaciones',
+  scopeVacation: 'Solo vacaciones',
   scopeMessage: 'Avisos',
   scopeRequired: 'Elige al menos una opción.',
   secretTitle: 'Tu nueva clave',

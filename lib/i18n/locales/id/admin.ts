@@ -53,4 +53,5 @@ export const admin = {
   auditLog: 'Log audit',
   noAuditEntriesTitle: 'Belum ada catatan',
   noAuditEntriesMessage: 'Tindakan admin dan koreksi kehadiran muncul di sini.',
+  keepInvite: 'Pertahankan',
 };

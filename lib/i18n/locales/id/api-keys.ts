@@ -8,7 +8,7 @@ export const apiKeys = {
   labelHint: 'Tampil sebagai pengirim pemberitahuan dari kunci ini.',
   scopes: 'Yang boleh dikirim',
   scopeAttendance: 'Kehadiran dan cuti',
-  scopeVacation: 'Cuti',
+  scopeVacation: 'Hanya cuti',
   scopeMessage: 'Pemberitahuan',
   scopeRequired: 'Pilih minimal satu.',
   secretTitle: 'Kunci baru Anda',

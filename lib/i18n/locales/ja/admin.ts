@@ -52,4 +52,5 @@ export const admin = {
   auditLog: '監査ログ',
   noAuditEntriesTitle: '記録はまだありません',
   noAuditEntriesMessage: '管理者の操作と勤怠の修正がここに表示されます。',
+  keepInvite: 'そのままにする',
 };

@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: 'このキーで送るお知らせの送信者として表示されます。',
   scopes: '送信できる内容',
   scopeAttendance: '勤怠と休暇',
-  scopeVacation: '休暇',
+  scopeVacation: '休暇のみ',
   scopeMessage: 'お知らせ',
   scopeRequired: '1つ以上選択してください。',
   secretTitle: '新しいキー',

@@ -52,4 +52,5 @@ export const admin = {
   auditLog: '감사 로그',
   noAuditEntriesTitle: '아직 기록이 없습니다',
   noAuditEntriesMessage: '관리자 작업과 근태 정정 내역이 여기에 표시됩니다.',
+  keepInvite: '유지',
 };

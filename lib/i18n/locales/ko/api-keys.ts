@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: '이 키로 보낸 공지의 보낸 사람으로 표시됩니다.',
   scopes: '보낼 수 있는 항목',
   scopeAttendance: '근태 및 휴가',
-  scopeVacation: '휴가',
+  scopeVacation: '휴가만',
   scopeMessage: '공지',
   scopeRequired: '하나 이상 선택하세요.',
   secretTitle: '새 키',

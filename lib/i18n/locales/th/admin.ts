@@ -51,4 +51,5 @@ export const admin = {
   auditLog: 'บันทึกการตรวจสอบ',
   noAuditEntriesTitle: 'ยังไม่มีบันทึก',
   noAuditEntriesMessage: 'การดำเนินการของผู้ดูแลและการแก้ไขเวลาทำงานจะแสดงที่นี่',
+  keepInvite: 'เก็บไว้',
 };

@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: 'จะแสดงเป็นชื่อผู้ส่งประกาศของคีย์นี้',
   scopes: 'สิ่งที่ส่งได้',
   scopeAttendance: 'การลงเวลาและวันลา',
-  scopeVacation: 'วันลา',
+  scopeVacation: 'เฉพาะวันลา',
   scopeMessage: 'ประกาศ',
   scopeRequired: 'เลือกอย่างน้อยหนึ่งรายการ',
   secretTitle: 'คีย์ใหม่ของคุณ',

@@ -52,4 +52,5 @@ export const admin = {
   auditLog: 'Nhật ký quản trị',
   noAuditEntriesTitle: 'Chưa có bản ghi nào',
   noAuditEntriesMessage: 'Thao tác quản trị và chỉnh sửa chấm công sẽ hiện ở đây.',
+  keepInvite: 'Giữ lại',
 };

@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: 'Tên này hiển thị là người gửi các thông báo của khóa.',
   scopes: 'Được phép gửi',
   scopeAttendance: 'Chấm công và nghỉ phép',
-  scopeVacation: 'Nghỉ phép',
+  scopeVacation: 'Chỉ nghỉ phép',
   scopeMessage: 'Thông báo',
   scopeRequired: 'Hãy chọn ít nhất một mục.',
   secretTitle: 'Khóa mới của bạn',

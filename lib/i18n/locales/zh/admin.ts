@@ -51,4 +51,5 @@ export const admin = {
   auditLog: '审计日志',
   noAuditEntriesTitle: '暂无记录',
   noAuditEntriesMessage: '管理员操作和考勤更正会显示在这里。',
+  keepInvite: '保留',
 };

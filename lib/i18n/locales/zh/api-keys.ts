@@ -7,7 +7,7 @@ export const apiKeys = {
   labelHint: '将显示为此密钥所发通知的发送者。',
   scopes: '允许发送的内容',
   scopeAttendance: '考勤和休假',
-  scopeVacation: '休假',
+  scopeVacation: '仅休假',
   scopeMessage: '通知',
   scopeRequired: '请至少选择一项。',
   secretTitle: '新密钥',
