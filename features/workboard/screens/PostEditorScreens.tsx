@@ -1,5 +1,7 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentMember } from '@/lib/hooks/useSession';
 import { PostEditor } from '../components/PostEditor';
 import { PostLoader } from '../components/PostLoader';
 
@@ -9,5 +11,12 @@ export function NewPostScreen(): ReactNode {
 
 export function EditPostScreen(): ReactNode {
   const { t } = useTranslation();
-  return <PostLoader title={t('workboard.edit')}>{(post) => <PostEditor post={post} />}</PostLoader>;
+  const member = useCurrentMember();
+  return (
+    <PostLoader title={t('workboard.edit')}>
+      {(post) =>
+        post.authorId === member.id ? <PostEditor post={post} /> : <Redirect href={`/workboard/${post.id}`} />
+      }
+    </PostLoader>
+  );
 }

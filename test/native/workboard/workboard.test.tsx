@@ -50,6 +50,16 @@ test("a member has no actions on another member's post", async () => {
   expect(screen.queryByRole('button', { name: 'Post actions' })).toBeNull();
 });
 
+test("the edit route of another member's post redirects to the post", async () => {
+  stubEndpoint(postEndpoints.getPost, () => ({ post: POST }));
+  stubEndpoint(postEndpoints.listComments, () => ({ comments: [], nextCursor: null }));
+
+  await renderApp(`/workboard/${POST.id}/edit`);
+  await screen.findByRole('heading', { name: POST.title });
+
+  expect(screen).toHavePathname(`/workboard/${POST.id}`);
+});
+
 test('a URL in a comment is rendered as a link', async () => {
   const { id: postId, authorId, createdAt } = POST;
   const comment = {
