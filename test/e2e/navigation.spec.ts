@@ -60,6 +60,17 @@ test("a member signs out from a phone's drawer", async ({ admin, openPage }) => 
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
 });
 
+test("the browser's Back returns from a profile opened in a phone's drawer", async ({ admin, openPage }) => {
+  const page = await openPage(admin, '/more', { width: PHONE_WIDTH, hasTouch: true, isMobile: true });
+  await page.getByRole('button', { name: 'Open menu' }).tap();
+  await page.getByRole('button', { name: 'My profile' }).tap();
+  await expect(page).toHaveURL(`/app/members/${admin.id}`);
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});
+
 test("the sidebar shows the member's own presence", async ({ admin, openPage }) => {
   const page = await openPage(admin, '/chats');
 

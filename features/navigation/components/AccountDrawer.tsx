@@ -19,6 +19,12 @@ export function AccountDrawer({ onClose }: { onClose: () => void }): ReactNode {
     if (isOpen) void refetchWorkspaces();
   }, [isOpen, refetchWorkspaces]);
 
+  function runAfterClosing(runAction: () => void): void {
+    onClose();
+    // Closing pops a browser history entry. A navigation in the same render would replace the entry below it.
+    requestAnimationFrame(() => runAction());
+  }
+
   return (
     <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.drawer}>
       <Panel {...visibilityProps} padding={0} style={styles.panel}>
@@ -32,11 +38,8 @@ export function AccountDrawer({ onClose }: { onClose: () => void }): ReactNode {
               {...action}
               key={index}
               title={label}
-              onPress={() => {
-                // Closing the drawer pops a browser history entry, which would dismiss the confirmation.
-                if (!action.isDestructive) onClose();
-                onPress();
-              }}
+              // The drawer stays open for a confirmation, which its closing `popstate` would dismiss.
+              onPress={() => (action.isDestructive ? onPress() : runAfterClosing(onPress))}
             />
           ))}
         </ScrollView>
