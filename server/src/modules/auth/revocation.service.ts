@@ -1,4 +1,5 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import { definePerServer, type MemberSocket, type ServerContext } from '../../context';
 import { matchIds } from '../../db/arrays';
 import { createBatchQueue } from '../../db/batch-queue';
@@ -6,7 +7,7 @@ import { runTransaction, type Transaction } from '../../db/database';
 import { disconnectSockets } from '../../realtime/broadcast';
 import { sessions } from './auth.tables';
 
-const SESSION_CHECK_BATCH_SIZE = 1000;
+const SESSION_CHECK_BATCH_SIZE = 200;
 
 /**
  * A revoked session keeps its row, so that its device receives `session_revoked` and erases its data.
@@ -55,16 +56,6 @@ async function checkSessions(context: ServerContext, sockets: MemberSocket[]): P
   return sessionIds.map((sessionId) => liveIds.has(sessionId));
 }
 
-/** Covers a revocation whose broadcast did not reach this node. */
-export async function disconnectEndedSessions(context: ServerContext): Promise<void> {
-  const sockets = [...context.io.sockets.sockets.values()];
-  if (sockets.length === 0) return;
-  const isValidByIndex = await checkSessions(context, sockets);
-  for (const [index, socket] of sockets.entries()) {
-    if (!isValidByIndex[index]) socket.disconnect(true);
-  }
-}
-
 const getSessionCheckQueue = definePerServer((context) =>
   createBatchQueue(SESSION_CHECK_BATCH_SIZE, (sockets: MemberSocket[]) => checkSessions(context, sockets)),
 );
@@ -73,4 +64,11 @@ const getSessionCheckQueue = definePerServer((context) =>
 export async function recheckSession(context: ServerContext, socket: MemberSocket): Promise<void> {
   const isValid = await getSessionCheckQueue(context).enqueueItem(socket);
   if (!isValid) socket.disconnect(true);
+}
+
+/** Covers a revocation whose broadcast did not reach this node. One batch at a time, so that messages pass between. */
+export async function disconnectEndedSessions(context: ServerContext): Promise<void> {
+  for (const sockets of chunk([...context.io.sockets.sockets.values()], SESSION_CHECK_BATCH_SIZE)) {
+    await Promise.all(sockets.map((socket) => recheckSession(context, socket)));
+  }
 }
