@@ -1,16 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { listActivity } from '@/api/messages/messages.api';
 import { isMemberMentioned } from '@/contract/mentions';
 import type { ActivityItem } from '@/contract/messages';
 import { membershipChangedEvent, patchEvents } from '@/contract/sync';
 import { chatKeys, createPagedList, type PagedList, useChatServices } from '@/lib/hooks/chat';
+import { useLiveRefetch } from '@/lib/hooks/query/useLiveRefetch';
 import { useCurrentMember } from '@/lib/hooks/useSession';
 import { combineSubscriptions } from '@/services/socket';
-import { throttle } from '@/tree-shaken/es-toolkit';
-
-const REFETCH_THROTTLE_MS = 2000;
 
 /** The member's mentions and thread replies, kept current while the screen has focus. */
 export function useActivity(): PagedList<ActivityItem> {
@@ -25,22 +21,16 @@ export function useActivity(): PagedList<ActivityItem> {
     // A kept page could show the text of a message that was deleted since.
     gcTime: 0,
   });
-  const { refetch } = query;
 
-  useFocusEffect(
-    useCallback(() => {
-      const scheduleRefetch = throttle(() => void refetch(), REFETCH_THROTTLE_MS);
-      scheduleRefetch();
-      return combineSubscriptions(
-        scheduleRefetch.cancel,
-        socket.subscribeToEvent(membershipChangedEvent, scheduleRefetch),
-        socket.subscribeToEvent(patchEvents.roomChanged, scheduleRefetch),
-        socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
-          if (messages.some((message) => message.parentId || isMemberMentioned(message, memberId)))
-            scheduleRefetch();
-        }),
-      );
-    }, [socket, memberId, refetch]),
+  useLiveRefetch(query.refetch, (scheduleRefetch) =>
+    combineSubscriptions(
+      socket.subscribeToEvent(membershipChangedEvent, scheduleRefetch),
+      socket.subscribeToEvent(patchEvents.roomChanged, scheduleRefetch),
+      socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
+        if (messages.some((message) => message.parentId || isMemberMentioned(message, memberId)))
+          scheduleRefetch();
+      }),
+    ),
   );
 
   return createPagedList(query);

@@ -1,31 +1,18 @@
 import { useInfiniteQuery, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { countUnreadAlerts, listAlerts, markAlertsRead } from '@/api/integrations/integrations.api';
 import type { AlertItem } from '@/contract/integrations';
 import { patchEvents } from '@/contract/sync';
 import { useChatServices } from '@/lib/hooks/chat';
-import { combineSubscriptions } from '@/services/socket';
-import { throttle } from '@/tree-shaken/es-toolkit';
 import { createPagedList, type PagedList } from '../paged-list';
+import { useLiveRefetch } from '../useLiveRefetch';
 import { integrationKeys } from './keys';
 
-const REFETCH_THROTTLE_MS = 2000;
-
-/** Calls `refetch` when the screen gains focus, and for each alert that arrives while it has focus. */
 function useRefetchOnAlert(refetch: () => unknown): void {
   const { socket } = useChatServices();
-  useFocusEffect(
-    useCallback(() => {
-      const scheduleRefetch = throttle(() => void refetch(), REFETCH_THROTTLE_MS);
-      scheduleRefetch();
-      return combineSubscriptions(
-        scheduleRefetch.cancel,
-        socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
-          if (messages.some(({ kind }) => kind === 'integration')) scheduleRefetch();
-        }),
-      );
-    }, [socket, refetch]),
+  useLiveRefetch(refetch, (scheduleRefetch) =>
+    socket.subscribeToEvent(patchEvents.messageNew, ({ messages }) => {
+      if (messages.some(({ kind }) => kind === 'integration')) scheduleRefetch();
+    }),
   );
 }
 
