@@ -46,8 +46,10 @@ test('Chats needs no script beyond the first load', async ({ admin, openPage }) 
 
 test('a screen whose bundle fails to download offers a retry', async ({ admin, openPage }) => {
   const page = await openPage(admin, '/manifest.webmanifest');
+  // A preload that started after `unrouteAll` would succeed without the retry.
+  const preloadFailure = page.waitForEvent('requestfailed', (request) => request.url().includes('/bundle-'));
   await openWithOnlyFirstLoad(page, '/app/chats');
-  await page.getByText('No conversations yet').waitFor();
+  await preloadFailure;
   await page.getByRole('link', { name: 'Settings' }).click();
   const retryButton = page.getByRole('button', { name: 'Try again' });
   await retryButton.waitFor();
