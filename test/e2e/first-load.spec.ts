@@ -64,6 +64,8 @@ test('a retry for a bundle that an upgrade removed offers a reload', async ({ ad
   const page = await openPage(admin, '/manifest.webmanifest');
   await page.route('**/bundle-*.js', (route) => route.fulfill({ status: 404 }));
   await page.goto('/app/settings');
+  // The socket's connection repeats the download, which would replace the button during the click.
+  await page.getByRole('button', { name: 'Account' }).getByLabel('Online').waitFor();
   await page.getByRole('button', { name: 'Try again' }).click();
   const reloadButton = page.getByRole('button', { name: 'Reload' });
   await reloadButton.waitFor();
